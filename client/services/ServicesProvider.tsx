@@ -1,0 +1,19 @@
+import { createContext, use, type ReactNode } from 'react';
+
+import type { Services } from './types';
+
+const ServicesContext = createContext<Services | null>(null);
+
+type ServicesProviderProps = { services: Services; children: ReactNode };
+
+export function ServicesProvider({ services, children }: ServicesProviderProps) {
+  return <ServicesContext value={services}>{children}</ServicesContext>;
+}
+
+export function useServices(): Services {
+  const services = use(ServicesContext);
+  if (!services) {
+    throw new Error('useServices must be called under a ServicesProvider');
+  }
+  return services;
+}

@@ -1,0 +1,6 @@
+export class CameraPermissionError extends Error {
+  constructor() {
+    super('Camera permission is not granted');
+    this.name = 'CameraPermissionError';
+  }
+}

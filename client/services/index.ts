@@ -1,0 +1,3 @@
+export { CameraPermissionError } from './errors';
+export { ServicesProvider, useServices } from './ServicesProvider';
+export type * from './types';
