@@ -1,0 +1,3 @@
+export const billing = {
+  title: 'Aussitôt Pro',
+} as const;

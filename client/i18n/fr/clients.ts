@@ -1,0 +1,5 @@
+export const clients = {
+  title: 'Clients',
+  detailTitle: 'Client',
+  formTitle: 'Nouveau client',
+} as const;

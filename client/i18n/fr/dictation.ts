@@ -1,0 +1,3 @@
+export const dictation = {
+  title: 'Nouveau devis',
+} as const;

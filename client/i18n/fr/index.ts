@@ -1,0 +1,35 @@
+import { auth } from './auth';
+import { billing } from './billing';
+import { clients } from './clients';
+import { common } from './common';
+import { dictation } from './dictation';
+import { documents } from './documents';
+import { editor } from './editor';
+import { errors } from './errors';
+import { invoices } from './invoices';
+import { library } from './library';
+import { onboarding } from './onboarding';
+import { quotes } from './quotes';
+import { sending } from './sending';
+import { settings } from './settings';
+import { signature } from './signature';
+import { sync } from './sync';
+
+export const fr = {
+  auth,
+  billing,
+  clients,
+  common,
+  dictation,
+  documents,
+  editor,
+  errors,
+  invoices,
+  library,
+  onboarding,
+  quotes,
+  sending,
+  settings,
+  signature,
+  sync,
+};

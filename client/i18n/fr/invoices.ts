@@ -1,0 +1,4 @@
+export const invoices = {
+  title: 'Factures',
+  detailTitle: 'Facture',
+} as const;

@@ -1,0 +1,3 @@
+export const quotes = {
+  title: 'Devis',
+} as const;

@@ -1,0 +1,3 @@
+export const sending = {
+  title: 'Envoyer le devis',
+} as const;

@@ -1,0 +1,4 @@
+/** Replaces the spaces where French forbids a line break with U+00A0, so translations are typed with plain spaces. */
+export function applyFrenchSpacing(text: string): string {
+  return text.replace(/ ([:;!?»%€])/g, '\u00A0$1').replace(/« /g, '«\u00A0');
+}
