@@ -43,11 +43,10 @@ def decode_audio(content: bytes) -> bytes:
     container_format = _detect_container_format(content)
     if container_format == "wav":
         _check_wav_size(content)
+        content = content[: len(content) - len(content) % BYTES_PER_SAMPLE]
     try:
         # The header of a WAV file understates its length when the app was killed while recording.
-        with av.open(
-            io.BytesIO(content), "r", container_format, options={"ignore_length": "1"}, metadata_errors="ignore"
-        ) as container:
+        with av.open(io.BytesIO(content), "r", container_format, options={"ignore_length": "1"}) as container:
             return _decode_container(container)
     except av.FFmpegError as error:
         raise DictationFailedError(DictationFailure.AUDIO_TRUNCATED, f"audio cannot be decoded: {error}") from error
