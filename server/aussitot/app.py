@@ -1,0 +1,62 @@
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
+from fastapi import FastAPI
+from pydantic.alias_generators import to_camel
+
+from aussitot.api.error_responses import add_error_handlers, describe_errors
+from aussitot.api.health import router as health_router
+from aussitot.api.request_log import RequestLogMiddleware
+from aussitot.auth.idempotency import RequestReplay, send_stored_response
+from aussitot.auth.router import router as auth_router
+from aussitot.clients.router import router as clients_router
+from aussitot.companies.router import router as companies_router
+from aussitot.config import Settings
+from aussitot.database import create_database_engine
+from aussitot.library.router import router as library_router
+from aussitot.services import Services
+
+# Holds the largest quote. Upload routes set their own `max_body_size`.
+DEFAULT_MAX_BODY_BYTES = 4_000_000
+
+ROUTERS = (
+    health_router,
+    auth_router,
+    companies_router,
+    clients_router,
+    library_router,
+)
+
+
+@asynccontextmanager
+async def lifespan(app: FastAPI) -> AsyncIterator[None]:
+    yield
+    app.state.engine.dispose()
+
+
+def create_app(settings: Settings, services: Services) -> FastAPI:
+    app = define_api()
+    app.state.settings = settings
+    app.state.services = services
+    app.state.engine = create_database_engine(settings.database_url)
+    return app
+
+
+def define_api() -> FastAPI:
+    """Return the routes without their state, which is enough to generate openapi.json."""
+    app = FastAPI(
+        title="Aussitôt API",
+        version="1.0.0",
+        lifespan=lifespan,
+        docs_url=None,
+        redoc_url=None,
+        max_body_size=DEFAULT_MAX_BODY_BYTES,
+        generate_unique_id_function=lambda route: to_camel(route.name),
+        responses=describe_errors(400, 422, 503),
+    )
+    app.add_middleware(RequestLogMiddleware)
+    add_error_handlers(app)
+    app.exception_handler(RequestReplay)(send_stored_response)
+    for router in ROUTERS:
+        app.include_router(router)
+    return app

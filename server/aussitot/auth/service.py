@@ -1,0 +1,55 @@
+"""Sessions. They expire in real time, whatever `Clock` says."""
+
+from datetime import UTC, datetime, timedelta
+from uuid import UUID, uuid4
+
+import jwt
+from sqlalchemy.dialects.postgresql import insert
+from sqlmodel import func
+
+from aussitot.api.dependencies import RequestContext
+from aussitot.auth.identity import Identity, IdentityProvider, IdentityVerifier
+from aussitot.auth.models import User, UserSession
+from aussitot.auth.schemas import SessionCreate, SessionRead
+from aussitot.config import Settings
+from aussitot.errors import ErrorCode, UnauthorizedError
+
+SESSION_LIFETIME = timedelta(days=180)
+SESSION_TOKEN_ALGORITHM = "HS256"
+
+
+def load_session_key(settings: Settings) -> jwt.Key:
+    return jwt.Key.load(settings.session_secret.get_secret_value(), SESSION_TOKEN_ALGORITHM)
+
+
+def upsert_user(context: RequestContext, provider: IdentityProvider, identity: Identity) -> User:
+    statement = (
+        insert(User)
+        .values(id=uuid4(), provider=provider, subject=identity.subject, email=identity.email, created_at=context.now)
+        .on_conflict_do_update(
+            index_elements=["provider", "subject"], set_={"email": func.coalesce(identity.email, User.email)}
+        )
+        .returning(User)
+    )
+    return context.session.scalars(statement).one()
+
+
+def create_session(context: RequestContext, identity_verifier: IdentityVerifier, body: SessionCreate) -> SessionRead:
+    identity = identity_verifier.verify_token(body.provider, body.identity_token)
+    user = upsert_user(context, body.provider, identity)
+    user_session = UserSession(user_id=user.id, expires_at=datetime.now(UTC) + SESSION_LIFETIME)
+    context.session.add(user_session)
+    claims = {"sub": str(user.id), "jti": str(user_session.id), "exp": user_session.expires_at}
+    session_token = jwt.encode(claims, load_session_key(context.settings))
+    return SessionRead(session_token=session_token, user_id=user.id)
+
+
+def authenticate_session(context: RequestContext, session_token: str) -> UserSession:
+    try:
+        claims = jwt.decode(session_token, load_session_key(context.settings), algorithms=[SESSION_TOKEN_ALGORITHM])
+    except jwt.InvalidTokenError as error:
+        raise UnauthorizedError(ErrorCode.INVALID_SESSION, "session token is invalid or expired") from error
+    user_session = context.session.get(UserSession, UUID(claims["jti"]))
+    if user_session is None:
+        raise UnauthorizedError(ErrorCode.INVALID_SESSION, "session is revoked")
+    return user_session

@@ -1,0 +1,20 @@
+from pydantic import Field, HttpUrl, SecretStr
+from pydantic_settings import BaseSettings, SettingsConfigDict
+
+
+class EnvironmentSettings(BaseSettings):
+    """Each field is read from the environment variable of the same name in upper case."""
+
+    model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
+
+
+class DatabaseSettings(EnvironmentSettings):
+    database_url: str = Field(pattern=r"^postgres(ql)?://")
+
+
+class Settings(DatabaseSettings):
+    """Settings of the application itself. Each adapter declares its own."""
+
+    public_url: HttpUrl
+    """The address at which clients' browsers reach this server; signing links start with it."""
+    session_secret: SecretStr = Field(min_length=32)

@@ -1,0 +1,32 @@
+"""Adds jobs to the PostgreSQL queue inside the caller's transaction."""
+
+from dataclasses import dataclass
+from enum import StrEnum, auto
+from uuid import UUID
+
+import procrastinate
+from sqlmodel import Session
+
+# Never opened: each job is inserted through the connection of the caller's session.
+producer = procrastinate.App(connector=procrastinate.SyncPsycopgConnector())
+
+
+class QueueName(StrEnum):
+    """Each queue has its own worker loop, so transcription never delays a message."""
+
+    DEFAULT = auto()
+    SPEECH = auto()
+
+
+@dataclass(frozen=True)
+class JobType:
+    name: str
+    queue: QueueName
+    max_attempt_count: int
+
+
+def enqueue_job(session: Session, job_type: JobType, company_id: UUID, record_id: UUID) -> None:
+    """Queue a job on one record. `company_id` lets account deletion find the job."""
+    connection = session.connection().connection.driver_connection
+    deferrer = producer.configure_task(job_type.name, queue=job_type.queue, connection=connection)
+    deferrer.defer(company_id=str(company_id), record_id=str(record_id))

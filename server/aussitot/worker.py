@@ -1,0 +1,30 @@
+"""Composes the job handlers and the daily job."""
+
+from functools import partial
+
+from sqlalchemy import Engine
+
+from aussitot.auth.jobs import delete_expired_auth_records
+from aussitot.clock import Clock
+from aussitot.config import Settings
+from aussitot.database import create_database_engine
+from aussitot.jobs.loop import consume_queues
+from aussitot.jobs.runner import JobHandler, create_job_app, schedule_periodic_jobs
+from aussitot.services import Services
+
+
+def create_job_handlers(settings: Settings, services: Services) -> list[JobHandler]:
+    return []
+
+
+def run_daily_job(engine: Engine, clock: Clock) -> None:
+    """Run each step in its own transactions. Every step is idempotent."""
+    delete_expired_auth_records(engine)
+
+
+async def run_worker(settings: Settings, services: Services) -> None:
+    """Process jobs until cancelled."""
+    engine = create_database_engine(settings.database_url)
+    app = create_job_app(settings.database_url, engine, create_job_handlers(settings, services))
+    schedule_periodic_jobs(app, partial(run_daily_job, engine, services.clock))
+    await consume_queues(app)

@@ -1,0 +1,14 @@
+from aussitot.auth.identity import Identity, IdentityProvider
+from aussitot.errors import ErrorCode, UnauthorizedError
+
+TOKEN_PREFIX = "dev:"
+MAX_TOKEN_LENGTH = 255
+
+
+class DevIdentityVerifier:
+    """Accepts `dev:<subject>`. The stored subject keeps the prefix, which tells test accounts from real ones."""
+
+    def verify_token(self, provider: IdentityProvider, identity_token: str) -> Identity:
+        if not identity_token.startswith(TOKEN_PREFIX) or len(identity_token) > MAX_TOKEN_LENGTH:
+            raise UnauthorizedError(ErrorCode.INVALID_IDENTITY_TOKEN, f"identity_token is not {TOKEN_PREFIX}<subject>")
+        return Identity(subject=identity_token, email="artisan@example.com")

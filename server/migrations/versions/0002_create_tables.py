@@ -1,0 +1,280 @@
+"""Create tables."""
+
+import sqlalchemy as sa
+from alembic import op
+
+revision = "0002"
+down_revision = "0001"
+
+
+def upgrade() -> None:
+    op.create_table(
+        "users",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "provider",
+            sa.Enum("apple", "google", name="identityprovider", native_enum=False, create_constraint=True, length=40),
+            nullable=False,
+        ),
+        sa.Column("subject", sa.String(), nullable=False),
+        sa.Column("email", sa.String(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
+        sa.UniqueConstraint("provider", "subject", name=op.f("uq_users_provider_subject")),
+    )
+    op.create_table(
+        "companies",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("owner_user_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("name", sa.String(), nullable=False),
+        sa.Column(
+            "legal_form",
+            sa.Enum(
+                "micro",
+                "EI",
+                "EURL",
+                "SARL",
+                "SASU",
+                "SAS",
+                "SA",
+                "SNC",
+                "SCOP",
+                name="legalform",
+                native_enum=False,
+                create_constraint=True,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("siret", sa.String(), nullable=True),
+        sa.Column("siret_pending", sa.Boolean(), nullable=False),
+        sa.Column("vat_number", sa.String(), nullable=True),
+        sa.Column("vat_exempt", sa.Boolean(), nullable=False),
+        sa.Column("share_capital", sa.BigInteger(), nullable=True),
+        sa.Column("rcs_city", sa.String(), nullable=False),
+        sa.Column("address", sa.String(), nullable=False),
+        sa.Column("phone", sa.String(), nullable=True),
+        sa.Column("email", sa.String(), nullable=True),
+        sa.Column("logo_file_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "trade",
+            sa.Enum(
+                "electrician",
+                "plumber",
+                "mason",
+                "painter",
+                "tiler",
+                "joiner",
+                "roofer",
+                "drywall_fitter",
+                "landscaper",
+                "gardener",
+                "tree_surgeon",
+                "pool_installer",
+                "cleaning",
+                "handyman",
+                name="tradecode",
+                native_enum=False,
+                create_constraint=True,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("default_vat_rate", sa.Numeric(precision=3, scale=1), nullable=False),
+        sa.Column("iban", sa.String(), nullable=True),
+        sa.Column("bic", sa.String(), nullable=True),
+        sa.Column("payment_terms_days", sa.Integer(), nullable=False),
+        sa.Column("first_invoice_sequence", sa.Integer(), nullable=False),
+        sa.Column("validity_days", sa.Integer(), nullable=False),
+        sa.Column("conditions", sa.String(), nullable=False),
+        sa.Column("work_start", sa.String(), nullable=False),
+        sa.Column("work_duration", sa.String(), nullable=False),
+        sa.Column("waste_management", sa.String(), nullable=False),
+        sa.Column("mediator_name", sa.String(), nullable=False),
+        sa.Column("mediator_address", sa.String(), nullable=False),
+        sa.Column("mediator_website", sa.String(), nullable=False),
+        sa.Column("first_quote_sequence", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["owner_user_id"], ["users.id"], name=op.f("fk_companies_owner_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_companies")),
+        sa.UniqueConstraint("owner_user_id", name=op.f("uq_companies_owner_user_id")),
+    )
+    op.create_table(
+        "idempotency_records",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("key", sa.String(), nullable=False),
+        sa.Column("request_line", sa.String(), nullable=False),
+        sa.Column("status_code", sa.Integer(), nullable=False),
+        sa.Column("response_body", sa.String(), nullable=True),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_idempotency_records_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "key", name=op.f("pk_idempotency_records")),
+    )
+    op.create_index(op.f("ix_idempotency_records_expires_at"), "idempotency_records", ["expires_at"], unique=False)
+    op.create_table(
+        "user_sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_user_sessions_user_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_user_sessions")),
+    )
+    op.create_index(op.f("ix_user_sessions_expires_at"), "user_sessions", ["expires_at"], unique=False)
+    op.create_index(op.f("ix_user_sessions_user_id"), "user_sessions", ["user_id"], unique=False)
+    op.create_table(
+        "clients",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.String(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("person", "business", name="clientkind", native_enum=False, create_constraint=True, length=40),
+            nullable=False,
+        ),
+        sa.Column("email", sa.String(), nullable=True),
+        sa.Column("phone", sa.String(), nullable=True),
+        sa.Column("address", sa.String(), nullable=False),
+        sa.Column("siren", sa.String(), nullable=True),
+        sa.Column("vat_number", sa.String(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_clients_company_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_clients")),
+    )
+    op.create_index(op.f("ix_clients_company_id"), "clients", ["company_id"], unique=False)
+    op.create_table(
+        "files",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("media_type", sa.String(), nullable=False),
+        sa.Column("byte_count", sa.Integer(), nullable=False),
+        sa.Column("sha256", sa.String(), nullable=False),
+        sa.Column("content", sa.LargeBinary(), nullable=False),
+        sa.ForeignKeyConstraint(["company_id"], ["companies.id"], name=op.f("fk_files_company_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_files")),
+    )
+    op.create_index(op.f("ix_files_company_id"), "files", ["company_id"], unique=False)
+    op.create_table(
+        "library_items",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("label", sa.String(), nullable=False),
+        sa.Column(
+            "unit",
+            sa.Enum(
+                "u",
+                "m²",
+                "ml",
+                "m³",
+                "h",
+                "j",
+                "forfait",
+                name="unit",
+                native_enum=False,
+                create_constraint=True,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("unit_price_ht", sa.BigInteger(), nullable=False),
+        sa.Column("vat_rate", sa.Numeric(precision=3, scale=1), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("labour", "supply", name="linekind", native_enum=False, create_constraint=True, length=40),
+            nullable=False,
+        ),
+        sa.Column("usage_count", sa.Integer(), nullable=False),
+        sa.CheckConstraint("unit_price_ht >= 0", name=op.f("ck_library_items_unit_price_ht")),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_library_items_company_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_library_items")),
+    )
+    op.create_index(op.f("ix_library_items_company_id"), "library_items", ["company_id"], unique=False)
+    op.create_table(
+        "number_counters",
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "series",
+            sa.Enum("D", "F", "A", name="numberseries", native_enum=False, create_constraint=True, length=40),
+            nullable=False,
+        ),
+        sa.Column("year", sa.Integer(), nullable=False),
+        sa.Column("last_sequence", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_number_counters_company_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("company_id", "series", "year", name=op.f("pk_number_counters")),
+    )
+    op.create_table(
+        "compliance_documents",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "decennale",
+                "rcpro",
+                "rge",
+                "kbis",
+                name="compliancedocumenttype",
+                native_enum=False,
+                create_constraint=True,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("file_id", sa.Uuid(), nullable=False),
+        sa.Column("expires_at", sa.Date(), nullable=True),
+        sa.Column("insurer_name", sa.String(), nullable=False),
+        sa.Column("policy_number", sa.String(), nullable=False),
+        sa.Column("coverage_area", sa.String(), nullable=False),
+        sa.Column("uploaded_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("archived_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_compliance_documents_company_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["file_id"], ["files.id"], name=op.f("fk_compliance_documents_file_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_compliance_documents")),
+    )
+    op.create_index(op.f("ix_compliance_documents_company_id"), "compliance_documents", ["company_id"], unique=False)
+    op.create_index(op.f("ix_compliance_documents_file_id"), "compliance_documents", ["file_id"], unique=False)
+    op.create_index(
+        "uq_compliance_documents_current_type",
+        "compliance_documents",
+        ["company_id", "type"],
+        unique=True,
+        postgresql_where=sa.text("archived_at IS NULL"),
+    )
+
+
+def downgrade() -> None:
+    op.drop_index(
+        "uq_compliance_documents_current_type",
+        table_name="compliance_documents",
+        postgresql_where=sa.text("archived_at IS NULL"),
+    )
+    op.drop_index(op.f("ix_compliance_documents_file_id"), table_name="compliance_documents")
+    op.drop_index(op.f("ix_compliance_documents_company_id"), table_name="compliance_documents")
+    op.drop_table("compliance_documents")
+    op.drop_table("number_counters")
+    op.drop_index(op.f("ix_library_items_company_id"), table_name="library_items")
+    op.drop_table("library_items")
+    op.drop_index(op.f("ix_files_company_id"), table_name="files")
+    op.drop_table("files")
+    op.drop_index(op.f("ix_clients_company_id"), table_name="clients")
+    op.drop_table("clients")
+    op.drop_index(op.f("ix_user_sessions_user_id"), table_name="user_sessions")
+    op.drop_index(op.f("ix_user_sessions_expires_at"), table_name="user_sessions")
+    op.drop_table("user_sessions")
+    op.drop_index(op.f("ix_idempotency_records_expires_at"), table_name="idempotency_records")
+    op.drop_table("idempotency_records")
+    op.drop_table("companies")
+    op.drop_table("users")

@@ -1,0 +1,123 @@
+from uuid import UUID
+
+import pytest
+from fastapi.testclient import TestClient
+from sqlalchemy import text
+
+from aussitot import worker
+from aussitot.app import create_app
+from aussitot.config import Settings
+from aussitot.database import create_database_engine
+from aussitot.jobs.runner import create_job_app
+from aussitot.services import Services
+from dev.database import open_temporary_database
+from dev.identity import DevIdentityVerifier
+from tests.factories.requests import post_json
+from tests.fakes.clock import FakeClock
+
+
+@pytest.fixture(scope="session")
+def database_url():
+    with open_temporary_database() as url:
+        yield url
+
+
+@pytest.fixture(scope="session")
+def shared_engine(database_url):
+    engine = create_database_engine(database_url)
+    yield engine
+    engine.dispose()
+
+
+@pytest.fixture
+def engine(shared_engine):
+    """An engine on an empty database. Every application row cascades from `users`."""
+    with shared_engine.begin() as connection:
+        connection.execute(text("DELETE FROM users; DELETE FROM procrastinate_jobs"))
+    return shared_engine
+
+
+@pytest.fixture
+def settings(database_url):
+    return Settings(database_url=database_url, public_url="http://testserver", session_secret="s" * 32)
+
+
+@pytest.fixture
+def clock():
+    return FakeClock()
+
+
+@pytest.fixture
+def services(clock):
+    return Services(
+        clock=clock,
+        identity_verifier=DevIdentityVerifier(),
+    )
+
+
+@pytest.fixture
+def app(settings, services, engine):
+    app = create_app(settings, services)
+    # One engine for all tests keeps its connections and compiled statements.
+    app.state.engine = engine
+    return app
+
+
+@pytest.fixture
+def anonymous_client(app):
+    return TestClient(app)
+
+
+@pytest.fixture
+def sign_in(app, anonymous_client):
+    """Return a function that gives an HTTP client with a new session for `subject`."""
+
+    def sign_in_subject(subject):
+        body = {"provider": "google", "identityToken": f"dev:{subject}"}
+        session_token = post_json(anonymous_client, "/auth/session", body)["sessionToken"]
+        return TestClient(app, headers={"Authorization": f"Bearer {session_token}"})
+
+    return sign_in_subject
+
+
+@pytest.fixture
+def api_client(sign_in):
+    """The owner of a company that has just finished onboarding."""
+    client = sign_in("owner")
+    post_json(client, "/company", {"name": "Atelier Test", "trade": "painter"})
+    return client
+
+
+@pytest.fixture
+def other_api_client(sign_in):
+    client = sign_in("other-owner")
+    post_json(client, "/company", {"name": "Autre Atelier", "trade": "plumber"})
+    return client
+
+
+@pytest.fixture
+def company_id(api_client):
+    return UUID(api_client.get("/company").json()["id"])
+
+
+@pytest.fixture
+def job_handlers(settings, services):
+    return worker.create_job_handlers(settings, services)
+
+
+@pytest.fixture
+def run_jobs(database_url, engine, job_handlers):
+    """Return a function that gives each queued job one attempt, without waiting for its backoff."""
+
+    def run_queued_jobs():
+        with engine.begin() as connection:
+            connection.execute(text("UPDATE procrastinate_jobs SET scheduled_at = NULL"))
+        job_app = create_job_app(database_url, engine, job_handlers)
+        job_app.run_worker(wait=False, listen_notify=False, install_signal_handlers=False)
+
+    return run_queued_jobs
+
+
+@pytest.fixture
+def run_daily_job(engine, clock):
+    return lambda: worker.run_daily_job(engine, clock)

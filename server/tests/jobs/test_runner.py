@@ -1,0 +1,106 @@
+import asyncio
+from uuid import uuid4
+
+import pytest
+from sqlalchemy import text
+from sqlmodel import Session
+
+from aussitot.database import open_transaction
+from aussitot.jobs.queue import JobType, QueueName, enqueue_job
+from aussitot.jobs.runner import PermanentJobError, create_job_app, retry_stalled_jobs
+
+JOB_TYPE = JobType("example", QueueName.DEFAULT, max_attempt_count=2)
+
+
+class RecordingHandler:
+    job_type = JOB_TYPE
+
+    def __init__(self):
+        self.calls = []
+        self.error = None
+
+    def run_job(self, session, record_id):
+        self.calls.append("run_job")
+        if self.error:
+            raise self.error
+
+    def mark_failed(self, session, record_id):
+        self.calls.append("mark_failed")
+
+
+@pytest.fixture
+def handler():
+    return RecordingHandler()
+
+
+@pytest.fixture
+def job_handlers(handler):
+    return [handler]
+
+
+@pytest.fixture
+def queued_job(engine):
+    with open_transaction(engine) as session:
+        enqueue_job(session, JOB_TYPE, uuid4(), uuid4())
+
+
+@pytest.fixture
+def recover_from_worker_crash(database_url, engine):
+    async def recover_jobs():
+        with engine.begin() as connection:
+            connection.execute(text("UPDATE procrastinate_jobs SET status = 'doing'"))
+        async with create_job_app(database_url, engine, []).open_async() as job_app:
+            await retry_stalled_jobs(job_app)
+
+    return lambda: asyncio.run(recover_jobs())
+
+
+def test_committed_job_runs_once(queued_job, handler, run_jobs):
+    run_jobs()
+    run_jobs()
+
+    assert handler.calls == ["run_job"]
+
+
+def test_rolled_back_job_never_runs(engine, handler, run_jobs):
+    with Session(engine) as session:
+        enqueue_job(session, JOB_TYPE, uuid4(), uuid4())
+        session.rollback()
+
+    run_jobs()
+
+    assert handler.calls == []
+
+
+def test_job_is_marked_failed_after_its_last_attempt(queued_job, handler, run_jobs):
+    handler.error = ConnectionError()
+
+    for _ in range(3):
+        run_jobs()
+
+    assert handler.calls == ["run_job", "run_job", "mark_failed"]
+
+
+def test_permanent_error_is_not_retried(queued_job, handler, run_jobs):
+    handler.error = PermanentJobError()
+
+    run_jobs()
+
+    assert handler.calls == ["run_job", "mark_failed"]
+
+
+def test_job_of_a_dead_worker_runs_again(queued_job, handler, recover_from_worker_crash, run_jobs):
+    recover_from_worker_crash()
+
+    run_jobs()
+
+    assert handler.calls == ["run_job"]
+
+
+def test_job_that_keeps_killing_its_worker_is_marked_failed(queued_job, handler, recover_from_worker_crash, run_jobs):
+    for _ in range(JOB_TYPE.max_attempt_count):
+        recover_from_worker_crash()
+
+    run_jobs()
+
+    assert handler.calls == ["mark_failed"]
