@@ -2,6 +2,7 @@ from dataclasses import dataclass
 
 from aussitot.auth.identity import IdentityVerifier
 from aussitot.clock import Clock
+from aussitot.messaging.types import EmailSender, PushSender, SmsSender
 
 
 @dataclass(frozen=True)
@@ -10,3 +11,6 @@ class Services:
 
     clock: Clock
     identity_verifier: IdentityVerifier
+    email_sender: EmailSender
+    sms_sender: SmsSender
+    push_sender: PushSender

@@ -18,11 +18,13 @@ from aussitot.app import create_app
 from aussitot.auth.models import User
 from aussitot.config import Settings
 from aussitot.database import open_transaction
+from aussitot.messaging.smtp import SmtpEmailSender
 from aussitot.services import Services
 from aussitot.worker import run_worker
 from dev.clock import OffsetClock
 from dev.database import get_database_url, open_temporary_database, prepare_database
 from dev.identity import TOKEN_PREFIX, DevIdentityVerifier
+from dev.messaging import MessageLog
 from dev.router import create_dev_router
 
 SESSION_SECRET = "development-secret-that-protects-nothing"
@@ -56,23 +58,28 @@ async def serve_application(database_url: str, port: int, is_lan_enabled: bool) 
         database_url=database_url, public_url=f"http://{public_host}:{port}", session_secret=SESSION_SECRET
     )
     clock = OffsetClock()
+    message_log = MessageLog()
     services = Services(
         clock=clock,
         identity_verifier=DevIdentityVerifier(),
+        email_sender=SmtpEmailSender(message_log.smtp_sink.settings),
+        sms_sender=message_log.sms_sender,
+        push_sender=message_log.push_sender,
     )
     app = create_app(settings, services)
     refuse_real_accounts(app.state.engine)
-    app.include_router(create_dev_router(clock))
+    app.include_router(create_dev_router(clock, message_log))
     # Only the browser preview makes cross-origin requests.
     app.add_middleware(CORSMiddleware, allow_origins=["*"], allow_methods=["*"], allow_headers=["*"])
 
     host = "0.0.0.0" if is_lan_enabled else "127.0.0.1"
     server = uvicorn.Server(uvicorn.Config(app, host=host, port=port, log_level="warning"))
     print(f"API: {settings.public_url}", flush=True)
-    async with asyncio.TaskGroup() as task_group:
-        worker_task = task_group.create_task(run_worker(settings, services))
-        await server.serve()
-        worker_task.cancel()
+    with message_log.smtp_sink:
+        async with asyncio.TaskGroup() as task_group:
+            worker_task = task_group.create_task(run_worker(settings, services))
+            await server.serve()
+            worker_task.cancel()
 
 
 def main() -> None:

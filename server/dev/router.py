@@ -9,6 +9,7 @@ from aussitot.api.schemas import ApiModel
 from aussitot.errors import ErrorCode, NotFoundError
 from aussitot.worker import run_daily_job
 from dev.clock import OffsetClock
+from dev.messaging import MessageLog, RecordedMessage
 
 
 class ClockOffset(ApiModel):
@@ -20,7 +21,7 @@ async def require_loopback(request: Request) -> None:
         raise NotFoundError(ErrorCode.NOT_FOUND, "/dev routes answer on loopback only")
 
 
-def create_dev_router(clock: OffsetClock) -> APIRouter:
+def create_dev_router(clock: OffsetClock, message_log: MessageLog) -> APIRouter:
     router = APIRouter(prefix="/dev", dependencies=[Depends(require_loopback)], include_in_schema=False)
 
     @router.post("/clock")
@@ -28,5 +29,9 @@ def create_dev_router(clock: OffsetClock) -> APIRouter:
         clock.offset_days = body.offset_days
         run_daily_job(request.app.state.engine, clock)
         return body
+
+    @router.get("/messages", response_model_exclude_none=True)
+    def list_messages() -> list[RecordedMessage]:
+        return message_log.list_messages()
 
     return router

@@ -9,9 +9,12 @@ from aussitot.app import create_app
 from aussitot.config import Settings
 from aussitot.database import create_database_engine
 from aussitot.jobs.runner import create_job_app
+from aussitot.messaging.smtp import SmtpEmailSender
 from aussitot.services import Services
 from dev.database import open_temporary_database
 from dev.identity import DevIdentityVerifier
+from dev.messaging import RecordingPushSender, RecordingSmsSender
+from dev.smtp_sink import SmtpSink
 from tests.factories.requests import post_json
 from tests.fakes.clock import FakeClock
 
@@ -48,10 +51,30 @@ def clock():
 
 
 @pytest.fixture
-def services(clock):
+def smtp_sink():
+    """The SMTP server behind `email_sender`. Set `refusal` or call `stop()` to make deliveries fail."""
+    with SmtpSink() as sink:
+        yield sink
+
+
+@pytest.fixture
+def sms_sender():
+    return RecordingSmsSender()
+
+
+@pytest.fixture
+def push_sender():
+    return RecordingPushSender()
+
+
+@pytest.fixture
+def services(clock, smtp_sink, sms_sender, push_sender):
     return Services(
         clock=clock,
         identity_verifier=DevIdentityVerifier(),
+        email_sender=SmtpEmailSender(smtp_sink.settings),
+        sms_sender=sms_sender,
+        push_sender=push_sender,
     )
 
 
