@@ -1,0 +1,29 @@
+import { StyleSheet } from 'react-native';
+
+import { AppText, type TextTone } from '@/components/AppText';
+import { formatMoney } from '@/lib/format';
+
+interface AmountProps {
+  cents: number;
+  /** "TTC" or "HT", in small type after the amount. */
+  suffix?: string;
+  variant?: 'amount' | 'pageTitle' | 'title' | 'bodyStrong';
+  tone?: TextTone;
+  align?: 'left' | 'center' | 'right';
+}
+
+/** A prominent amount. It shrinks to fit its line, because a truncated amount would be misread. */
+export function Amount({ cents, suffix, variant = 'amount', tone, align }: AmountProps) {
+  return (
+    <AppText variant={variant} tone={tone} align={align} numberOfLines={1} adjustsFontSizeToFit style={styles.amount}>
+      {formatMoney(cents)}
+      {suffix ? (
+        <AppText variant="smallStrong" tone={tone === 'onPrimary' ? tone : 'secondary'}>{` ${suffix}`}</AppText>
+      ) : null}
+    </AppText>
+  );
+}
+
+const styles = StyleSheet.create({
+  amount: { flexShrink: 1 },
+});

@@ -1,0 +1,91 @@
+import { BottomSheetModal, type BottomSheetBackdropProps } from '@gorhom/bottom-sheet';
+import { useCallback, useLayoutEffect, useMemo, useRef, useState } from 'react';
+import { Keyboard } from 'react-native';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { SheetBackdrop, SheetBackground } from '@/components/SheetBackdrop';
+import { SheetContent, type SheetSlots } from '@/components/SheetContent';
+import { spacing } from '@/constants/theme';
+import { useBackHandler } from '@/hooks/useBackHandler';
+import { useConfirmDiscard } from '@/hooks/useConfirmDiscard';
+
+interface SheetProps extends SheetSlots {
+  visible: boolean;
+  /** Called when the user dismisses the sheet. It must set `visible` to `false`. */
+  onClose: () => void;
+  /** Asks for confirmation before the user dismisses the sheet. */
+  dirty?: boolean;
+  /** Uses the maximum height, for content whose height varies, such as search results. */
+  fullHeight?: boolean;
+}
+
+/** A modal bottom sheet as tall as its content. The content is mounted anew each time the sheet opens. */
+export function Sheet({ visible, ...sheetProps }: SheetProps) {
+  return visible ? <PresentedSheet {...sheetProps} /> : null;
+}
+
+function PresentedSheet({ onClose, dirty = false, fullHeight = false, ...slots }: Omit<SheetProps, 'visible'>) {
+  const modalRef = useRef<BottomSheetModal>(null);
+  const confirmDiscard = useConfirmDiscard();
+  const [contentHeight, setContentHeight] = useState<number>(spacing.huge);
+  const topInset = useSafeAreaInsets().top + spacing.lg;
+  const maxHeight = useSafeAreaFrame().height - topInset;
+  const height = fullHeight ? maxHeight : Math.min(contentHeight, maxHeight);
+  const snapPoints = useMemo(() => [height], [height]);
+
+  async function requestClose() {
+    if (!dirty || (await confirmDiscard())) {
+      onClose();
+    }
+  }
+  useBackHandler(requestClose);
+
+  // The library remounts `backdropComponent` whenever its identity changes.
+  const requestCloseRef = useRef(requestClose);
+  useLayoutEffect(() => {
+    requestCloseRef.current = requestClose;
+  });
+  const renderBackdrop = useCallback(
+    (props: BottomSheetBackdropProps) => <SheetBackdrop {...props} onPress={() => requestCloseRef.current()} />,
+    [],
+  );
+
+  // A layout effect is cleaned up before the portal unmounts, which lets the closing animation run.
+  useLayoutEffect(() => {
+    const modal = modalRef.current;
+    Keyboard.dismiss();
+    modal?.present();
+    return () => {
+      Keyboard.dismiss();
+      modal?.dismiss();
+    };
+  }, []);
+
+  function handleDismiss() {
+    // The ref is null after the owner has hidden the sheet, and set when the user has dragged it down.
+    if (modalRef.current) {
+      onClose();
+    }
+  }
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      accessible={false}
+      accessibilityRole="none"
+      accessibilityLabel={null}
+      stackBehavior="push"
+      snapPoints={snapPoints}
+      topInset={topInset}
+      enableDynamicSizing={false}
+      enablePanDownToClose={!dirty}
+      keyboardBlurBehavior="restore"
+      handleComponent={null}
+      backdropComponent={renderBackdrop}
+      backgroundComponent={SheetBackground}
+      onDismiss={handleDismiss}
+    >
+      <SheetContent {...slots} onRequestClose={requestClose} onHeightChange={setContentHeight} />
+    </BottomSheetModal>
+  );
+}
