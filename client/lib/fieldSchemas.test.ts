@@ -79,7 +79,7 @@ describe('quantitySchema', () => {
 
 describe('percentSchema', () => {
   it('accepts a decimal comma and a percent sign', () => {
-    expect(percentSchema.parse('12,5 %')).toBe(12.5);
+    expect(percentSchema.parse('12,5 %')).toBe('12.5');
   });
 
   it('rejects a value above 100', () => {

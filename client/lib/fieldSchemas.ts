@@ -84,10 +84,10 @@ export const amountSchema = createMoneySchema(999_999_999.99);
 /** Parses a typed quantity into an API decimal string. */
 export const quantitySchema = createDecimalSchema({ minimum: 0.001, maximum: 99_999, maxFractionDigits: 3 });
 
-/** Parses a typed percentage into a number from 0 to 100. */
+/** Parses a typed percentage, from 0 to 100, into an API decimal string. */
 export const percentSchema = createDecimalSchema({ minimum: 0, maximum: 100, maxFractionDigits: 2 }, (text) =>
   text.replace(/%$/, ''),
-).transform(Number);
+);
 
 export function createIntegerSchema(minimum: number, maximum: number): z.ZodType<number, string> {
   return createDecimalSchema({ minimum, maximum, maxFractionDigits: 0 }).transform(Number);
