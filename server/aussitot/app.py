@@ -1,5 +1,6 @@
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
+from threading import Semaphore
 
 from fastapi import FastAPI
 from pydantic.alias_generators import to_camel
@@ -13,6 +14,7 @@ from aussitot.clients.router import router as clients_router
 from aussitot.companies.router import router as companies_router
 from aussitot.config import Settings
 from aussitot.database import create_database_engine
+from aussitot.dictation.router import router as dictation_router
 from aussitot.library.router import router as library_router
 from aussitot.services import Services
 
@@ -25,6 +27,7 @@ ROUTERS = (
     companies_router,
     clients_router,
     library_router,
+    dictation_router,
 )
 
 
@@ -39,6 +42,7 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
     app.state.settings = settings
     app.state.services = services
     app.state.engine = create_database_engine(settings.database_url)
+    app.state.dictation_stream_slots = Semaphore(settings.max_dictation_streams)
     return app
 
 

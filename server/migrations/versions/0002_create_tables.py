@@ -2,6 +2,7 @@
 
 import sqlalchemy as sa
 from alembic import op
+from sqlalchemy.dialects import postgresql
 
 revision = "0002"
 down_revision = "0001"
@@ -253,9 +254,58 @@ def upgrade() -> None:
         unique=True,
         postgresql_where=sa.text("archived_at IS NULL"),
     )
+    op.create_table(
+        "dictations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "pending", "done", "failed", name="dictationstate", native_enum=False, create_constraint=True, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "error",
+            sa.Enum(
+                "no_speech",
+                "no_work_found",
+                "audio_truncated",
+                "audio_unsupported",
+                "audio_too_long",
+                "speech_model_unavailable",
+                "processing_error",
+                name="dictationfailure",
+                native_enum=False,
+                create_constraint=True,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("audio_file_id", sa.Uuid(), nullable=True),
+        sa.Column("duration_sec", sa.Integer(), nullable=False),
+        sa.Column("result", postgresql.JSONB(astext_type=sa.Text()), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["audio_file_id"], ["files.id"], name=op.f("fk_dictations_audio_file_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_dictations_company_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_dictations")),
+    )
+    op.create_index(op.f("ix_dictations_audio_file_id"), "dictations", ["audio_file_id"], unique=False)
+    op.create_index(op.f("ix_dictations_company_id"), "dictations", ["company_id"], unique=False)
+    op.create_index(
+        op.f("ix_dictations_company_id_created_at"), "dictations", ["company_id", "created_at"], unique=False
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_dictations_company_id_created_at"), table_name="dictations")
+    op.drop_index(op.f("ix_dictations_company_id"), table_name="dictations")
+    op.drop_index(op.f("ix_dictations_audio_file_id"), table_name="dictations")
+    op.drop_table("dictations")
     op.drop_index(
         "uq_compliance_documents_current_type",
         table_name="compliance_documents",

@@ -8,7 +8,7 @@ from av.container import InputContainer
 from aussitot.dictation.failure import DictationFailedError, DictationFailure
 from aussitot.dictation.speech.types import BYTES_PER_SAMPLE, BYTES_PER_SECOND, SAMPLE_RATE
 
-MAX_AUDIO_BYTES = 20 * 1024 * 1024
+MAX_AUDIO_BYTES = 20_000_000
 MAX_AUDIO_SECONDS = 185
 """The app's cap of 3 minutes, plus 5 seconds of tolerance."""
 DURATION_TOLERANCE_SECONDS = 0.5

@@ -1,0 +1,58 @@
+"""The step from a transcript to a result, which typed text, uploads and streams share."""
+
+from dataclasses import dataclass
+from uuid import UUID
+
+from sqlmodel import Session
+
+from aussitot.clients.service import list_clients
+from aussitot.companies.models import Company
+from aussitot.dictation.client_matching import ParsedName, find_client_id
+from aussitot.dictation.schemas import DictationResult
+from aussitot.dictation.speech.types import RecognitionHints
+from aussitot.dictation.structuring.types import LibraryEntry, Structurer, StructuringContext
+from aussitot.dictation.transcript import Transcript
+from aussitot.library.service import list_library_items
+
+MAX_HINT_COUNT = 300
+"""More library labels or client names would outweigh the rest of the phrase list."""
+
+
+@dataclass(frozen=True)
+class TranscriptAnalyzer:
+    """Holds a copy of the company's data, so it needs no database connection."""
+
+    structurer: Structurer
+    structuring_context: StructuringContext
+    client_names: dict[UUID, ParsedName]
+    recognition_hints: RecognitionHints
+
+    def analyze_transcript(self, transcript: Transcript) -> DictationResult:
+        quote = self.structurer.structure_transcript(transcript, self.structuring_context)
+        return DictationResult(
+            transcript=quote.display_text,
+            lines=quote.lines,
+            client_name=quote.client_name,
+            client_id=find_client_id(quote.client_name, self.client_names) if quote.client_name else None,
+            discount_percent=quote.discount_percent,
+            deposit_percent=quote.deposit_percent,
+            validity_days=quote.validity_days,
+        )
+
+
+def load_analyzer(session: Session, company: Company, structurer: Structurer) -> TranscriptAnalyzer:
+    library = tuple(
+        LibraryEntry(item.id, item.label, item.unit, item.unit_price_ht, item.vat_rate, item.kind)
+        for item in list_library_items(session, company.id)
+    )
+    clients = sorted(list_clients(session, company.id), key=lambda client: client.created_at, reverse=True)
+    return TranscriptAnalyzer(
+        structurer=structurer,
+        structuring_context=StructuringContext(company.trade, company.default_vat_rate, company.vat_exempt, library),
+        client_names={client.id: ParsedName.from_text(client.name) for client in clients},
+        recognition_hints=RecognitionHints(
+            trade=company.trade,
+            library_labels=tuple(entry.label for entry in library[:MAX_HINT_COUNT]),
+            client_names=tuple(client.name for client in clients[:MAX_HINT_COUNT]),
+        ),
+    )
