@@ -27,6 +27,37 @@ class ErrorCode(StrEnum):
     COMPANY_NOT_FOUND = auto()
     COMPANY_EXISTS = auto()
 
+    CLIENT_IN_USE = auto()
+    CLIENT_REQUIRED = auto()
+    CLIENT_PHONE_REQUIRED = auto()
+    CLIENT_EMAIL_REQUIRED = auto()
+    CLIENT_VAT_NUMBER_REQUIRED = auto()
+    BUSINESS_CLIENT_REQUIRED = auto()
+
+    REVISION_CONFLICT = auto()
+    LINES_REQUIRED = auto()
+    IDENTITY_REQUIRED = auto()
+    TOTAL_TOO_LARGE = auto()
+    QUOTE_LOCKED = auto()
+    QUOTE_NOT_SENT = auto()
+    QUOTE_NOT_SIGNED = auto()
+    QUOTE_ALREADY_SIGNED = auto()
+    QUOTE_ALREADY_INVOICED = auto()
+    QUOTE_REFUSED = auto()
+    QUOTE_EXPIRED = auto()
+    QUOTE_SUPERSEDED = auto()
+    QUOTE_WITHDRAWN = auto()
+
+    IBAN_REQUIRED = auto()
+    DATE_IN_FUTURE = auto()
+    DEPOSIT_NOT_REQUESTED = auto()
+    DEPOSIT_TOO_EARLY = auto()
+    DEPOSIT_ALREADY_INVOICED = auto()
+    CREDIT_EXCEEDS_INVOICE = auto()
+    INVOICE_NOT_CREDITABLE = auto()
+    INVOICE_NOT_PAYABLE = auto()
+    REMINDER_NOT_RETRYABLE = auto()
+
 
 class ApiError(Exception):
     status_code: ClassVar[HTTPStatus]

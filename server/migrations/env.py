@@ -23,8 +23,8 @@ def is_application_object(name: str | None, object_type: str, _parent_names: obj
 
 
 def render_column_type(item_type: str, item: object, _context: AutogenContext) -> str | Literal[False]:
-    """Write SQLModel's column types as the SQLAlchemy types under them, so that migrations outlive its internals."""
-    if item_type == "type" and isinstance(item, TypeDecorator) and type(item).__module__.startswith("sqlmodel"):
+    """Write decorated column types as the SQLAlchemy types under them, so that migrations outlive the decorators."""
+    if item_type == "type" and isinstance(item, TypeDecorator):
         return f"sa.{item.impl!r}"
     return False
 

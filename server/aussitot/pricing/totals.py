@@ -2,7 +2,7 @@
 
 from collections import defaultdict
 from collections.abc import Iterable
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from decimal import Decimal
 from typing import Protocol
 
@@ -63,6 +63,13 @@ def compute_totals(lines: Iterable[PricedLine], vat_regime: VatRegime, discount_
         compute_vat_subtotal(rate, gross_bases[rate] - discounts[rate], vat_regime) for rate in sorted(gross_bases)
     )
     return Totals(vat_breakdown, discount_ht=sum(discounts.values()))
+
+
+def apply_vat_regime(totals: Totals, vat_regime: VatRegime) -> Totals:
+    """Return `totals` without VAT if `vat_regime` charges none."""
+    if vat_regime is VatRegime.STANDARD:
+        return totals
+    return replace(totals, vat_breakdown=tuple(replace(subtotal, vat=0) for subtotal in totals.vat_breakdown))
 
 
 def compute_deposit(totals: Totals, vat_regime: VatRegime, deposit_percent: Decimal) -> Totals:

@@ -299,9 +299,432 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_dictations_company_id_created_at"), "dictations", ["company_id", "created_at"], unique=False
     )
+    op.create_table(
+        "quotes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "draft",
+                "sent",
+                "viewed",
+                "signed",
+                "refused",
+                "expired",
+                "invoiced",
+                name="quotestatus",
+                native_enum=False,
+                create_constraint=True,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("revision", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("viewed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("signed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "signature_mode",
+            sa.Enum(
+                "device", "remote", "paper", name="signaturemode", native_enum=False, create_constraint=True, length=40
+            ),
+            nullable=True,
+        ),
+        sa.Column("refused_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("refusal_reason", sa.String(), nullable=False),
+        sa.Column("withdrawn_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("revoked_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("superseded_by_id", sa.Uuid(), nullable=True),
+        sa.Column("has_unseen_answer", sa.Boolean(), nullable=False),
+        sa.Column("total_ttc", sa.BigInteger(), nullable=False),
+        sa.Column("totals", sa.JSON(none_as_null=True), nullable=False),
+        sa.Column("first_labels", sa.ARRAY(sa.String()), nullable=False),
+        sa.Column("search_text", sa.String(), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=True),
+        sa.Column("dictated_client_name", sa.String(), nullable=True),
+        sa.Column("title", sa.String(), nullable=False),
+        sa.Column("site_address", sa.String(), nullable=False),
+        sa.Column("work_start", sa.String(), nullable=False),
+        sa.Column("work_duration", sa.String(), nullable=False),
+        sa.Column("waste_management", sa.String(), nullable=False),
+        sa.Column("urgent_repair", sa.Boolean(), nullable=False),
+        sa.Column("validity_days", sa.Integer(), nullable=False),
+        sa.Column("conditions", sa.String(), nullable=False),
+        sa.Column("discount_percent", sa.Numeric(precision=5, scale=2), nullable=False),
+        sa.Column("deposit_percent", sa.Numeric(precision=5, scale=2), nullable=False),
+        sa.Column("reverse_charge", sa.Boolean(), nullable=False),
+        sa.Column("number", sa.String(), nullable=True),
+        sa.Column("issue_date", sa.Date(), nullable=True),
+        sa.Column("valid_until", sa.Date(), nullable=True),
+        sa.Column(
+            "vat_regime",
+            sa.Enum(
+                "standard",
+                "exempt",
+                "reverse_charge",
+                name="vatregime",
+                native_enum=False,
+                create_constraint=True,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("sign_link_token", sa.String(), nullable=True),
+        sa.Column("company_snapshot", sa.JSON(none_as_null=True), nullable=True),
+        sa.Column("client_snapshot", sa.JSON(none_as_null=True), nullable=True),
+        sa.Column("attachment_ids", sa.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("pdf_file_id", sa.Uuid(), nullable=True),
+        sa.Column("page_count", sa.Integer(), nullable=True),
+        sa.Column("signed_pdf_file_id", sa.Uuid(), nullable=True),
+        sa.Column("signed_page_count", sa.Integer(), nullable=True),
+        sa.CheckConstraint("(status = 'draft') = (number IS NULL)", name=op.f("ck_quotes_number")),
+        sa.ForeignKeyConstraint(["client_id"], ["clients.id"], name=op.f("fk_quotes_client_id"), ondelete="SET NULL"),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_quotes_company_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["pdf_file_id"], ["files.id"], name=op.f("fk_quotes_pdf_file_id"), ondelete="CASCADE"),
+        sa.ForeignKeyConstraint(
+            ["signed_pdf_file_id"], ["files.id"], name=op.f("fk_quotes_signed_pdf_file_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["superseded_by_id"], ["quotes.id"], name=op.f("fk_quotes_superseded_by_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_quotes")),
+        sa.UniqueConstraint("company_id", "number", name=op.f("uq_quotes_company_id_number")),
+        sa.UniqueConstraint("sign_link_token", name=op.f("uq_quotes_sign_link_token")),
+    )
+    op.create_index(
+        op.f("ix_quotes_client_id_updated_at_id"), "quotes", ["client_id", "updated_at", "id"], unique=False
+    )
+    op.create_index(op.f("ix_quotes_company_id"), "quotes", ["company_id"], unique=False)
+    op.create_index(
+        op.f("ix_quotes_company_id_status_updated_at_id"),
+        "quotes",
+        ["company_id", "status", "updated_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_quotes_company_id_updated_at_id"), "quotes", ["company_id", "updated_at", "id"], unique=False
+    )
+    op.create_index(op.f("ix_quotes_pdf_file_id"), "quotes", ["pdf_file_id"], unique=False)
+    op.create_index(op.f("ix_quotes_signed_pdf_file_id"), "quotes", ["signed_pdf_file_id"], unique=False)
+    op.create_index(op.f("ix_quotes_superseded_by_id"), "quotes", ["superseded_by_id"], unique=False)
+    op.create_index(
+        op.f("ix_quotes_valid_until"),
+        "quotes",
+        ["valid_until"],
+        unique=False,
+        postgresql_where=sa.text("status IN ('sent', 'viewed')"),
+    )
+    op.create_table(
+        "invoices",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "final",
+                "deposit",
+                "credit_note",
+                name="invoicekind",
+                native_enum=False,
+                create_constraint=True,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "draft",
+                "sent",
+                "overdue",
+                "paid",
+                "cancelled",
+                name="invoicestatus",
+                native_enum=False,
+                create_constraint=True,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("quote_id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=False),
+        sa.Column("credited_invoice_id", sa.Uuid(), nullable=True),
+        sa.Column("credit_reason", sa.String(), nullable=False),
+        sa.Column("number", sa.String(), nullable=False),
+        sa.Column("issue_date", sa.Date(), nullable=False),
+        sa.Column("due_date", sa.Date(), nullable=True),
+        sa.Column("completed_on", sa.Date(), nullable=True),
+        sa.Column(
+            "vat_regime",
+            sa.Enum(
+                "standard",
+                "exempt",
+                "reverse_charge",
+                name="vatregime",
+                native_enum=False,
+                create_constraint=True,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("total_ttc", sa.BigInteger(), nullable=False),
+        sa.Column("credited_ttc", sa.BigInteger(), nullable=False),
+        sa.Column("totals", sa.JSON(none_as_null=True), nullable=False),
+        sa.Column("search_text", sa.String(), nullable=False),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("paid_at", sa.Date(), nullable=True),
+        sa.Column(
+            "payment_method",
+            sa.Enum(
+                "transfer",
+                "cheque",
+                "cash",
+                "card",
+                name="paymentmethod",
+                native_enum=False,
+                create_constraint=True,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("reminders_paused", sa.Boolean(), nullable=False),
+        sa.Column("company_snapshot", sa.JSON(none_as_null=True), nullable=False),
+        sa.Column("client_snapshot", sa.JSON(none_as_null=True), nullable=False),
+        sa.Column("attachment_ids", sa.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("pdf_file_id", sa.Uuid(), nullable=False),
+        sa.Column("page_count", sa.Integer(), nullable=False),
+        sa.CheckConstraint("credited_ttc BETWEEN 0 AND GREATEST(total_ttc, 0)", name=op.f("ck_invoices_credited_ttc")),
+        sa.ForeignKeyConstraint(["client_id"], ["clients.id"], name=op.f("fk_invoices_client_id"), ondelete="CASCADE"),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_invoices_company_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["credited_invoice_id"], ["invoices.id"], name=op.f("fk_invoices_credited_invoice_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["pdf_file_id"], ["files.id"], name=op.f("fk_invoices_pdf_file_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["quote_id"], ["quotes.id"], name=op.f("fk_invoices_quote_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_invoices")),
+        sa.UniqueConstraint("company_id", "number", name=op.f("uq_invoices_company_id_number")),
+    )
+    op.create_index(
+        op.f("ix_invoices_client_id_created_at_id"), "invoices", ["client_id", "created_at", "id"], unique=False
+    )
+    op.create_index(op.f("ix_invoices_company_id"), "invoices", ["company_id"], unique=False)
+    op.create_index(
+        op.f("ix_invoices_company_id_created_at_id"), "invoices", ["company_id", "created_at", "id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_invoices_company_id_status_created_at_id"),
+        "invoices",
+        ["company_id", "status", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_invoices_credited_invoice_id"), "invoices", ["credited_invoice_id"], unique=False)
+    op.create_index(
+        op.f("ix_invoices_due_date"),
+        "invoices",
+        ["due_date"],
+        unique=False,
+        postgresql_where=sa.text("status IN ('draft', 'sent')"),
+    )
+    op.create_index(op.f("ix_invoices_pdf_file_id"), "invoices", ["pdf_file_id"], unique=False)
+    op.create_index(op.f("ix_invoices_quote_id"), "invoices", ["quote_id"], unique=False)
+    op.create_index(
+        op.f("ix_invoices_quote_id_kind"),
+        "invoices",
+        ["quote_id", "kind"],
+        unique=True,
+        postgresql_where=sa.text("kind <> 'credit_note'"),
+    )
+    op.create_table(
+        "quote_lines",
+        sa.Column("quote_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("label", sa.String(), nullable=False),
+        sa.Column("qty", sa.Numeric(precision=8, scale=3), nullable=False),
+        sa.Column(
+            "unit",
+            sa.Enum(
+                "u",
+                "m²",
+                "ml",
+                "m³",
+                "h",
+                "j",
+                "forfait",
+                name="unit",
+                native_enum=False,
+                create_constraint=True,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("unit_price_ht", sa.BigInteger(), nullable=False),
+        sa.Column("vat_rate", sa.Numeric(precision=3, scale=1), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("labour", "supply", name="linekind", native_enum=False, create_constraint=True, length=40),
+            nullable=False,
+        ),
+        sa.Column("source_text", sa.String(), nullable=True),
+        sa.Column(
+            "review_reason",
+            sa.Enum(
+                "missing_price",
+                "missing_quantity",
+                "uncertain_number",
+                "uncertain_library_match",
+                "unused_number",
+                name="reviewreason",
+                native_enum=False,
+                create_constraint=True,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("library_item_id", sa.Uuid(), nullable=True),
+        sa.Column("dictation_id", sa.Uuid(), nullable=True),
+        sa.CheckConstraint("qty > 0", name=op.f("ck_quote_lines_qty")),
+        sa.CheckConstraint("unit_price_ht >= 0", name=op.f("ck_quote_lines_unit_price_ht")),
+        sa.ForeignKeyConstraint(["quote_id"], ["quotes.id"], name=op.f("fk_quote_lines_quote_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("quote_id", "id", name=op.f("pk_quote_lines")),
+    )
+    op.create_table(
+        "deliveries",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("quote_id", sa.Uuid(), nullable=True),
+        sa.Column("invoice_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "channel",
+            sa.Enum(
+                "sms", "email", "share", name="deliverychannel", native_enum=False, create_constraint=True, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("recipient", sa.String(), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "pending",
+                "sent",
+                "failed",
+                "cancelled",
+                name="deliverystate",
+                native_enum=False,
+                create_constraint=True,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("(quote_id IS NULL) <> (invoice_id IS NULL)", name=op.f("ck_deliveries_document")),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_deliveries_company_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["invoice_id"], ["invoices.id"], name=op.f("fk_deliveries_invoice_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["quote_id"], ["quotes.id"], name=op.f("fk_deliveries_quote_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_deliveries")),
+    )
+    op.create_index(op.f("ix_deliveries_company_id"), "deliveries", ["company_id"], unique=False)
+    op.create_index(
+        op.f("ix_deliveries_company_id_created_at"), "deliveries", ["company_id", "created_at"], unique=False
+    )
+    op.create_index(op.f("ix_deliveries_invoice_id"), "deliveries", ["invoice_id"], unique=False)
+    op.create_index(op.f("ix_deliveries_quote_id"), "deliveries", ["quote_id"], unique=False)
+    op.create_table(
+        "reminders",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("invoice_id", sa.Uuid(), nullable=False),
+        sa.Column("level", sa.Integer(), nullable=False),
+        sa.Column("scheduled_for", sa.Date(), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "scheduled",
+                "sent",
+                "failed",
+                "cancelled",
+                name="reminderstate",
+                native_enum=False,
+                create_constraint=True,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("is_queued", sa.Boolean(), nullable=False),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_reminders_company_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["invoice_id"], ["invoices.id"], name=op.f("fk_reminders_invoice_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_reminders")),
+        sa.UniqueConstraint("invoice_id", "level", name=op.f("uq_reminders_invoice_id_level")),
+    )
+    op.create_index(op.f("ix_reminders_company_id"), "reminders", ["company_id"], unique=False)
+    op.create_index(
+        op.f("ix_reminders_scheduled_for_id"),
+        "reminders",
+        ["scheduled_for", "id"],
+        unique=False,
+        postgresql_where=sa.text("state = 'scheduled' AND NOT is_queued"),
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(
+        op.f("ix_reminders_scheduled_for_id"),
+        table_name="reminders",
+        postgresql_where=sa.text("state = 'scheduled' AND NOT is_queued"),
+    )
+    op.drop_index(op.f("ix_reminders_company_id"), table_name="reminders")
+    op.drop_table("reminders")
+    op.drop_index(op.f("ix_deliveries_quote_id"), table_name="deliveries")
+    op.drop_index(op.f("ix_deliveries_invoice_id"), table_name="deliveries")
+    op.drop_index(op.f("ix_deliveries_company_id_created_at"), table_name="deliveries")
+    op.drop_index(op.f("ix_deliveries_company_id"), table_name="deliveries")
+    op.drop_table("deliveries")
+    op.drop_table("quote_lines")
+    op.drop_index(
+        op.f("ix_invoices_quote_id_kind"), table_name="invoices", postgresql_where=sa.text("kind <> 'credit_note'")
+    )
+    op.drop_index(op.f("ix_invoices_quote_id"), table_name="invoices")
+    op.drop_index(op.f("ix_invoices_pdf_file_id"), table_name="invoices")
+    op.drop_index(
+        op.f("ix_invoices_due_date"), table_name="invoices", postgresql_where=sa.text("status IN ('draft', 'sent')")
+    )
+    op.drop_index(op.f("ix_invoices_credited_invoice_id"), table_name="invoices")
+    op.drop_index(op.f("ix_invoices_company_id_status_created_at_id"), table_name="invoices")
+    op.drop_index(op.f("ix_invoices_company_id_created_at_id"), table_name="invoices")
+    op.drop_index(op.f("ix_invoices_company_id"), table_name="invoices")
+    op.drop_index(op.f("ix_invoices_client_id_created_at_id"), table_name="invoices")
+    op.drop_table("invoices")
+    op.drop_index(
+        op.f("ix_quotes_valid_until"), table_name="quotes", postgresql_where=sa.text("status IN ('sent', 'viewed')")
+    )
+    op.drop_index(op.f("ix_quotes_superseded_by_id"), table_name="quotes")
+    op.drop_index(op.f("ix_quotes_signed_pdf_file_id"), table_name="quotes")
+    op.drop_index(op.f("ix_quotes_pdf_file_id"), table_name="quotes")
+    op.drop_index(op.f("ix_quotes_company_id_updated_at_id"), table_name="quotes")
+    op.drop_index(op.f("ix_quotes_company_id_status_updated_at_id"), table_name="quotes")
+    op.drop_index(op.f("ix_quotes_company_id"), table_name="quotes")
+    op.drop_index(op.f("ix_quotes_client_id_updated_at_id"), table_name="quotes")
+    op.drop_table("quotes")
     op.drop_index(op.f("ix_dictations_company_id_created_at"), table_name="dictations")
     op.drop_index(op.f("ix_dictations_company_id"), table_name="dictations")
     op.drop_index(op.f("ix_dictations_audio_file_id"), table_name="dictations")
