@@ -6,9 +6,9 @@ from sqlmodel import ARRAY, BigInteger, CheckConstraint, Column, Field, Index, U
 
 from aussitot.database import create_enum_type
 from aussitot.json_column import create_json_type
+from aussitot.pdf.types import Issuer, Recipient
 from aussitot.pricing.totals import Totals
 from aussitot.pricing.types import VatRegime
-from aussitot.quotes.snapshots import ClientSnapshot, CompanySnapshot
 from aussitot.records import CompanyRecord
 
 
@@ -79,8 +79,8 @@ class Invoice(CompanyRecord, table=True):
     payment_method: PaymentMethod | None = Field(default=None, sa_type=create_enum_type(PaymentMethod))
     reminders_paused: bool = False
 
-    company_snapshot: CompanySnapshot = Field(sa_type=create_json_type(CompanySnapshot))
-    client_snapshot: ClientSnapshot = Field(sa_type=create_json_type(ClientSnapshot))
+    issuer: Issuer = Field(sa_type=create_json_type(Issuer))
+    recipient: Recipient = Field(sa_type=create_json_type(Recipient))
     attachment_ids: list[UUID] = Field(sa_column=Column(ARRAY(Uuid), nullable=False))
     """Ids of `ComplianceDocument` rows."""
     pdf_file_id: UUID = Field(foreign_key="files.id", ondelete="CASCADE", index=True)

@@ -17,13 +17,12 @@ from sqlmodel import (
     text,
 )
 
-from aussitot.clients.models import ClientKind
 from aussitot.companies.models import Company
 from aussitot.database import Table, create_enum_type
 from aussitot.json_column import create_json_type
+from aussitot.pdf.types import Issuer, Recipient
 from aussitot.pricing.totals import Totals, apply_vat_regime, compute_line_total
 from aussitot.pricing.types import LineKind, ReviewReason, Unit, VatRegime
-from aussitot.quotes.snapshots import ClientSnapshot, CompanySnapshot
 from aussitot.records import CompanyRecord
 
 
@@ -65,6 +64,7 @@ class Quote(CompanyRecord, table=True):
     viewed_at: datetime | None = None
     signed_at: datetime | None = None
     signature_mode: SignatureMode | None = Field(default=None, sa_type=create_enum_type(SignatureMode))
+    signer_name: str | None = None
     refused_at: datetime | None = None
     refusal_reason: str = ""
     withdrawn_at: datetime | None = None
@@ -99,8 +99,8 @@ class Quote(CompanyRecord, table=True):
     valid_until: date | None = None
     vat_regime: VatRegime | None = Field(default=None, sa_type=create_enum_type(VatRegime))
     sign_link_token: str | None = Field(default=None, unique=True)
-    company_snapshot: CompanySnapshot | None = Field(default=None, sa_type=create_json_type(CompanySnapshot))
-    client_snapshot: ClientSnapshot | None = Field(default=None, sa_type=create_json_type(ClientSnapshot))
+    issuer: Issuer | None = Field(default=None, sa_type=create_json_type(Issuer))
+    recipient: Recipient | None = Field(default=None, sa_type=create_json_type(Recipient))
     attachment_ids: list[UUID] = Field(default_factory=list, sa_column=Column(ARRAY(Uuid), nullable=False))
     """Ids of `ComplianceDocument` rows."""
     pdf_file_id: UUID | None = Field(default=None, foreign_key="files.id", ondelete="CASCADE", index=True)
@@ -113,7 +113,7 @@ class Quote(CompanyRecord, table=True):
     @property
     def has_withdrawal_right(self) -> bool:
         """Whether the quote was issued to a consumer for work other than an urgent repair."""
-        is_consumer = self.client_snapshot is not None and self.client_snapshot.kind is ClientKind.PERSON
+        is_consumer = self.recipient is not None and not self.recipient.is_business
         return is_consumer and not self.urgent_repair
 
     def get_vat_regime(self, company: Company) -> VatRegime:
