@@ -1,13 +1,14 @@
 import { render } from '@testing-library/react-native';
-import type { ReactElement, ReactNode } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 
-import { ServicesProvider } from '@/services';
+import { AppProviders } from '@/App';
 
 import { createTestServices } from './services';
 
+/** Renders a component that needs no account, inside the app's providers. */
 export async function renderWithServices(element: ReactElement, services = createTestServices()) {
-  function Providers({ children }: { children: ReactNode }) {
-    return <ServicesProvider services={services}>{children}</ServicesProvider>;
+  function Providers({ children }: PropsWithChildren) {
+    return <AppProviders services={services}>{children}</AppProviders>;
   }
 
   return { ...(await render(element, { wrapper: Providers })), services };

@@ -1,1 +1,55 @@
-export const errors = {} as const;
+import type { ApiErrorCode } from '@/api/errors';
+
+const UNKNOWN = 'Un problème est survenu. Réessayez dans un instant.';
+const UNAVAILABLE = 'Le service est momentanément indisponible. Réessayez dans un instant.';
+const REQUIRED = 'Ce champ est obligatoire.';
+const TOO_SMALL = 'Ce nombre est trop petit.';
+const TOO_LARGE = 'Ce nombre est trop grand.';
+
+const codes = {
+  network_error: 'Connexion requise. Vérifiez votre réseau, puis réessayez.',
+  unexpected_response: UNAVAILABLE,
+  internal_error: UNKNOWN,
+  service_unavailable: UNAVAILABLE,
+  invalid_request: 'Cette action n’a pas abouti. Mettez l’application à jour, puis réessayez.',
+  validation_failed: 'Une information n’est pas valide. Vérifiez votre saisie.',
+  not_found: 'Cet élément n’existe plus.',
+  duplicate_id: 'Cet élément existe déjà.',
+  idempotency_key_reused: UNKNOWN,
+  daily_limit_reached: 'Vous avez atteint la limite du jour. Réessayez demain.',
+  file_too_large: 'Ce fichier est trop volumineux.',
+  image_too_large: 'Cette image est trop grande. Choisissez-en une plus petite.',
+  unsupported_file: 'Ce fichier est illisible ou son format n’est pas accepté.',
+  invalid_session: 'Votre session a expiré. Reconnectez-vous : votre travail est conservé.',
+  invalid_identity_token: 'La connexion a été refusée. Réessayez, ou choisissez un autre compte.',
+  subscription_required: 'Passez à Pro pour continuer. Votre travail est conservé.',
+  company_not_found: 'Renseignez d’abord votre entreprise.',
+  company_exists: 'Votre entreprise est déjà enregistrée.',
+} as const satisfies Partial<Record<ApiErrorCode, string>>;
+
+/** Keyed by Pydantic's error types and the server's own. */
+const fields = {
+  missing: REQUIRED,
+  string_too_short: REQUIRED,
+  string_too_long: 'Ce texte est trop long.',
+  too_long: 'Cette liste est trop longue.',
+  greater_than: TOO_SMALL,
+  greater_than_equal: TOO_SMALL,
+  less_than: TOO_LARGE,
+  less_than_equal: TOO_LARGE,
+  decimal_max_places: 'Ce nombre a trop de chiffres après la virgule.',
+  invalid_character: 'Ce texte contient un caractère qui n’est pas accepté.',
+  invalid_checksum: 'Ce numéro comporte une erreur. Vérifiez chaque chiffre.',
+  invalid_format: 'Ce numéro n’a pas la bonne longueur ou le bon format.',
+  invalid_phone: 'Ce numéro de téléphone n’est pas valide.',
+  invalid_email: 'Cette adresse e-mail n’est pas valide.',
+  invalid_vat_rate: 'Choisissez un taux de TVA de 5,5 %, 10 % ou 20 %.',
+} as const;
+
+export const errors = {
+  unknown: UNKNOWN,
+  invalidField: 'Cette valeur n’est pas valide.',
+  storageUnreadable: 'Les données de ce téléphone n’ont pas pu être lues. Rien n’a été effacé.',
+  codes,
+  fields,
+} as const;

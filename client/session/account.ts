@@ -1,0 +1,61 @@
+import type { QueryClient } from '@tanstack/react-query';
+
+import { createApiClient, type ApiClient } from '@/api/client';
+import { createQueryClient } from '@/api/queryClient';
+import { createQueryPersistence } from '@/api/queryPersistence';
+import type { Services, Unsubscribe } from '@/services';
+
+import { createAccountStorage, hasAccountData } from './accountStorage';
+
+/** Everything that belongs to the signed-in user. Nothing in it is shared with another account. */
+export interface Account {
+  userId: string;
+  sessionToken: string;
+  api: ApiClient;
+  queryClient: QueryClient;
+  startSync(): void;
+  stopSync(): Promise<void>;
+  deleteLocalData(): Promise<void>;
+}
+
+/** Reads the JWT's subject without verifying it: it only selects the local data to open. */
+function readUserId(sessionToken: string): string {
+  const payload = (sessionToken.split('.')[1] ?? '').replaceAll('-', '+').replaceAll('_', '/');
+  const claims: { sub: string } = JSON.parse(atob(payload.padEnd(Math.ceil(payload.length / 4) * 4, '=')));
+  return claims.sub;
+}
+
+/** Restores the account's local data. It makes no request, so it works offline. */
+export async function openAccount(
+  services: Services,
+  sessionToken: string,
+  onUnauthorized: () => void,
+): Promise<Account> {
+  const userId = readUserId(sessionToken);
+  const storage = createAccountStorage(services.storage, userId);
+  const api = createApiClient(services, { sessionToken, onUnauthorized });
+  const queryClient = createQueryClient();
+  const queryPersistence = createQueryPersistence(queryClient, storage);
+  await queryPersistence.restoreQueries();
+  let subscriptions: Unsubscribe[] = [];
+
+  return {
+    userId,
+    sessionToken,
+    api,
+    queryClient,
+    startSync() {
+      subscriptions = [queryPersistence.persistChanges()];
+    },
+    async stopSync() {
+      subscriptions.splice(0).forEach((unsubscribe) => unsubscribe());
+    },
+    async deleteLocalData() {
+      await storage.multiRemove(await storage.getAllKeys());
+      // An account whose session expired may still have recordings to upload.
+      if (!(await hasAccountData(services.storage))) {
+        await services.files.clearFiles();
+      }
+    },
+  };
+}

@@ -1,0 +1,2 @@
+export { useCompany } from './queries';
+export { SessionProvider, useAccount, useApi, useSession } from './SessionProvider';
