@@ -10,6 +10,7 @@ from aussitot.api.health import router as health_router
 from aussitot.api.request_log import RequestLogMiddleware
 from aussitot.auth.idempotency import RequestReplay, send_stored_response
 from aussitot.auth.router import router as auth_router
+from aussitot.billing.router import router as billing_router
 from aussitot.clients.router import router as clients_router
 from aussitot.companies.router import router as companies_router
 from aussitot.config import Settings
@@ -24,6 +25,7 @@ DEFAULT_MAX_BODY_BYTES = 4_000_000
 ROUTERS = (
     health_router,
     auth_router,
+    billing_router,
     companies_router,
     clients_router,
     library_router,

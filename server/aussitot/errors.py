@@ -23,9 +23,12 @@ class ErrorCode(StrEnum):
     INVALID_IDENTITY_TOKEN = auto()
 
     SUBSCRIPTION_REQUIRED = auto()
+    INVALID_PURCHASE = auto()
+    PURCHASE_INACTIVE = auto()
 
     COMPANY_NOT_FOUND = auto()
     COMPANY_EXISTS = auto()
+    NUMBERING_STARTED = auto()
 
     CLIENT_IN_USE = auto()
     CLIENT_REQUIRED = auto()

@@ -1,6 +1,7 @@
 from dataclasses import dataclass
 
 from aussitot.auth.identity import IdentityVerifier
+from aussitot.billing.purchases import PurchaseVerifier
 from aussitot.clock import Clock
 from aussitot.messaging.types import EmailSender, PushSender, SmsSender
 
@@ -11,6 +12,7 @@ class Services:
 
     clock: Clock
     identity_verifier: IdentityVerifier
+    purchase_verifier: PurchaseVerifier
     email_sender: EmailSender
     sms_sender: SmsSender
     push_sender: PushSender

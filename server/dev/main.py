@@ -25,6 +25,7 @@ from dev.clock import OffsetClock
 from dev.database import get_database_url, open_temporary_database, prepare_database
 from dev.identity import TOKEN_PREFIX, DevIdentityVerifier
 from dev.messaging import MessageLog
+from dev.purchases import DevPurchaseVerifier
 from dev.router import create_dev_router
 
 SESSION_SECRET = "development-secret-that-protects-nothing"
@@ -62,6 +63,7 @@ async def serve_application(database_url: str, port: int, is_lan_enabled: bool) 
     services = Services(
         clock=clock,
         identity_verifier=DevIdentityVerifier(),
+        purchase_verifier=DevPurchaseVerifier(clock),
         email_sender=SmtpEmailSender(message_log.smtp_sink.settings),
         sms_sender=message_log.sms_sender,
         push_sender=message_log.push_sender,

@@ -14,6 +14,7 @@ from aussitot.services import Services
 from dev.database import open_temporary_database
 from dev.identity import DevIdentityVerifier
 from dev.messaging import RecordingPushSender, RecordingSmsSender
+from dev.purchases import DevPurchaseVerifier
 from dev.smtp_sink import SmtpSink
 from tests.factories.requests import post_json
 from tests.fakes.clock import FakeClock
@@ -72,6 +73,7 @@ def services(clock, smtp_sink, sms_sender, push_sender):
     return Services(
         clock=clock,
         identity_verifier=DevIdentityVerifier(),
+        purchase_verifier=DevPurchaseVerifier(clock),
         email_sender=SmtpEmailSender(smtp_sink.settings),
         sms_sender=sms_sender,
         push_sender=push_sender,

@@ -5,6 +5,7 @@ from typing import Annotated
 
 from pydantic import AfterValidator, Field
 from pydantic_core import PydanticCustomError
+from stdnum import bic, iban
 from stdnum.eu import vat
 from stdnum.exceptions import InvalidChecksum, ValidationError
 from stdnum.fr import siren, siret
@@ -37,4 +38,7 @@ def validate_siren(value: str) -> str:
 
 OptionalIdentifier = Annotated[str | None, Field(max_length=60)]
 OptionalSiren = Annotated[OptionalIdentifier, create_identifier_validator(validate_siren)]
+OptionalSiret = Annotated[OptionalIdentifier, create_identifier_validator(siret.validate)]
+OptionalIban = Annotated[OptionalIdentifier, create_identifier_validator(iban.validate)]
+OptionalBic = Annotated[OptionalIdentifier, create_identifier_validator(bic.validate)]
 OptionalVatNumber = Annotated[OptionalIdentifier, create_identifier_validator(vat.validate)]

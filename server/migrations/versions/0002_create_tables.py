@@ -103,6 +103,27 @@ def upgrade() -> None:
         sa.UniqueConstraint("owner_user_id", name=op.f("uq_companies_owner_user_id")),
     )
     op.create_table(
+        "entitlements",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "store",
+            sa.Enum("apple", "google", name="store", native_enum=False, create_constraint=True, length=40),
+            nullable=False,
+        ),
+        sa.Column("purchase_id", sa.String(), nullable=False),
+        sa.Column(
+            "plan",
+            sa.Enum("monthly", "yearly", name="plan", native_enum=False, create_constraint=True, length=40),
+            nullable=False,
+        ),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("is_active", sa.Boolean(), nullable=False),
+        sa.Column("next_check_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_entitlements_user_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_entitlements")),
+        sa.UniqueConstraint("store", "purchase_id", name=op.f("uq_entitlements_store_purchase_id")),
+    )
+    op.create_table(
         "idempotency_records",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("key", sa.String(), nullable=False),
@@ -750,5 +771,6 @@ def downgrade() -> None:
     op.drop_table("user_sessions")
     op.drop_index(op.f("ix_idempotency_records_expires_at"), table_name="idempotency_records")
     op.drop_table("idempotency_records")
+    op.drop_table("entitlements")
     op.drop_table("companies")
     op.drop_table("users")
