@@ -1,0 +1,149 @@
+"""Retags the words whose meaning depends on their neighbours."""
+
+from collections.abc import Sequence
+from dataclasses import replace
+from decimal import Decimal
+
+from aussitot.dictation.structuring.chunks import LINK_TAGS, Chunk, Cursor, RuleTable, Tag, apply_rules
+from aussitot.dictation.structuring.vocabulary.tables import (
+    ACTION_NOUNS_BY_VERB,
+    COLLECTIVE_NUMBERS,
+    LINE_NOUNS,
+    ORDINALS,
+)
+from aussitot.dictation.structuring.vocabulary.words import (
+    DEFINITE_ARTICLES,
+    INDEFINITE_ARTICLES,
+    OF_PREPOSITIONS,
+    is_trade_term,
+)
+
+OBJECT_PRONOUNS = frozenset({*DEFINITE_ARTICLES, "lui", "leur", "me", "m'", "te", "se", "s'", "ne", "n'", "en", "y"})
+WORKER_SUBJECTS = frozenset({"je", "j'", "on", "nous", "j' en", "on en"})
+APPROXIMATION_ADJECTIVES = ("bon", "bons", "bonne", "bonnes", "petit", "petite", "petites", "gros", "grosse", "grosses")
+
+
+def disambiguate_chunks(chunks: Sequence[Chunk]) -> list[Chunk]:
+    return _tag_verbs(apply_rules(chunks, RULES))
+
+
+def _tag_verbs(chunks: Sequence[Chunk]) -> list[Chunk]:
+    """The first word after a subject and its object pronouns is a verb, whether or not the vocabulary lists it."""
+    output: list[Chunk] = []
+    subject: Chunk | None = None
+    for chunk in chunks:
+        if subject and chunk.key in OBJECT_PRONOUNS:
+            output.append(replace(chunk, tag=Tag.STOPWORD))
+            continue
+        is_verb = subject is not None and (chunk.tag is Tag.WORD or chunk.text == "a")
+        is_negation = chunk.key == "plus" and bool(output) and output[-1].tag is Tag.STOPWORD
+        if subject and subject.key in WORKER_SUBJECTS and chunk.key in ACTION_NOUNS_BY_VERB:
+            chunk = replace(chunk, tag=Tag.ACTION_VERB)
+        elif is_verb or is_negation:
+            chunk = replace(chunk, tag=Tag.STOPWORD)
+        is_subject = chunk.tag is Tag.SUBJECT or (chunk.tag is Tag.QUANTITY_CUE and chunk.key.endswith(" en"))
+        subject = chunk if is_subject else None
+        output.append(chunk)
+    return output
+
+
+def _accept_spoken_colon(cursor: Cursor) -> None:
+    if cursor.peek().key == "2" and cursor.peek(1).key == "points":
+        cursor.advance(2)
+
+
+def _read_ordinal_heading(cursor: Cursor) -> Chunk | None:
+    """Match "premier poste" and "dernière ligne"."""
+    if cursor.first.key not in ORDINALS or not cursor.accept_key(*LINE_NOUNS):
+        return None
+    _accept_spoken_colon(cursor)
+    return cursor.merge_as(Tag.LINE_BREAK)
+
+
+def _read_numbered_heading(cursor: Cursor) -> Chunk | None:
+    """Match "poste 2" and "ligne numéro 3"."""
+    if cursor.first.key not in LINE_NOUNS - {"point"} or cursor.peek_behind().tag in LINK_TAGS:
+        return None
+    cursor.accept_key("numero", "n")
+    cursor.accept_key("°")
+    if not (cursor.accept_tag(Tag.NUMBER) or cursor.accept_key(*INDEFINITE_ARTICLES)):
+        return None
+    if cursor.peek().tag in (Tag.UNIT, Tag.SPECIFICATION_UNIT, Tag.CURRENCY) or cursor.peek().key == "a":
+        return None
+    _accept_spoken_colon(cursor)
+    return cursor.merge_as(Tag.LINE_BREAK)
+
+
+def _read_list_marker(cursor: Cursor) -> Chunk | None:
+    """Match "1." and "2)" at the start of a typed line, and "1er poste"."""
+    if cursor.peek_behind().key in ("", "\n") and cursor.accept_key(".", ")", "-"):
+        return cursor.merge_as(Tag.LINE_BREAK)
+    is_heading = cursor.accept_key("er", "ere", "e", "eme") and cursor.accept_key(*LINE_NOUNS)
+    return cursor.merge_as(Tag.LINE_BREAK) if is_heading else None
+
+
+def _read_spoken_colon(cursor: Cursor) -> Chunk | None:
+    """Tell the punctuation "deux points" from "verrou 2 points" and "2 points d'eau"."""
+    if cursor.first.key != "2" or not cursor.accept_key("points"):
+        return None
+    is_noun = cursor.peek().tag is Tag.PREPOSITION or cursor.peek_behind().key.startswith(("serrure", "verrou"))
+    return None if is_noun else cursor.merge_as(Tag.COMMA)
+
+
+def _read_spoken_period(cursor: Cursor) -> Chunk | None:
+    previous = cursor.peek_behind()
+    is_noun = previous.tag in LINK_TAGS or previous.key == "1" or cursor.peek().key in OF_PREPOSITIONS
+    return cursor.merge_as(Tag.TRANSITION) if cursor.first.key == "point" and not is_noun else None
+
+
+def _read_collective_number(cursor: Cursor) -> Chunk | None:
+    """Match "une dizaine de" and "une bonne vingtaine"."""
+    cursor.accept_key(*APPROXIMATION_ADJECTIVES)
+    value = COLLECTIVE_NUMBERS.get(cursor.peek().key)
+    if value is None:
+        return None
+    cursor.advance()
+    cursor.accept_key(*OF_PREPOSITIONS)
+    return cursor.merge_as(Tag.NUMBER, Decimal(value))
+
+
+def _read_approximate_number(cursor: Cursor) -> Chunk | None:
+    """Match the number of "3 bonnes heures" and "une grosse journée"."""
+    is_article = cursor.first.key in INDEFINITE_ARTICLES
+    if not (is_article or cursor.first.tag is Tag.NUMBER) or not cursor.accept_key(*APPROXIMATION_ADJECTIVES):
+        return None
+    return cursor.merge_as(Tag.NUMBER, Decimal(1) if is_article else None) if cursor.peek().tag is Tag.UNIT else None
+
+
+def _read_approximation(cursor: Cursor) -> Chunk | None:
+    """Match "dans les" before an amount, where it means "about"."""
+    is_match = cursor.first.key == "dans" and cursor.accept_key("les") and cursor.peek().tag is Tag.NUMBER
+    return cursor.merge_as(Tag.FILLER) if is_match and cursor.peek(1).tag is not Tag.WORD else None
+
+
+def _read_abbreviated_title(cursor: Cursor) -> Chunk | None:
+    """Tell "M. Thibault" from the unit."""
+    if (
+        cursor.first.key != "m"
+        or cursor.peek_behind().tag is Tag.NUMBER
+        or cursor.peek_behind().key in ("/", "le", "du")
+    ):
+        return None
+    cursor.accept_key(".")
+    return cursor.merge_as(Tag.TITLE)
+
+
+def _read_reduction(cursor: Cursor) -> Chunk | None:
+    """Tell the work in "réduction du tilleul" from a discount."""
+    following = cursor.find_next(LINK_TAGS)
+    return cursor.merge_as(Tag.WORD) if following.tag is Tag.WORD and is_trade_term(following.key) else None
+
+
+RULES: RuleTable = {
+    Tag.WORD: (_read_ordinal_heading, _read_numbered_heading, _read_spoken_period),
+    Tag.NUMBER: (_read_list_marker, _read_spoken_colon, _read_approximate_number),
+    Tag.ARTICLE: (_read_collective_number, _read_approximate_number),
+    Tag.PREPOSITION: (_read_approximation,),
+    Tag.UNIT: (_read_abbreviated_title,),
+    Tag.DISCOUNT_CUE: (_read_reduction,),
+}

@@ -1,0 +1,180 @@
+"""Groups chunks into the elements that lines are made of: descriptions and values."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass, replace
+from functools import cached_property
+
+from aussitot.dictation.structuring.chunks import (
+    AMOUNT_TAGS,
+    BOUNDARY_TAGS,
+    CONTENT_TAGS,
+    LINK_TAGS,
+    SENTENCE_BOUNDARY_TAGS,
+    TEXT_EDGE,
+    Chunk,
+    Cursor,
+    RuleTable,
+    Tag,
+    apply_rules,
+)
+from aussitot.dictation.structuring.vocabulary.tables import COMPLEMENT_STEMS, PLACE_STEMS, stem_word
+from aussitot.dictation.structuring.vocabulary.words import (
+    INDEFINITE_ARTICLES,
+    OF_PREPOSITIONS,
+    is_action,
+    is_action_infinitive,
+    is_trade_term,
+)
+
+VALUE_TAGS = AMOUNT_TAGS | {Tag.UNKNOWN_PRICE, Tag.VAT_RATE, Tag.UNUSED_NUMBER}
+CLAUSE_TAGS = frozenset({Tag.SUBJECT, Tag.STOPWORD, Tag.CLIENT_CUE})
+ATTACHED_TAGS = LINK_TAGS | {Tag.FILLER, Tag.WHOLE_QUOTE, Tag.FLAT_RATE}
+
+
+@dataclass(frozen=True, eq=False)
+class Element:
+    """One description, such as "pose de carrelage", or one value."""
+
+    lead: tuple[Chunk, ...]
+    """The function words and cues since the previous element."""
+    chunks: tuple[Chunk, ...]
+    following: Chunk
+    """The next chunk that is not a filler or a comma."""
+
+    @cached_property
+    def head(self) -> Chunk:
+        return self.chunks[0]
+
+    @cached_property
+    def is_description(self) -> bool:
+        return self.head.tag in CONTENT_TAGS
+
+    @cached_property
+    def stems(self) -> tuple[str, ...]:
+        return tuple(stem_word(chunk.key) for chunk in self.chunks if chunk.tag is Tag.WORD)
+
+    @cached_property
+    def names_work(self) -> bool:
+        return any(chunk.tag is Tag.WORD and is_trade_term(chunk.key) for chunk in self.chunks)
+
+    @cached_property
+    def starts_with_action(self) -> bool:
+        return is_action(self.head.key) or self.stems[:1] == ("fournitur",)
+
+    @cached_property
+    def is_place(self) -> bool:
+        return bool(self.stems) and PLACE_STEMS.issuperset(self.stems)
+
+    @cached_property
+    def sentence_lead(self) -> tuple[Chunk, ...]:
+        """The part of `lead` that is in the element's own sentence."""
+        boundaries = [index for index, chunk in enumerate(self.lead) if chunk.tag in SENTENCE_BOUNDARY_TAGS]
+        return self.lead[boundaries[-1] + 1 :] if boundaries else self.lead
+
+    @cached_property
+    def cue_tags(self) -> frozenset[Tag]:
+        return frozenset(chunk.tag for chunk in self.sentence_lead)
+
+    @cached_property
+    def link_keys(self) -> tuple[str, ...]:
+        """The prepositions and articles just before the element."""
+        keys: list[str] = []
+        for chunk in reversed(self.lead):
+            if chunk.tag not in ATTACHED_TAGS:
+                break
+            if chunk.tag in LINK_TAGS:
+                keys.insert(0, chunk.key)
+        return tuple(keys)
+
+    @cached_property
+    def governor(self) -> Chunk:
+        """The verb, cue or boundary that introduces the element."""
+        return next((chunk for chunk in reversed(self.lead) if chunk.tag not in ATTACHED_TAGS), TEXT_EDGE)
+
+    @cached_property
+    def is_incidental(self) -> bool:
+        """Whether a conversational verb introduces it, as in "il y a de l'eau"."""
+        return self.governor.tag in CLAUSE_TAGS
+
+    @cached_property
+    def is_complement(self) -> bool:
+        """Whether it adds to the line before it, as in "pose comprise" or "avec la colle"."""
+        return self.link_keys[:1] in (("avec",), ("sans",), ("en",)) or any(
+            stem_word(word) in COMPLEMENT_STEMS for chunk in self.chunks for word in chunk.key.split()
+        )
+
+    @cached_property
+    def is_single_item(self) -> bool:
+        """Whether it reads "un ballon" or "pose d'un ballon"."""
+        if self.link_keys[-1:] in (("un",), ("une",)):
+            return True
+        keys = [chunk.key for chunk in self.chunks]
+        return any(key in INDEFINITE_ARTICLES and keys[index - 1] in OF_PREPOSITIONS for index, key in enumerate(keys))
+
+
+def build_elements(source_chunks: Sequence[Chunk]) -> list[Element]:
+    chunks = apply_rules(source_chunks, LEFTOVER_RULES)
+    elements: list[Element] = []
+    lead_index = index = 0
+    while index < len(chunks):
+        cursor = Cursor(chunks, index)
+        if cursor.first.tag in CONTENT_TAGS:
+            _accept_description(cursor)
+        if cursor.first.tag in CONTENT_TAGS or cursor.first.tag in VALUE_TAGS:
+            following = cursor.find_next({Tag.FILLER, Tag.COMMA})
+            elements.append(Element(tuple(chunks[lead_index:index]), tuple(chunks[index : cursor.index]), following))
+            lead_index = cursor.index
+        index = cursor.index
+    return _drop_small_talk(elements)
+
+
+def _accept_description(cursor: Cursor) -> None:
+    """Consume one noun phrase. An article or an action noun with no preposition before it may start another."""
+    while True:
+        previous, following = cursor.peek(-1), cursor.peek()
+        if following.tag is Tag.ARTICLE and following.key != "des" and not is_action_infinitive(previous.key):
+            return
+        if following.tag is Tag.WORD and is_action(following.key):
+            return
+        if not cursor.accept_tag(*CONTENT_TAGS, skipping=LINK_TAGS):
+            return
+
+
+def _drop_small_talk(elements: Sequence[Element]) -> list[Element]:
+    """Move into the next element's lead each incidental description that neither names work nor has an amount."""
+    kept: list[Element] = []
+    for element in reversed(elements):
+        following = kept[-1] if kept else None
+        has_amount = (
+            following is not None
+            and not following.is_description
+            and bool(element.link_keys)
+            and len(following.sentence_lead) == len(following.lead)
+        )
+        if not element.is_description or element.names_work or not element.is_incidental or has_amount:
+            kept.append(element)
+        elif following:
+            small_talk = tuple(replace(chunk, tag=Tag.STOPWORD) for chunk in element.chunks)
+            clause_end = replace(element.chunks[-1], tag=Tag.COMMA)
+            kept[-1] = replace(following, lead=(*element.lead, *small_talk, clause_end, *following.lead))
+    return kept[::-1]
+
+
+def _read_as_label_word(cursor: Cursor) -> Chunk | None:
+    """A qualifier that no number claimed is an ordinary word inside a noun phrase, as in "peinture de la pièce"."""
+    is_in_phrase = cursor.find_previous(LINK_TAGS).tag is Tag.WORD or cursor.find_next(LINK_TAGS).tag is Tag.WORD
+    is_price_basis = cursor.first.tag is Tag.UNIT and cursor.peek_behind().key in ("le", "la", "l'", "au", "du", "par")
+    is_field_name = cursor.first.tag is Tag.UNIT and cursor.peek_behind().tag in BOUNDARY_TAGS | {Tag.UNIT}
+    is_noun = cursor.first.tag is not Tag.EACH or cursor.first.key.endswith("piece")
+    return cursor.merge_as(Tag.WORD) if is_in_phrase and is_noun and not is_price_basis and not is_field_name else None
+
+
+def _read_period_as_specification(cursor: Cursor) -> Chunk:
+    """Weeks and months are no unit of a line, so they stay in the label."""
+    return cursor.merge_as(Tag.SPECIFICATION)
+
+
+LEFTOVER_RULES: RuleTable = {
+    **dict.fromkeys((Tag.UNIT, Tag.EACH, Tag.SPECIFICATION_UNIT, Tag.EXTENT), (_read_as_label_word,)),
+    Tag.CALENDAR_PERIOD: (_read_period_as_specification,),
+}

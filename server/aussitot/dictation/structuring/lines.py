@@ -1,0 +1,147 @@
+"""Turns segments into priced lines that respect the line limits."""
+
+from collections.abc import Sequence
+from dataclasses import replace
+from decimal import ROUND_HALF_UP, Decimal
+
+from aussitot.dictation.structuring.chunks import Tag
+from aussitot.dictation.structuring.interpretation import TIME_UNITS, Segment
+from aussitot.dictation.structuring.labels import build_label
+from aussitot.dictation.structuring.library import SUPPLY_ACTIONS, extract_search_terms
+from aussitot.dictation.structuring.quote_fields import QuoteFields
+from aussitot.dictation.structuring.review import find_review_reason, has_unused_number
+from aussitot.dictation.structuring.types import StructuredLine, StructuringContext
+from aussitot.dictation.structuring.vocabulary.words import is_action
+from aussitot.pricing.rounding import round_cents
+from aussitot.pricing.types import (
+    MAX_LABEL_LENGTH,
+    MAX_LINE_COUNT,
+    MAX_QUANTITY,
+    MAX_TOTAL_CENTS,
+    MAX_UNIT_PRICE_CENTS,
+    LineKind,
+    ReviewReason,
+    Unit,
+)
+
+STANDARD_VAT_RATE = Decimal(20)
+FOSSIL_FUEL_STEMS = frozenset({"gaz", "fioul", "fuel", "mazout", "condensation", "propan"})
+QUANTITY_STEP = Decimal("0.001")
+
+
+def build_lines(
+    segments: Sequence[Segment], fields: QuoteFields, context: StructuringContext, display_text: str
+) -> tuple[StructuredLine, ...]:
+    """A number outside every line flags the line before it, or the first line, and joins its source text."""
+    line_segments = [segment for segment in segments if segment.is_line][:MAX_LINE_COUNT]
+    groups = [[segment] for segment in line_segments]
+    line_count = 0
+    for segment in segments if groups else ():
+        line_count += segment.is_line
+        if line_count > MAX_LINE_COUNT or (not segment.is_line and has_unused_number(segment)):
+            groups[min(max(line_count, 1), MAX_LINE_COUNT) - 1].append(segment)
+    lines = []
+    for group in groups:
+        line = _build_line(group[0], fields, context, _extract_source_text(group, display_text))
+        if len(group) > 1 and line.review_reason is None:
+            line = replace(line, review_reason=ReviewReason.UNUSED_NUMBER)
+        lines.append(line)
+    return _enforce_limits(lines)
+
+
+def _extract_source_text(segments: Sequence[Segment], display_text: str) -> str:
+    elements = [element for segment in segments for element in segment.elements]
+    first = min(elements, key=lambda element: element.head.start)
+    start = first.lead[-len(first.link_keys)].start if first.link_keys else first.head.start
+    end = max(element.chunks[-1].end for element in elements)
+    return display_text[start:end][:MAX_LABEL_LENGTH]
+
+
+def _build_line(segment: Segment, fields: QuoteFields, context: StructuringContext, source_text: str) -> StructuredLine:
+    match = segment.library_match
+    label = build_label(segment)
+    label_terms = extract_search_terms(label)
+    if match and set(label_terms.stems) <= set(extract_search_terms(match.entry.label).stems):
+        label = match.entry.label if label_terms.numbers <= extract_search_terms(match.entry.label).numbers else label
+    unit = _resolve_unit(segment)
+    is_labour = unit in TIME_UNITS or any(is_action(stem) for stem in label_terms.stems[:2])
+    line = StructuredLine(
+        label=label,
+        qty=_round_quantity(segment.quantity.chunk.value) if segment.quantity else Decimal(1),
+        unit=unit,
+        unit_price_ht=match.entry.unit_price_ht if match else 0,
+        vat_rate=_resolve_vat_rate(segment, label_terms.stems, fields, context),
+        kind=match.entry.kind if match else LineKind.LABOUR if is_labour else LineKind.SUPPLY,
+        source_text=source_text,
+        review_reason=find_review_reason(segment),
+        library_item_id=match.entry.id if match else None,
+    )
+    if segment.price is None:
+        return line
+    price = segment.price.chunk
+    includes_vat = fields.includes_vat if price.includes_vat is None else price.includes_vat
+    divisor = 1 + line.vat_rate / 100 if includes_vat and not context.is_vat_exempt else 1
+    return _apply_price(line, segment, round_cents(price.value * 100 / divisor), price.is_total)
+
+
+def _round_quantity(quantity: Decimal) -> Decimal:
+    rounded = quantity.quantize(QUANTITY_STEP, ROUND_HALF_UP) if quantity <= MAX_QUANTITY else quantity
+    return quantity if rounded == quantity and len(str(quantity)) <= len(str(rounded)) else rounded
+
+
+def _is_flat_rate(segment: Segment) -> bool:
+    price_unit = segment.price.chunk.unit if segment.price else None
+    has_flat_rate_word = any(Tag.FLAT_RATE in element.cue_tags for element in segment.elements)
+    return price_unit is Unit.FLAT_RATE or (has_flat_rate_word and price_unit is None)
+
+
+def _resolve_unit(segment: Segment) -> Unit:
+    quantity_unit = segment.quantity.element.head.unit if segment.quantity else None
+    price_unit = segment.price.chunk.unit if segment.price else None
+    library_unit = segment.library_match.entry.unit if segment.library_match else None
+    is_counted = segment.quantity is not None or any(element.is_single_item for element in segment.descriptions)
+    return quantity_unit or price_unit or library_unit or (Unit.PIECE if is_counted else Unit.FLAT_RATE)
+
+
+def _resolve_vat_rate(
+    segment: Segment, label_stems: Sequence[str], fields: QuoteFields, context: StructuringContext
+) -> Decimal:
+    dictated_rates = [element.head.value for element in segment.elements if element.head.tag is Tag.VAT_RATE]
+    if dictated_rate := dictated_rates[-1] if dictated_rates else fields.vat_rate:
+        return dictated_rate
+    if _is_new_fossil_fuel_boiler(label_stems):
+        return STANDARD_VAT_RATE
+    return segment.library_match.entry.vat_rate if segment.library_match else context.default_vat_rate
+
+
+def _is_new_fossil_fuel_boiler(label_stems: Sequence[str]) -> bool:
+    """Supplying or fitting such a boiler has no reduced rate; servicing or removing one does."""
+    subject = next((stem for stem in label_stems if stem not in SUPPLY_ACTIONS), None)
+    return subject == "chaudier" and not FOSSIL_FUEL_STEMS.isdisjoint(label_stems)
+
+
+def _apply_price(line: StructuredLine, segment: Segment, cents: int, is_total: bool) -> StructuredLine:
+    if not _is_flat_rate(segment):
+        if not is_total:
+            return replace(line, unit_price_ht=cents)
+        if 0 < line.qty <= MAX_QUANTITY and cents % line.qty == 0:
+            return replace(line, unit_price_ht=int(cents / line.qty))
+    # The quantity leaves its column, so the label keeps it for the client.
+    label = f"{line.label} ({segment.quantity.chunk.text})" if segment.quantity and line.qty != 1 else line.label
+    return replace(line, label=label[:MAX_LABEL_LENGTH], qty=Decimal(1), unit=Unit.FLAT_RATE, unit_price_ht=cents)
+
+
+def _enforce_limits(lines: Sequence[StructuredLine]) -> tuple[StructuredLine, ...]:
+    """Reset and flag each quantity or price that the quote could not store."""
+    valid_lines = []
+    total_cents = Decimal(0)
+    for line in lines:
+        if not 0 < line.qty <= MAX_QUANTITY:
+            line = replace(line, qty=Decimal(1), review_reason=ReviewReason.UNCERTAIN_NUMBER)
+        line_cents = line.qty * line.unit_price_ht * (1 + line.vat_rate / 100)
+        if line.unit_price_ht > MAX_UNIT_PRICE_CENTS or total_cents + line_cents > MAX_TOTAL_CENTS:
+            line = replace(line, unit_price_ht=0, review_reason=ReviewReason.UNCERTAIN_NUMBER)
+        else:
+            total_cents += line_cents
+        valid_lines.append(line)
+    return tuple(valid_lines)

@@ -1,0 +1,249 @@
+"""Merges numbers with their units: durations, lengths, areas, and specifications that stay in the label."""
+
+from collections.abc import Sequence
+from dataclasses import replace
+from decimal import Decimal
+
+from aussitot.dictation.structuring.chunks import (
+    AMOUNT_TAGS,
+    BOUNDARY_TAGS,
+    CONTENT_TAGS,
+    LINK_TAGS,
+    Chunk,
+    Cursor,
+    RuleTable,
+    Tag,
+    apply_rules,
+)
+from aussitot.dictation.structuring.vocabulary.tables import (
+    BULK_UNIT_STEMS,
+    CALENDAR_DAYS,
+    CALENDAR_WORDS,
+    FEATURE_STEMS,
+    MONTHS,
+    PLACE_STEMS,
+    SPECIFICATION_NAMES,
+    UNITS,
+    stem_word,
+)
+from aussitot.dictation.structuring.vocabulary.words import OF_PREPOSITIONS, is_action
+from aussitot.pricing.types import Unit
+
+HALF = Decimal("0.5")
+QUARTER = Decimal("0.25")
+MINUTES_PER_HOUR = 60
+# Larger unitless dimensions are centimetres, as in "carrelage 30 par 60".
+MAX_UNITLESS_SIDE_METRES = 15
+TIME_PREPOSITIONS = frozenset({"dans", "depuis", "vers", "avant", "dès", "sous", "tous les"})
+
+
+def merge_measures(chunks: Sequence[Chunk]) -> list[Chunk]:
+    return apply_rules(apply_rules(chunks, UNIT_RULES), DIMENSION_RULES)
+
+
+def _read_product_code(cursor: Cursor) -> Chunk | None:
+    """Match letters and digits with no space between them: "BA13", "3G2,5", "C25/30", "72/48", "20A"."""
+    second, third = cursor.peek(), cursor.peek(1)
+    if cursor.first.tag is Tag.WORD:
+        is_code = second.tag is Tag.NUMBER and not (third.prefix == "" and third.tag in (Tag.UNIT, Tag.CURRENCY))
+    else:
+        is_code = second.key in ("/", "g") and third.tag is Tag.NUMBER and third.prefix == ""
+    if second.prefix or not is_code:
+        return None
+    while cursor.peek().prefix == "" and cursor.peek().tag not in BOUNDARY_TAGS:
+        cursor.advance()
+    return cursor.merge_as(Tag.SPECIFICATION)
+
+
+def _read_fraction(cursor: Cursor) -> Chunk | None:
+    """Match "1/2 j"."""
+    denominator = cursor.accept_tag(Tag.NUMBER) if cursor.accept_key("/") else None
+    if denominator is None or denominator.value not in (2, 4) or not (unit := cursor.accept_tag(Tag.UNIT)):
+        return None
+    return cursor.merge_as(Tag.MEASURE, cursor.first.value / denominator.value, UNITS[unit.key])
+
+
+def _read_spoken_fraction(cursor: Cursor) -> Chunk | None:
+    """Match "une demi-journée" and "3 quarts d'heure"."""
+    fraction = cursor.first if cursor.first.tag is Tag.FRACTION else cursor.accept_tag(Tag.FRACTION)
+    if fraction is None:
+        return None
+    count = cursor.first.value if cursor.first.tag is Tag.NUMBER else 1
+    size, _, unit_key = fraction.key.replace(" d' ", " ").partition(" ")
+    return cursor.merge_as(Tag.MEASURE, count * (HALF if size.startswith("demi") else QUARTER), UNITS[unit_key])
+
+
+def _accept_added_fraction(cursor: Cursor) -> Decimal:
+    """Consume "et demie", "et quart" or "trois quarts"."""
+    if cursor.accept_key("et demi", "et demie"):
+        return HALF
+    if cursor.accept_key("et quart"):
+        return QUARTER
+    if cursor.peek().key == "3" and cursor.peek(1).key in ("quart", "quarts"):
+        cursor.advance(2)
+        return 3 * QUARTER
+    return Decimal(0)
+
+
+def _accept_subunits(cursor: Cursor, unit: Unit) -> Decimal:
+    """Consume the minutes of "1 heure 30" or the centimetres of "2 mètres 50", unless that number is the price."""
+    number, following = cursor.peek(), cursor.peek(1)
+    subunit_count = MINUTES_PER_HOUR if unit is Unit.HOUR else 100
+    if number.tag is not Tag.NUMBER or unit in (Unit.DAY, Unit.PIECE) or cursor.first.value % 1:
+        return Decimal(0)
+    if not number.key.isdigit() or number.value >= subunit_count or following.tag in (Tag.CURRENCY, Tag.UNIT, Tag.CENT):
+        return Decimal(0)
+    after_following = cursor.peek(2)
+    is_unit_price = following.key in ("de", "du", "par", "/", "au") and Tag.UNIT in (
+        after_following.tag,
+        cursor.peek(3).tag,
+    )
+    is_line_unfinished = (
+        (following.tag is Tag.PREPOSITION and not (is_unit_price and after_following.tag is not Tag.NUMBER))
+        or following.tag in (Tag.EXTENT, Tag.MINUTE, Tag.PRICE_CUE, Tag.SUBJECT)
+        or (following.tag is Tag.NUMBER and after_following.tag not in (Tag.WORD, Tag.UNIT))
+        or (following.tag is Tag.COMMA and after_following.tag in (Tag.PRICE_CUE, Tag.SUBJECT, Tag.PREPOSITION))
+        or (following.tag is Tag.COMMA and cursor.peek(3).tag is Tag.CURRENCY)
+    )
+    is_size = cursor.peek_behind().key in ("sur", "par", *OF_PREPOSITIONS, *SPECIFICATION_NAMES)
+    is_half_hour = unit is Unit.HOUR and number.value in (15, 30) and not is_unit_price and following.key != "l'"
+    if number.prefix and not (is_line_unfinished or is_size or (is_half_hour and cursor.peek(-1).prefix)):
+        return Decimal(0)
+    cursor.advance()
+    cursor.accept_tag(Tag.MINUTE)
+    return number.value / (10 if unit is not Unit.HOUR and number.key == "5" else subunit_count)
+
+
+def _read_measure(cursor: Cursor) -> Chunk | None:
+    value = cursor.first.value + _accept_added_fraction(cursor)
+    if cursor.accept_tag(Tag.MINUTE):
+        return _merge_unless_time_reference(cursor, value / MINUTES_PER_HOUR, Unit.HOUR)
+    if cursor.peek().tag is Tag.COMMA and cursor.peek(1).key == "unite":
+        cursor.advance()
+    unit_chunk = cursor.accept_tag(Tag.UNIT)
+    if unit_chunk is None:
+        return cursor.merge_as(Tag.NUMBER, value) if value != cursor.first.value else None
+    if unit_chunk.key == "unite":
+        unit_chunk = cursor.accept_tag(Tag.UNIT, skipping={Tag.COMMA, Tag.ARTICLE}) or unit_chunk
+    unit = UNITS[unit_chunk.key]
+    value += _accept_added_fraction(cursor) or _accept_subunits(cursor, unit)
+    return _merge_unless_time_reference(cursor, value, unit)
+
+
+def _merge_unless_time_reference(cursor: Cursor, value: Decimal, unit: Unit) -> Chunk:
+    """Tell a billed duration from "dans 10 minutes", "demain à 8 heures" and "ça fait 3 jours que"."""
+    previous, following = cursor.peek_behind(), cursor.peek()
+    is_clock_time = (previous.text == "à" or previous.key in CALENDAR_WORDS) and following.key not in OF_PREPOSITIONS
+    is_time_reference = (
+        previous.key in TIME_PREPOSITIONS
+        or following.key in ("que", "qu'")
+        or (is_clock_time and cursor.find_next(LINK_TAGS).tag is not Tag.NUMBER)
+    )
+    if unit in (Unit.HOUR, Unit.DAY) and is_time_reference:
+        return cursor.merge_as(Tag.STOPWORD)
+    return cursor.merge_as(Tag.MEASURE, value, unit)
+
+
+def _read_piece_count(cursor: Cursor) -> Chunk | None:
+    """Tell the unit in "spots, 6 pièces" from the rooms in "appartement 3 pièces"."""
+    if not cursor.accept_key("pieces") or cursor.peek().key in OF_PREPOSITIONS:
+        return None
+    previous = cursor.peek_behind()
+    is_room_count = previous.tag in LINK_TAGS or stem_word(previous.key) in PLACE_STEMS
+    return None if is_room_count else cursor.merge_as(Tag.MEASURE, unit=Unit.PIECE)
+
+
+def _read_bulk_measure(cursor: Cursor) -> Chunk | None:
+    if stem_word(cursor.peek().key) not in BULK_UNIT_STEMS:
+        return None
+    cursor.advance()
+    value = cursor.first.value + _accept_added_fraction(cursor)
+    return replace(cursor.merge_as(Tag.MEASURE, value, Unit.PIECE), is_bulk=True)
+
+
+def _read_calendar_reference(cursor: Cursor) -> Chunk | None:
+    if unit := cursor.accept_tag(Tag.CALENDAR_UNIT):
+        count = cursor.first.value + _accept_added_fraction(cursor)
+        return cursor.merge_as(Tag.CALENDAR_PERIOD, count * CALENDAR_DAYS[unit.key])
+    if cursor.accept_key(*MONTHS):
+        cursor.advance(cursor.peek().tag is Tag.NUMBER and len(cursor.peek().key) == 4)
+        return cursor.merge_as(Tag.STOPWORD)
+    return cursor.merge_as(Tag.STOPWORD) if cursor.peek_behind().key in ("annees", "depuis") else None
+
+
+def _read_specification(cursor: Cursor) -> Chunk | None:
+    """Match "20 ampères", "16 A", "4e étage" and the "5 points" of "serrure 5 points"."""
+    previous, unit = cursor.peek_behind(), cursor.peek()
+    is_electrical = unit.text in ("A", "mA") or (unit.key in ("a", "ma") and not unit.prefix)
+    is_floor = unit.key == "e" and cursor.peek(1).key == "etage"
+    follows_item = previous.tag in CONTENT_TAGS | {Tag.SPECIFICATION_UNIT} and not is_action(previous.key)
+    is_feature = stem_word(unit.key) in FEATURE_STEMS and (
+        (follows_item and (stem_word(previous.key) not in PLACE_STEMS or unit.key == "pieces"))
+        or (previous.key == "a" and cursor.first.value < 10 and cursor.peek_behind(2).tag is Tag.WORD)
+    )
+    if not (unit.tag is Tag.SPECIFICATION_UNIT or is_electrical or is_floor or (is_feature and unit.tag is Tag.WORD)):
+        return None
+    cursor.advance()
+    cursor.accept_tag(Tag.EXTENT)
+    return cursor.merge_as(Tag.SPECIFICATION)
+
+
+def _read_dimensions(cursor: Cursor) -> Chunk | None:
+    """Match "4 mètres sur 3", which may be an area to price, and "60 par 60", which is a format."""
+    length = cursor.first
+    cursor.accept_tag(Tag.EXTENT)
+    operator = cursor.peek()
+    width = (
+        cursor.accept_tag(Tag.NUMBER, Tag.MEASURE, Tag.SPECIFICATION) if cursor.accept_key("sur", "par", "x") else None
+    )
+    if width is None or {length.unit, width.unit} - {None, Unit.LINEAR_METRE} or cursor.peek().tag is Tag.CURRENCY:
+        return None
+    is_format = max(length.value, width.value) > MAX_UNITLESS_SIDE_METRES and length.unit is None
+    if operator.key == "sur" and is_format and width.unit and cursor.peek_behind().key in OF_PREPOSITIONS:
+        return None  # "tube de 100 sur 12 mètres" is a diameter and then a length.
+    if operator.key == "x" and width.tag is Tag.NUMBER:
+        has_later_amount = cursor.find_next(LINK_TAGS | CONTENT_TAGS).tag in AMOUNT_TAGS
+        if not has_later_amount and (operator.prefix or length.unit or length.value <= MAX_UNITLESS_SIDE_METRES):
+            return None
+    has_depth = cursor.peek().key == operator.key and cursor.peek().prefix == "" and cursor.peek(1).tag is Tag.NUMBER
+    cursor.advance(2 * has_depth)
+    cursor.accept_tag(Tag.EXTENT)
+    if has_depth or width.tag is Tag.SPECIFICATION or (is_format and width.unit is None and operator.key != "sur"):
+        return cursor.merge_as(Tag.SPECIFICATION)
+    return cursor.merge_as(Tag.AREA, length.value * width.value, Unit.SQUARE_METRE)
+
+
+def _read_grain_size(cursor: Cursor) -> Chunk | None:
+    """Match the "0 20" of a spoken "concassé 0/20"."""
+    return cursor.merge_as(Tag.SPECIFICATION) if cursor.first.key == "0" and cursor.accept_tag(Tag.NUMBER) else None
+
+
+def _read_named_size(cursor: Cursor) -> Chunk | None:
+    """Match "hauteur 1,53 m", "diamètre 80" and "1 mètre de large". A length may still be the quantity."""
+    extent = cursor.accept_tag(Tag.EXTENT)
+    if extent and extent.key.startswith("de long"):
+        return cursor.merge_as(Tag.MEASURE, unit=Unit.LINEAR_METRE)
+    name = cursor.peek_behind(2 if cursor.peek_behind().key in ("de", "=") else 1)
+    is_named = name.key in SPECIFICATION_NAMES and cursor.first.unit in (None, Unit.LINEAR_METRE, Unit.CUBIC_METRE)
+    return (
+        cursor.merge_as(Tag.SPECIFICATION) if extent or (is_named and cursor.peek().tag is not Tag.CURRENCY) else None
+    )
+
+
+UNIT_RULES: RuleTable = {
+    Tag.WORD: (_read_product_code,),
+    Tag.FRACTION: (_read_spoken_fraction,),
+    Tag.NUMBER: (
+        _read_fraction,
+        _read_product_code,
+        _read_spoken_fraction,
+        _read_measure,
+        _read_piece_count,
+        _read_bulk_measure,
+        _read_calendar_reference,
+        _read_specification,
+    ),
+}
+DIMENSION_RULES: RuleTable = dict.fromkeys(
+    (Tag.NUMBER, Tag.MEASURE), (_read_dimensions, _read_grain_size, _read_named_size)
+)

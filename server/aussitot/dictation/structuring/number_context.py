@@ -1,0 +1,137 @@
+"""Decides from their neighbours whether number words are a number, and where that number ends."""
+
+from decimal import Decimal
+from typing import NamedTuple
+
+from aussitot.dictation.structuring.chunks import Tag
+from aussitot.dictation.structuring.number_words import (
+    HUNDRED_WORDS,
+    NUMBER_WORDS,
+    ParsedNumber,
+    is_eighty,
+    parse_number,
+)
+from aussitot.dictation.structuring.vocabulary.tables import (
+    BULK_UNIT_STEMS,
+    PHRASE_TAGS,
+    SPECIFICATION_NAMES,
+    stem_word,
+)
+from aussitot.dictation.structuring.vocabulary.words import INDEFINITE_ARTICLES, is_plural
+from aussitot.pricing.types import VAT_RATES
+
+MEASURE_TAGS = frozenset({Tag.UNIT, Tag.CURRENCY, Tag.CENT, Tag.CALENDAR_UNIT, Tag.PERCENT_SIGN})
+WORDS_BEFORE_ADJECTIVE = frozenset({"un", "du", "tout", "est", "en", "le", "comme"})
+WORDS_BEFORE_VERB = frozenset({"y", "en", "il", "elle", "on"})
+RENOVATION_WORDS = frozenset({"remise", "remis", "remettre", "refaire", "refait", "refais", "refection"})
+NUMBERED_NOUNS = frozenset({"poste", "ligne", "numero", "article"})
+PRODUCT_CODES = frozenset({"ba 10", "ba 13", "ba 15", "ba 18", "ba 25", "rj 45"})
+COMMON_CENTS = (50, 80, 90)
+
+
+class NumberContext(NamedTuple):
+    """Both lists are padded with empty strings."""
+
+    preceding_keys: list[str]
+    """Nearest first."""
+    keys: list[str]
+    """From the first number word on."""
+
+
+class ResolvedNumber(NamedTuple):
+    value: Decimal
+    word_count: int
+    is_ambiguous: bool = False
+
+
+def get_word_tag(key: str) -> Tag:
+    if key[:1].isdigit() or (key in NUMBER_WORDS and key not in INDEFINITE_ARTICLES):
+        return Tag.NUMBER
+    return PHRASE_TAGS.get(key, Tag.WORD) if key else Tag.LINE_BREAK
+
+
+def resolve_number(context: NumberContext) -> ResolvedNumber | None:
+    """Return the number that starts `context.keys`, or None for a homonym such as the adjective "neuf"."""
+    number = parse_number(context.keys)
+    if number is None or _is_percent_sign(context) or (number.word_count == 1 and _is_homonym(context)):
+        return None
+    for head in _list_heads(context.keys, number):
+        if _is_complete_value(context, head):
+            return ResolvedNumber(*head)
+        if _is_followed_by_quantity(context, head, number):
+            return ResolvedNumber(*head, is_ambiguous=True)
+    may_start_with_adjective = context.keys[:2] == ["neuf", "mille"] and _is_singular_noun(context.preceding_keys[0])
+    return ResolvedNumber(*number, is_ambiguous=may_start_with_adjective)
+
+
+def _is_singular_noun(key: str) -> bool:
+    return get_word_tag(key) is Tag.WORD and not is_plural(key)
+
+
+def _is_percent_sign(context: NumberContext) -> bool:
+    """Tell "dix pour cent" from "j'en mets dix pour cent vingt euros"."""
+    previous_key, second_previous_key = context.preceding_keys[:2]
+    if context.keys[0] not in HUNDRED_WORDS or previous_key != "pour":
+        return False
+    next_key = next(key for key in context.keys if key not in NUMBER_WORDS)
+    follows_number = get_word_tag(second_previous_key) is Tag.NUMBER or second_previous_key in ("demi", "un")
+    return follows_number and get_word_tag(next_key) is not Tag.CURRENCY
+
+
+def _is_homonym(context: NumberContext) -> bool:
+    key, next_key = context.keys[:2]
+    previous_key = context.preceding_keys[0]
+    if get_word_tag(next_key) in MEASURE_TAGS or stem_word(next_key) in BULK_UNIT_STEMS:
+        return next_key == "unite" and get_word_tag(context.keys[2]) is Tag.WORD
+    if key in INDEFINITE_ARTICLES:
+        is_line_number = previous_key in NUMBERED_NOUNS and get_word_tag(context.preceding_keys[1]) is not Tag.ARTICLE
+        return previous_key != "quantite" and not (is_line_number and get_word_tag(next_key) is not Tag.WORD)
+    if key != "neuf" or (get_word_tag(next_key) is Tag.WORD and is_plural(next_key)):
+        return False
+    if previous_key == "a":
+        return not RENOVATION_WORDS.isdisjoint(context.preceding_keys)
+    return previous_key in WORDS_BEFORE_ADJECTIVE or _is_singular_noun(previous_key)
+
+
+def _list_heads(keys: list[str], number: ParsedNumber) -> list[ParsedNumber]:
+    """List, shortest first, each prefix of `number` that could be a number of its own."""
+    prefixes = (parse_number(keys[:word_count]) for word_count in range(1, number.word_count))
+    return [head for head in prefixes if head and not is_eighty(keys, head.word_count - 1)]
+
+
+def _is_complete_value(context: NumberContext, head: ParsedNumber) -> bool:
+    """Whether the preceding words admit only `head`, as in "TVA à vingt | deux prises" or "BA treize | cent mètres"."""
+    previous_key = next(key for key in context.preceding_keys if key not in ("a", "de"))
+    if previous_key == "tva":
+        return head.value in VAT_RATES
+    return f"{previous_key} {head.value}" in PRODUCT_CODES
+
+
+def _is_followed_by_quantity(context: NumberContext, head: ParsedNumber, number: ParsedNumber) -> bool:
+    """Whether `number` is more likely `head` and then a quantity, as in "à soixante | deux heures de pose"."""
+    previous_key, second_previous_key = context.preceding_keys[:2]
+    tail_key = context.keys[head.word_count]
+    following_keys = context.keys[number.word_count :]
+    next_tag = get_word_tag(following_keys[0])
+    follows_price_word = previous_key == "a" and second_previous_key not in WORDS_BEFORE_VERB
+    if tail_key == "et":
+        return _is_singular_noun(following_keys[0]) and (follows_price_word or previous_key.startswith("euro"))
+    is_counted = next_tag is Tag.WORD and is_plural(following_keys[0]) and not _has_own_quantity(following_keys)
+    if head.value < 20 or tail_key in ("virgule", "mille") or not (is_counted or next_tag is Tag.UNIT):
+        return False
+    if previous_key == "par" or previous_key in SPECIFICATION_NAMES:
+        return True
+    if get_word_tag(previous_key) is Tag.CURRENCY:
+        euros = parse_number([second_previous_key])
+        is_small_price = euros is not None and get_word_tag(context.preceding_keys[2]) is not Tag.NUMBER
+        is_rarely_large = is_counted or not following_keys[0].startswith("m")
+        return is_small_price and is_rarely_large and head.value in COMMON_CENTS and number.value - head.value < 10
+    return follows_price_word and head.word_count == number.word_count - 1
+
+
+def _has_own_quantity(keys: list[str]) -> bool:
+    """Whether the first number of `keys` is a quantity, as in "plinthes douze mètres", rather than a price."""
+    for index, key in enumerate(keys):
+        if get_word_tag(key) is Tag.NUMBER:
+            return keys[index - 1] not in ("a", "pour")
+    return False

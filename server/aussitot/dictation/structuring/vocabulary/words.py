@@ -1,0 +1,31 @@
+"""Predicates on normalized words."""
+
+from aussitot.dictation.structuring.vocabulary.tables import ACTION_NOUNS_BY_VERB, ACTION_STEMS, ITEM_STEMS, stem_word
+
+INFINITIVE_ENDINGS = ("er", "ir", "dre", "ire", "ttre")
+# Singular words such as "bois", "châssis", "gris" and "lumineux".
+INVARIABLE_ENDINGS = ("ois", "is", "ineux", "chaux", "faux", "ss", "us")
+INDEFINITE_ARTICLES = ("un", "une")
+DEFINITE_ARTICLES = ("le", "la", "l'", "les")
+OF_PREPOSITIONS = ("de", "d'")
+
+
+def is_plural(key: str) -> bool:
+    """Whether the word, or a part of the compound word, has a plural ending."""
+    return any(word.endswith(("s", "x")) and not word.endswith(INVARIABLE_ENDINGS) for word in key.split())
+
+
+def is_action_infinitive(key: str) -> bool:
+    return key in ACTION_NOUNS_BY_VERB and key.endswith(INFINITIVE_ENDINGS)
+
+
+def is_action(key: str) -> bool:
+    if " " in key:
+        return key.startswith(("remise", "reduction")) or any(is_action(word) for word in key.split())
+    return stem_word(key) in ACTION_STEMS or is_action_infinitive(key)
+
+
+def is_trade_term(key: str) -> bool:
+    """Whether the word names work or a material. French nouns in "-age" mostly name work."""
+    stems = [stem_word(word) for word in (key, *key.split())]
+    return is_action(key) or not ITEM_STEMS.isdisjoint(stems) or (len(key) > 7 and key.endswith(("age", "ages")))
