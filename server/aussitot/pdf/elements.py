@@ -1,0 +1,92 @@
+"""Building blocks of a page. They take plain text and escape it, since `Paragraph` parses markup."""
+
+import unicodedata
+from collections.abc import Iterable, Sequence
+from html import escape
+from io import BytesIO
+from typing import Any
+
+from reportlab.lib.styles import ParagraphStyle
+from reportlab.platypus import Flowable, Image, Paragraph, Spacer, Table
+
+from aussitot.pdf import styles
+
+TableCommand = tuple[Any, ...]
+ALL_CELLS = ((0, 0), (-1, -1))
+# Control characters, joiners and variation selectors have no shape of their own.
+INVISIBLE_CATEGORIES = {"Cc", "Cf"}
+EMOJI_VARIATION_SELECTOR = "\N{VARIATION SELECTOR-16}"
+
+
+def remove_invisible_characters(line: str) -> str:
+    return "".join(
+        character
+        for character in line.expandtabs(1).replace(EMOJI_VARIATION_SELECTOR, "")
+        if unicodedata.category(character) not in INVISIBLE_CATEGORIES
+    )
+
+
+def escape_text(text: str) -> str:
+    # reportlab does not position combining accents, so they are composed first.
+    lines = unicodedata.normalize("NFC", text).splitlines()
+    return "<br/>".join(escape(remove_invisible_characters(line), quote=False) for line in lines)
+
+
+def create_paragraph(text: str, style: ParagraphStyle = styles.BODY) -> Flowable:
+    return Paragraph(escape_text(text), style)
+
+
+def create_paragraphs(texts: Iterable[str | None], style: ParagraphStyle) -> list[Flowable]:
+    """Skip the empty texts."""
+    return [create_paragraph(text, style) for text in texts if text]
+
+
+def create_labelled_paragraphs(rows: Iterable[tuple[str, str]], style: ParagraphStyle) -> list[Flowable]:
+    """Skip the rows whose text is empty."""
+    return [
+        Paragraph(f'<font name="{styles.SEMIBOLD_FONT}">{escape_text(label)}&nbsp;:</font> {escape_text(text)}', style)
+        for label, text in rows
+        if text
+    ]
+
+
+def create_gap(height: float = styles.GAP) -> Flowable:
+    return Spacer(0, height)
+
+
+def create_image(content: bytes, max_width: float, max_height: float) -> Flowable:
+    return Image(BytesIO(content), max_width, max_height, kind="proportional", hAlign="LEFT")
+
+
+def set_padding(horizontal: float, vertical: float) -> list[TableCommand]:
+    return [
+        ("LEFTPADDING", *ALL_CELLS, horizontal),
+        ("RIGHTPADDING", *ALL_CELLS, horizontal),
+        ("TOPPADDING", *ALL_CELLS, vertical),
+        ("BOTTOMPADDING", *ALL_CELLS, vertical),
+    ]
+
+
+def create_table(
+    rows: Sequence[Sequence[object]],
+    column_widths: Sequence[float],
+    commands: Iterable[TableCommand] = (),
+    header_row_count: int = 0,
+) -> Flowable:
+    """A cell is a string, printed as it is on one line, or flowables. A row taller than a page is split."""
+    base_commands = [
+        ("FONT", *ALL_CELLS, styles.REGULAR_FONT, styles.BODY.fontSize, styles.BODY.leading),
+        ("TEXTCOLOR", *ALL_CELLS, styles.TEXT_COLOR),
+        ("VALIGN", *ALL_CELLS, "TOP"),
+        *set_padding(0, 0),
+    ]
+    return Table(rows, column_widths, style=[*base_commands, *commands], repeatRows=header_row_count, splitInRow=1)
+
+
+def create_card(cells: Sequence[object], column_widths: Sequence[float]) -> Flowable:
+    commands = [
+        ("BACKGROUND", *ALL_CELLS, styles.FILL_COLOR),
+        ("ROUNDEDCORNERS", [styles.CORNER_RADIUS] * 4),
+        *set_padding(styles.CARD_PADDING, styles.CARD_PADDING),
+    ]
+    return create_table([cells], column_widths, commands)
