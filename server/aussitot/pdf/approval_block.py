@@ -1,7 +1,7 @@
 """A quote's "Bon pour accord" box."""
 
 from reportlab.lib.colors import white
-from reportlab.platypus import Flowable, KeepTogether
+from reportlab.platypus import Flowable
 
 from aussitot.pdf import mentions, styles
 from aussitot.pdf.elements import create_card, create_gap, create_paragraph, create_paragraphs
@@ -41,4 +41,4 @@ def create_approval_block(quote: QuoteDocument) -> Flowable:
     ]
     field_column_width = FIELD_WIDTH + 2 * styles.CARD_PADDING
     column_widths = [styles.CONTENT_WIDTH - field_column_width, field_column_width]
-    return KeepTogether([create_card([statements, SignatureField()], column_widths)])
+    return create_card([statements, SignatureField()], column_widths)

@@ -16,20 +16,23 @@ ALL_CELLS = ((0, 0), (-1, -1))
 # Control characters, joiners and variation selectors have no shape of their own.
 INVISIBLE_CATEGORIES = {"Cc", "Cf"}
 EMOJI_VARIATION_SELECTOR = "\N{VARIATION SELECTOR-16}"
+MISSING_GLYPH = "\N{WHITE SQUARE}"
 
 
-def remove_invisible_characters(line: str) -> str:
-    return "".join(
-        character
-        for character in line.expandtabs(1).replace(EMOJI_VARIATION_SELECTOR, "")
-        if unicodedata.category(character) not in INVISIBLE_CATEGORIES
-    )
+def to_printable_character(character: str) -> str:
+    if character == EMOJI_VARIATION_SELECTOR or unicodedata.category(character) in INVISIBLE_CATEGORIES:
+        return ""
+    return character if ord(character) in styles.SUPPORTED_CODE_POINTS else MISSING_GLYPH
+
+
+def to_printable_text(text: str) -> str:
+    # reportlab does not position combining accents, so they are composed first.
+    lines = unicodedata.normalize("NFC", text).expandtabs(1).splitlines()
+    return "\n".join("".join(map(to_printable_character, line)) for line in lines)
 
 
 def escape_text(text: str) -> str:
-    # reportlab does not position combining accents, so they are composed first.
-    lines = unicodedata.normalize("NFC", text).splitlines()
-    return "<br/>".join(escape(remove_invisible_characters(line), quote=False) for line in lines)
+    return escape(to_printable_text(text), quote=False).replace("\n", "<br/>")
 
 
 def create_paragraph(text: str, style: ParagraphStyle = styles.BODY) -> Flowable:
@@ -58,6 +61,10 @@ def create_image(content: bytes, max_width: float, max_height: float) -> Flowabl
     return Image(BytesIO(content), max_width, max_height, kind="proportional", hAlign="LEFT")
 
 
+def select_row(row_index: int) -> tuple[tuple[int, int], tuple[int, int]]:
+    return (0, row_index), (-1, row_index)
+
+
 def set_padding(horizontal: float, vertical: float) -> list[TableCommand]:
     return [
         ("LEFTPADDING", *ALL_CELLS, horizontal),
@@ -71,16 +78,18 @@ def create_table(
     rows: Sequence[Sequence[object]],
     column_widths: Sequence[float],
     commands: Iterable[TableCommand] = (),
-    header_row_count: int = 0,
+    has_header: bool = False,
 ) -> Flowable:
-    """A cell is a string, printed as it is on one line, or flowables. A row taller than a page is split."""
+    """A cell is a string, printed as it is on one line, or flowables."""
     base_commands = [
         ("FONT", *ALL_CELLS, styles.REGULAR_FONT, styles.BODY.fontSize, styles.BODY.leading),
         ("TEXTCOLOR", *ALL_CELLS, styles.TEXT_COLOR),
         ("VALIGN", *ALL_CELLS, "TOP"),
         *set_padding(0, 0),
     ]
-    return Table(rows, column_widths, style=[*base_commands, *commands], repeatRows=header_row_count, splitInRow=1)
+    style = [*base_commands, *commands]
+    # Splitting inside a row makes reportlab repeat the header in the middle of a page.
+    return Table(rows, column_widths, style=style, repeatRows=int(has_header), splitInRow=int(not has_header))
 
 
 def create_card(cells: Sequence[object], column_widths: Sequence[float]) -> Flowable:

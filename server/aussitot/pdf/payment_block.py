@@ -3,7 +3,7 @@
 from decimal import Decimal
 
 from reportlab.graphics.barcode.qr import QrCode
-from reportlab.platypus import Flowable, KeepTogether
+from reportlab.platypus import Flowable
 from stdnum import iban
 
 from aussitot.formatting import format_date, format_money
@@ -45,4 +45,4 @@ def create_payment_block(invoice: InvoiceDocument) -> list[Flowable]:
     qr_code = QrCode(payload, width=QR_CODE_SIZE, height=QR_CODE_SIZE, qrLevel="M", qrBorder=0)
     qr_code_width = QR_CODE_SIZE + 2 * styles.CARD_PADDING
     column_widths = [styles.CONTENT_WIDTH - QR_CODE_HINT_WIDTH - qr_code_width, QR_CODE_HINT_WIDTH, qr_code_width]
-    return [KeepTogether([create_card([details, [create_gap(26), hint], qr_code], column_widths)])]
+    return [create_card([details, [create_gap(26), hint], qr_code], column_widths)]

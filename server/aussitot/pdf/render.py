@@ -1,6 +1,6 @@
 """The one template of quotes, invoices and credit notes."""
 
-from reportlab.platypus import Flowable
+from reportlab.platypus import Flowable, KeepTogether
 
 from aussitot.pdf import mentions, styles
 from aussitot.pdf.approval_block import create_approval_block
@@ -22,7 +22,9 @@ def create_terms(document: Document) -> list[Flowable]:
             rows, blocks = [("Conditions", document.conditions)], create_payment_block(document)
         case CreditNoteDocument():
             rows, blocks = [("Motif de l’avoir", document.reason)], []
-    return [*create_labelled_paragraphs(rows, styles.TERMS), create_gap(6), *blocks]
+    small_print = create_labelled_paragraphs(mentions.list_closing_mentions(document), styles.SMALL)
+    closing = KeepTogether([create_gap(6), *blocks, create_gap(8), *small_print])
+    return [*create_labelled_paragraphs(rows, styles.TERMS), closing]
 
 
 def render_document(document: Document) -> bytes:
@@ -35,8 +37,6 @@ def render_document(document: Document) -> bytes:
         create_totals_block(document),
         create_gap(),
         *create_terms(document),
-        create_gap(8),
-        *create_labelled_paragraphs(mentions.list_closing_mentions(document), styles.SMALL),
     ]
     if isinstance(document, QuoteDocument) and mentions.has_withdrawal_right(document):
         flowables += create_withdrawal_form(document, title)

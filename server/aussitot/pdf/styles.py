@@ -29,8 +29,13 @@ REGULAR_FONT = "Inter-Regular"
 SEMIBOLD_FONT = "Inter-SemiBold"
 FIGURES_FONT = "InterFigures-Regular"
 SEMIBOLD_FIGURES_FONT = "InterFigures-SemiBold"
-for font_name in (REGULAR_FONT, SEMIBOLD_FONT, FIGURES_FONT, SEMIBOLD_FIGURES_FONT):
-    registerFont(TTFont(font_name, Path(__file__).parent / "fonts" / f"{font_name}.ttf"))
+FONTS = {
+    name: TTFont(name, Path(__file__).parent / "fonts" / f"{name}.ttf")
+    for name in (REGULAR_FONT, SEMIBOLD_FONT, FIGURES_FONT, SEMIBOLD_FIGURES_FONT)
+}
+SUPPORTED_CODE_POINTS = frozenset(FONTS[REGULAR_FONT].face.charToGlyph)
+for font in FONTS.values():
+    registerFont(font)
 
 BODY = ParagraphStyle("body", fontName=REGULAR_FONT, fontSize=9, leading=12, textColor=TEXT_COLOR)
 DETAIL = ParagraphStyle("detail", BODY, fontSize=8.5, textColor=SECONDARY_COLOR)
