@@ -45,4 +45,9 @@ module.exports = defineConfig([
     ignores: ['**/*.test.{ts,tsx}'],
     rules: { 'import/no-restricted-paths': ['error', { zones: importZones }] },
   },
+  {
+    // Playwright reads a fixture's dependencies from its destructuring pattern, even when it has none.
+    files: ['e2e/**/*.ts'],
+    rules: { 'no-empty-pattern': ['warn', { allowObjectPatternsAsParameters: true }] },
+  },
 ]);

@@ -25,8 +25,15 @@ const unitProjects = ['ios', 'android'].map((platform) => ({
   testMatch: ['<rootDir>/{client,dev}/**/*.test.{ts,tsx}'],
 }));
 
+const acceptanceProject = {
+  ...sharedOptions,
+  displayName: 'acceptance',
+  preset: 'jest-expo/ios',
+  testMatch: ['<rootDir>/test/acceptance/**/*.test.{ts,tsx}'],
+};
+
 module.exports = {
-  projects: unitProjects,
+  projects: [...unitProjects, acceptanceProject],
   // With a cold cache, the first test of a file also pays for transforming React Native's lazy modules.
   testTimeout: 120_000,
 };

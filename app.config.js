@@ -1,0 +1,31 @@
+const { AndroidConfig, withGradleProperties } = require('expo/config-plugins');
+
+const REQUIRED_VARIABLES = [
+  'EXPO_PUBLIC_API_URL',
+  'EXPO_PUBLIC_PRIVACY_URL',
+  'EXPO_PUBLIC_TERMS_URL',
+  'EXPO_PUBLIC_GOOGLE_WEB_CLIENT_ID',
+  'EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID',
+];
+
+/** Android caps AsyncStorage at 6 MB by default, which the offline copy of a large account exceeds. */
+function withStorageLimit(config) {
+  return withGradleProperties(config, (modConfig) => {
+    AndroidConfig.BuildProperties.updateAndroidBuildProperty(modConfig.modResults, 'AsyncStorage_db_size_in_MB', '100');
+    return modConfig;
+  });
+}
+
+/** Adds to app.json what depends on the owner's accounts, and refuses to build an app that could not start. */
+module.exports = ({ config }) => {
+  const { env } = process;
+  const missingVariables = REQUIRED_VARIABLES.filter((name) => !env[name]);
+  if (missingVariables.length > 0) {
+    throw new Error(`Missing ${missingVariables.join(', ')}: see .env.example`);
+  }
+
+  // Google's URL scheme is the iOS client id with its segments reversed.
+  const iosUrlScheme = env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID.split('.').reverse().join('.');
+  const plugins = [...config.plugins, ['@react-native-google-signin/google-signin', { iosUrlScheme }]];
+  return withStorageLimit({ ...config, plugins });
+};

@@ -1,0 +1,23 @@
+import { Platform } from 'react-native';
+
+import type { Services } from '@/services';
+import { createDeviceServices } from '@/services/native/deviceServices';
+
+import { createDevBilling } from './billing';
+import { createBrowserServices } from './browser/services';
+import { readDevConfig } from './config';
+import { devIdentity } from './identity';
+import { PhonePdfView } from './phone/PhonePdfView';
+import { devPush } from './push';
+
+export function createDevServices(): Services {
+  const platformServices =
+    Platform.OS === 'web' ? createBrowserServices() : { ...createDeviceServices(), PdfView: PhonePdfView };
+  return {
+    ...platformServices,
+    config: readDevConfig(),
+    identity: devIdentity,
+    billing: createDevBilling(),
+    push: devPush,
+  };
+}
