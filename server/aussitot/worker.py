@@ -8,13 +8,16 @@ from aussitot.auth.jobs import delete_expired_auth_records
 from aussitot.clock import Clock
 from aussitot.config import Settings
 from aussitot.database import create_database_engine
+from aussitot.dictation.jobs import TranscriptionHandler
 from aussitot.jobs.loop import consume_queues
 from aussitot.jobs.runner import JobHandler, create_job_app, schedule_periodic_jobs
 from aussitot.services import Services
 
 
 def create_job_handlers(settings: Settings, services: Services) -> list[JobHandler]:
-    return []
+    return [
+        TranscriptionHandler(services.transcriber, services.structurer),
+    ]
 
 
 def run_daily_job(engine: Engine, clock: Clock) -> None:

@@ -18,6 +18,8 @@ from aussitot.app import create_app
 from aussitot.auth.models import User
 from aussitot.config import Settings
 from aussitot.database import open_transaction
+from aussitot.dictation.speech.vosk_transcriber import VoskTranscriber
+from aussitot.dictation.structuring.structurer import RuleBasedStructurer
 from aussitot.messaging.smtp import SmtpEmailSender
 from aussitot.services import Services
 from aussitot.worker import run_worker
@@ -27,6 +29,7 @@ from dev.identity import TOKEN_PREFIX, DevIdentityVerifier
 from dev.messaging import MessageLog
 from dev.purchases import DevPurchaseVerifier
 from dev.router import create_dev_router
+from dev.speech_model import prepare_speech_model
 
 SESSION_SECRET = "development-secret-that-protects-nothing"
 
@@ -64,6 +67,8 @@ async def serve_application(database_url: str, port: int, is_lan_enabled: bool) 
         clock=clock,
         identity_verifier=DevIdentityVerifier(),
         purchase_verifier=DevPurchaseVerifier(clock),
+        transcriber=VoskTranscriber(prepare_speech_model(settings.speech_model_path)),
+        structurer=RuleBasedStructurer(),
         email_sender=SmtpEmailSender(message_log.smtp_sink.settings),
         sms_sender=message_log.sms_sender,
         push_sender=message_log.push_sender,

@@ -8,6 +8,7 @@ from aussitot import worker
 from aussitot.app import create_app
 from aussitot.config import Settings
 from aussitot.database import create_database_engine
+from aussitot.dictation.structuring.structurer import RuleBasedStructurer
 from aussitot.jobs.runner import create_job_app
 from aussitot.messaging.smtp import SmtpEmailSender
 from aussitot.services import Services
@@ -18,6 +19,7 @@ from dev.purchases import DevPurchaseVerifier
 from dev.smtp_sink import SmtpSink
 from tests.factories.requests import post_json
 from tests.fakes.clock import FakeClock
+from tests.fakes.transcriber import FakeTranscriber
 
 
 @pytest.fixture(scope="session")
@@ -69,11 +71,18 @@ def push_sender():
 
 
 @pytest.fixture
-def services(clock, smtp_sink, sms_sender, push_sender):
+def transcriber():
+    return FakeTranscriber()
+
+
+@pytest.fixture
+def services(clock, transcriber, smtp_sink, sms_sender, push_sender):
     return Services(
         clock=clock,
         identity_verifier=DevIdentityVerifier(),
         purchase_verifier=DevPurchaseVerifier(clock),
+        transcriber=transcriber,
+        structurer=RuleBasedStructurer(),
         email_sender=SmtpEmailSender(smtp_sink.settings),
         sms_sender=sms_sender,
         push_sender=push_sender,

@@ -47,12 +47,14 @@ def create_streamed_dictation(
 
 
 def update_transcript(context: CompanyContext, structurer: Structurer, dictation_id: UUID, text: str) -> Dictation:
+    context.require_entitlement()
     dictation = context.get_record(Dictation, dictation_id, lock=True)
     _structure_text(context, structurer, dictation, text)
     return dictation
 
 
 def check_dictation_allowed(context: CompanyContext) -> None:
+    context.require_entitlement()
     day_start = datetime.combine(context.today, time.min, BUSINESS_TIME_ZONE)
     statement = select(func.count()).where(
         Dictation.company_id == context.company.id, Dictation.created_at >= day_start

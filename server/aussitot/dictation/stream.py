@@ -89,7 +89,8 @@ class DictationStream:
     def _open_company_context(self, session_token: str) -> Iterator[CompanyContext]:
         with open_transaction(self._state.engine) as session:
             context = RequestContext(session, self._state.settings, self._state.services.clock.get_time())
-            yield get_company_context(context, authenticate_session(context, session_token))
+            user_session = authenticate_session(context, session_token)
+            yield get_company_context(context, user_session, self._state.services.purchase_verifier)
 
     async def _receive_payload(self) -> bytes | str:
         with anyio.move_on_at(min(anyio.current_time() + IDLE_TIMEOUT_SECONDS, self._deadline)):
