@@ -17,6 +17,7 @@ from aussitot.config import Settings
 from aussitot.database import create_database_engine
 from aussitot.dictation.router import router as dictation_router
 from aussitot.library.router import router as library_router
+from aussitot.quotes.router import router as quotes_router
 from aussitot.services import Services
 
 # Holds the largest quote. Upload routes set their own `max_body_size`.
@@ -30,6 +31,7 @@ ROUTERS = (
     clients_router,
     library_router,
     dictation_router,
+    quotes_router,
 )
 
 

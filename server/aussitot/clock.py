@@ -17,3 +17,7 @@ class SystemClock:
 
 def to_business_date(time: datetime) -> date:
     return time.astimezone(BUSINESS_TIME_ZONE).date()
+
+
+def get_day_start(day: date) -> datetime:
+    return datetime(day.year, day.month, day.day, tzinfo=BUSINESS_TIME_ZONE)

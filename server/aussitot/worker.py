@@ -5,23 +5,27 @@ from functools import partial
 from sqlalchemy import Engine
 
 from aussitot.auth.jobs import delete_expired_auth_records
-from aussitot.clock import Clock
+from aussitot.clock import Clock, to_business_date
 from aussitot.config import Settings
 from aussitot.database import create_database_engine
 from aussitot.dictation.jobs import TranscriptionHandler
 from aussitot.jobs.loop import consume_queues
 from aussitot.jobs.runner import JobHandler, create_job_app, schedule_periodic_jobs
+from aussitot.quotes.jobs import QuoteDeliveryHandler, expire_quotes
 from aussitot.services import Services
 
 
 def create_job_handlers(settings: Settings, services: Services) -> list[JobHandler]:
     return [
+        QuoteDeliveryHandler(settings, services.email_sender, services.sms_sender),
         TranscriptionHandler(services.transcriber, services.structurer),
     ]
 
 
 def run_daily_job(engine: Engine, clock: Clock) -> None:
     """Run each step in its own transactions. Every step is idempotent."""
+    today = to_business_date(clock.get_time())
+    expire_quotes(engine, today)
     delete_expired_auth_records(engine)
 
 

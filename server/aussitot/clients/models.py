@@ -23,3 +23,5 @@ class Client(CompanyRecord, table=True):
     siren: str | None
     vat_number: str | None
     created_at: datetime
+    search_text: str = ""
+    """The name without case or accents, which searches of quotes and invoices match."""

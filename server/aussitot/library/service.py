@@ -1,7 +1,7 @@
-from collections.abc import Sequence
+from collections.abc import Collection, Sequence
 from uuid import UUID
 
-from sqlmodel import Session, col, select
+from sqlmodel import Session, col, select, update
 
 from aussitot.companies.context import CompanyContext
 from aussitot.library.models import LibraryItem
@@ -16,6 +16,20 @@ def list_library_items(session: Session, company_id: UUID) -> Sequence[LibraryIt
         .order_by(col(LibraryItem.usage_count).desc(), col(LibraryItem.label))
     )
     return session.exec(statement).all()
+
+
+def filter_library_item_ids(session: Session, company_id: UUID, item_ids: Collection[UUID | None]) -> set[UUID]:
+    """Return those of `item_ids` that the company has."""
+    statement = select(LibraryItem.id).where(LibraryItem.company_id == company_id, col(LibraryItem.id).in_(item_ids))
+    return set(session.exec(statement))
+
+
+def increment_usage_counts(session: Session, company_id: UUID, item_ids: Collection[UUID | None]) -> None:
+    session.exec(
+        update(LibraryItem)
+        .where(col(LibraryItem.company_id) == company_id, col(LibraryItem.id).in_(item_ids))
+        .values(usage_count=LibraryItem.usage_count + 1)
+    )
 
 
 def create_library_item(context: CompanyContext, body: LibraryItemCreate) -> LibraryItem:

@@ -6,6 +6,7 @@ from typing import Annotated
 from pydantic import AfterValidator, Field, PlainSerializer, WithJsonSchema
 from pydantic_core import PydanticCustomError
 
+from aussitot.api.schemas import ApiModel
 from aussitot.pricing.types import MAX_LABEL_LENGTH, MAX_QUANTITY, MAX_UNIT_PRICE_CENTS, VAT_RATES
 
 
@@ -42,3 +43,18 @@ VatRate = Annotated[
     PlainSerializer(float, when_used="json"),
     WithJsonSchema({"type": "number", "enum": [float(rate) for rate in VAT_RATES]}),
 ]
+
+
+class VatSubtotalRead(ApiModel):
+    rate: VatRate
+    base: int
+    vat: int
+
+
+class TotalsRead(ApiModel):
+    vat_breakdown: list[VatSubtotalRead]
+    discount_ht: int
+    total_ht: int
+    """Net of the discount."""
+    total_vat: int
+    total_ttc: int

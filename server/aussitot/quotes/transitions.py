@@ -62,6 +62,21 @@ def is_expired(quote: Quote, today: date) -> bool:
     return quote.status is QuoteStatus.EXPIRED
 
 
+def revoke_quote(quote: Quote, revoked_at: datetime) -> None:
+    """Revoke an issued, unsigned quote. One whose replacement draft was deleted can be replaced again."""
+    if quote.status is QuoteStatus.DRAFT or quote.status in SIGNED_STATUSES:
+        raise create_status_error(quote)
+    if quote.superseded_by_id is not None:
+        raise ConflictError(ErrorCode.QUOTE_SUPERSEDED, f"quote has superseded_by_id={quote.superseded_by_id}")
+    quote.revoked_at = quote.revoked_at or revoked_at
+
+
+def record_refusal(quote: Quote, refused_at: datetime, reason: str) -> None:
+    change_status(quote, QuoteStatus.REFUSED)
+    quote.refused_at = refused_at
+    quote.refusal_reason = reason
+
+
 def record_withdrawal(session: Session, quote: Quote, withdrawn_at: datetime) -> None:
     """Withdraw a signed quote. Its invoices' reminders pause in the same transaction, so none can follow."""
     check_active(quote)

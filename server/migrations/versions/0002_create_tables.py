@@ -163,6 +163,7 @@ def upgrade() -> None:
         sa.Column("siren", sa.String(), nullable=True),
         sa.Column("vat_number", sa.String(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("search_text", sa.String(), nullable=False),
         sa.ForeignKeyConstraint(
             ["company_id"], ["companies.id"], name=op.f("fk_clients_company_id"), ondelete="CASCADE"
         ),
