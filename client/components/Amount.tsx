@@ -1,7 +1,10 @@
 import { StyleSheet } from 'react-native';
 
 import { AppText, type TextTone } from '@/components/AppText';
+import { typography } from '@/constants/theme';
 import { formatMoney } from '@/lib/format';
+
+const MAX_FULL_SIZE_LENGTH = '99 999,99 €'.length;
 
 interface AmountProps {
   cents: number;
@@ -14,9 +17,19 @@ interface AmountProps {
 
 /** A prominent amount. It shrinks to fit its line, because a truncated amount would be misread. */
 export function Amount({ cents, suffix, variant = 'amount', tone, align }: AmountProps) {
+  const text = formatMoney(cents);
+  const fontSize = typography[variant].fontSize * Math.min(1, MAX_FULL_SIZE_LENGTH / text.length);
+
   return (
-    <AppText variant={variant} tone={tone} align={align} numberOfLines={1} adjustsFontSizeToFit style={styles.amount}>
-      {formatMoney(cents)}
+    <AppText
+      variant={variant}
+      tone={tone}
+      align={align}
+      numberOfLines={1}
+      adjustsFontSizeToFit
+      style={[styles.amount, { fontSize }]}
+    >
+      {text}
       {suffix ? (
         <AppText variant="smallStrong" tone={tone === 'onPrimary' ? tone : 'secondary'}>{` ${suffix}`}</AppText>
       ) : null}
@@ -25,5 +38,5 @@ export function Amount({ cents, suffix, variant = 'amount', tone, align }: Amoun
 }
 
 const styles = StyleSheet.create({
-  amount: { flexShrink: 1 },
+  amount: { flexShrink: 1, letterSpacing: 0 },
 });

@@ -31,5 +31,5 @@ export function FigureCard({ label, cents, caption, tone, onPress }: FigureCardP
 }
 
 const styles = StyleSheet.create({
-  card: { flex: 1, paddingRight: spacing.sm },
+  card: { flex: 1, paddingRight: spacing.xs },
 });

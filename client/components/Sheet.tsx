@@ -1,4 +1,5 @@
 import { BottomSheetModal, type BottomSheetBackdropProps } from '@gorhom/bottom-sheet';
+import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -19,9 +20,14 @@ interface SheetProps extends SheetSlots {
   fullHeight?: boolean;
 }
 
-/** A modal bottom sheet as tall as its content. The content is mounted anew each time the sheet opens. */
+/**
+ * A modal bottom sheet as tall as its content, which is mounted anew each time the sheet opens.
+ * It is hidden while another screen covers the screen that owns it.
+ */
 export function Sheet({ visible, ...sheetProps }: SheetProps) {
-  return visible ? <PresentedSheet {...sheetProps} /> : null;
+  const isScreenFocused = useIsFocused();
+
+  return visible && isScreenFocused ? <PresentedSheet {...sheetProps} /> : null;
 }
 
 function PresentedSheet({ onClose, dirty = false, fullHeight = false, ...slots }: Omit<SheetProps, 'visible'>) {

@@ -1,9 +1,12 @@
-import { StyleSheet, Switch, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
 import { AppText } from '@/components/AppText';
 import { SpringPressable } from '@/components/SpringPressable';
-import { sizes, spacing } from '@/constants/theme';
+import { radii, sizes, spacing } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
+
+const THUMB_TRAVEL = 20;
 
 export interface SwitchRowProps {
   label: string;
@@ -14,9 +17,11 @@ export interface SwitchRowProps {
   style?: StyleProp<ViewStyle>;
 }
 
-/** The whole row is the control; the native switch only displays `value`. */
 export function SwitchRow({ label, help, value, onChange, disabled, style }: SwitchRowProps) {
   const { colors } = useTheme();
+  const thumbStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: withTiming(value ? THUMB_TRAVEL : 0, { duration: 150 }) }],
+  }));
 
   return (
     <SpringPressable
@@ -37,12 +42,8 @@ export function SwitchRow({ label, help, value, onChange, disabled, style }: Swi
           </AppText>
         ) : null}
       </View>
-      <View aria-hidden style={styles.indicator}>
-        <Switch
-          value={value}
-          thumbColor={colors.onPrimary}
-          trackColor={{ false: colors.borderStrong, true: colors.primary }}
-        />
+      <View style={[styles.track, { backgroundColor: value ? colors.primary : colors.borderStrong }]}>
+        <Animated.View style={[styles.thumb, { backgroundColor: colors.onPrimary }, thumbStyle]} />
       </View>
     </SpringPressable>
   );
@@ -51,5 +52,6 @@ export function SwitchRow({ label, help, value, onChange, disabled, style }: Swi
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: sizes.touchTarget },
   text: { flex: 1 },
-  indicator: { pointerEvents: 'none' },
+  track: { padding: 2, borderRadius: radii.pill },
+  thumb: { width: 27, height: 27, marginRight: THUMB_TRAVEL, borderRadius: radii.pill },
 });

@@ -52,7 +52,7 @@ export function TabBarItem({ routeName, selected, badgeCount, onPress }: TabBarI
           </View>
         )}
       </View>
-      <AppText variant="tabLabel" tone={tone} align="center" allowFontScaling={false} style={styles.label}>
+      <AppText variant="tabLabel" tone={tone} allowFontScaling={false}>
         {label}
       </AppText>
     </SpringPressable>
@@ -60,7 +60,8 @@ export function TabBarItem({ routeName, selected, badgeCount, onPress }: TabBarI
 }
 
 const styles = StyleSheet.create({
-  item: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2 },
+  // Widths start from the content, because "Bibliothèque" is wider than one fifth of a 320-point screen.
+  item: { flexGrow: 1, minWidth: 56, alignItems: 'center', justifyContent: 'center', gap: 2 },
   icon: { width: 48, height: 32, alignItems: 'center', justifyContent: 'center' },
   indicator: { position: 'absolute', inset: 0, borderRadius: radii.pill },
   badge: {
@@ -74,6 +75,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xs,
     borderRadius: radii.pill,
   },
-  // "Bibliothèque" is wider than one fifth of a 320-point screen.
-  label: { alignSelf: 'stretch', marginHorizontal: -spacing.sm },
 });
