@@ -1,4 +1,4 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { useState } from 'react';
 import { BackHandler } from 'react-native';
 
@@ -45,7 +45,7 @@ it('closes without confirmation when nothing was typed', async () => {
 
   await pressButton('Fermer');
 
-  expect(screen.queryByText('Ligne')).not.toBeOnTheScreen();
+  await waitFor(() => expect(screen.queryByText('Ligne')).not.toBeOnTheScreen());
 });
 
 it('opens again after it was closed', async () => {
@@ -64,7 +64,7 @@ it('closes on the hardware back button', async () => {
 
   await act(handleBackPress);
 
-  expect(screen.queryByText('Ligne')).not.toBeOnTheScreen();
+  await waitFor(() => expect(screen.queryByText('Ligne')).not.toBeOnTheScreen());
 });
 
 it('keeps typed text when the user declines to discard it', async () => {
@@ -83,7 +83,7 @@ it('closes when the user agrees to discard typed text', async () => {
   await pressButton('Fermer');
   await pressButton('Abandonner');
 
-  expect(input).not.toBeOnTheScreen();
+  await waitFor(() => expect(input).not.toBeOnTheScreen());
 });
 
 it('closes without confirmation when its owner hides it', async () => {
@@ -92,7 +92,7 @@ it('closes without confirmation when its owner hides it', async () => {
 
   await pressButton('Valider');
 
-  expect(input).not.toBeOnTheScreen();
+  await waitFor(() => expect(input).not.toBeOnTheScreen());
 });
 
 it('replaces typed text with a value that its owner sets', async () => {

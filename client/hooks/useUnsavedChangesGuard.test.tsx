@@ -1,5 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { Button } from '@/components/Button';
 import { StackPage } from '@/components/StackPage';
@@ -50,7 +50,7 @@ it('leaves the screen when the user agrees to discard changes', async () => {
   await userEvent.press(screen.getByRole('button', { name: 'Retour' }));
   await userEvent.press(screen.getByRole('button', { name: 'Abandonner' }));
 
-  expect(heading).not.toBeOnTheScreen();
+  await waitFor(() => expect(heading).not.toBeOnTheScreen());
 });
 
 it('leaves without confirmation after allowNavigation', async () => {
@@ -58,5 +58,5 @@ it('leaves without confirmation after allowNavigation', async () => {
 
   await userEvent.press(screen.getByRole('button', { name: 'Enregistrer' }));
 
-  expect(heading).not.toBeOnTheScreen();
+  await waitFor(() => expect(heading).not.toBeOnTheScreen());
 });
