@@ -15,6 +15,7 @@ class User(Table, table=True):
     provider: IdentityProvider = Field(sa_type=create_enum_type(IdentityProvider))
     subject: str
     email: str | None
+    apple_refresh_token: str | None = None
     created_at: datetime
 
 

@@ -4,6 +4,7 @@ from datetime import UTC, datetime, timedelta
 from uuid import UUID, uuid4
 
 import jwt
+import structlog
 from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import func
 
@@ -12,7 +13,9 @@ from aussitot.auth.identity import Identity, IdentityProvider, IdentityVerifier
 from aussitot.auth.models import User, UserSession
 from aussitot.auth.schemas import SessionCreate, SessionRead
 from aussitot.config import Settings
-from aussitot.errors import ErrorCode, UnauthorizedError
+from aussitot.errors import ErrorCode, ServiceUnavailableError, UnauthorizedError
+
+logger = structlog.get_logger(__name__)
 
 SESSION_LIFETIME = timedelta(days=180)
 SESSION_TOKEN_ALGORITHM = "HS256"
@@ -34,9 +37,22 @@ def upsert_user(context: RequestContext, provider: IdentityProvider, identity: I
     return context.session.scalars(statement).one()
 
 
+def fetch_apple_refresh_token(identity_verifier: IdentityVerifier, body: SessionCreate) -> str | None:
+    """The identity is already verified, so a failed exchange does not prevent the sign-in."""
+    if body.provider is not IdentityProvider.APPLE or not body.authorization_code:
+        return None
+    try:
+        return identity_verifier.exchange_apple_code(body.authorization_code)
+    except ServiceUnavailableError:
+        logger.exception("apple_code_exchange_failed")
+        return None
+
+
 def create_session(context: RequestContext, identity_verifier: IdentityVerifier, body: SessionCreate) -> SessionRead:
     identity = identity_verifier.verify_token(body.provider, body.identity_token)
+    apple_refresh_token = fetch_apple_refresh_token(identity_verifier, body)
     user = upsert_user(context, body.provider, identity)
+    user.apple_refresh_token = apple_refresh_token or user.apple_refresh_token
     user_session = UserSession(user_id=user.id, expires_at=datetime.now(UTC) + SESSION_LIFETIME)
     context.session.add(user_session)
     claims = {"sub": str(user.id), "jti": str(user_session.id), "exp": user_session.expires_at}

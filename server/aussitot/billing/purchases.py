@@ -1,3 +1,4 @@
+from collections.abc import Iterable
 from dataclasses import dataclass
 from datetime import datetime
 from enum import StrEnum, auto
@@ -14,6 +15,9 @@ class Plan(StrEnum):
     YEARLY = auto()
 
 
+PLANS_BY_PRODUCT_ID = {"aussitot.pro.monthly": Plan.MONTHLY, "aussitot.pro.yearly": Plan.YEARLY}
+
+
 @dataclass(frozen=True)
 class Subscription:
     purchase_id: str
@@ -22,6 +26,10 @@ class Subscription:
     expires_at: datetime
     """The end of the paid period, or of the grace period that follows it."""
     is_active: bool
+
+
+def select_current_subscription(subscriptions: Iterable[Subscription]) -> Subscription | None:
+    return max(subscriptions, key=lambda subscription: (subscription.is_active, subscription.expires_at), default=None)
 
 
 class PurchaseVerifier(Protocol):
