@@ -5,6 +5,7 @@ from threading import Semaphore
 from fastapi import FastAPI
 from pydantic.alias_generators import to_camel
 
+from aussitot.account.router import router as account_router
 from aussitot.api.error_responses import add_error_handlers, describe_errors
 from aussitot.api.health import router as health_router
 from aussitot.api.request_log import RequestLogMiddleware
@@ -32,6 +33,7 @@ ROUTERS = (
     library_router,
     dictation_router,
     quotes_router,
+    account_router,
 )
 
 

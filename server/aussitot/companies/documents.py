@@ -16,12 +16,12 @@ from aussitot.errors import ErrorCode, InvalidInputError, NotFoundError
 from aussitot.files.models import StoredFile
 from aussitot.files.service import store_file
 from aussitot.files.uploads import read_upload
+from aussitot.pdf.types import PDF_MEDIA_TYPE
 from aussitot.records import insert_record
 
 MAX_DOCUMENT_BYTES = 10_000_000
 # An A4 page at 200 dpi.
 MAX_DOCUMENT_SIDE_PIXELS = 2_400
-PDF_MEDIA_TYPE = "application/pdf"
 # PDF viewers look for the header in the first 1,024 bytes.
 PDF_HEADER_SEARCH_BYTES = 1_024
 

@@ -5,7 +5,7 @@ from enum import StrEnum, auto
 from uuid import UUID
 
 import procrastinate
-from sqlmodel import Session
+from sqlmodel import Session, text
 
 # Never opened: each job is inserted through the connection of the caller's session.
 producer = procrastinate.App(connector=procrastinate.SyncPsycopgConnector())
@@ -30,3 +30,9 @@ def enqueue_job(session: Session, job_type: JobType, company_id: UUID, record_id
     connection = session.connection().connection.driver_connection
     deferrer = producer.configure_task(job_type.name, queue=job_type.queue, connection=connection)
     deferrer.defer(company_id=str(company_id), record_id=str(record_id))
+
+
+def delete_company_jobs(session: Session, company_id: UUID) -> None:
+    """A running job is left to its worker, which finds the record deleted and then removes the job."""
+    statement = text("DELETE FROM procrastinate_jobs WHERE args ->> 'company_id' = :company_id AND status <> 'doing'")
+    session.connection().execute(statement, {"company_id": str(company_id)})

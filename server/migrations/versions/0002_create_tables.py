@@ -19,6 +19,7 @@ def upgrade() -> None:
         ),
         sa.Column("subject", sa.String(), nullable=False),
         sa.Column("email", sa.String(), nullable=True),
+        sa.Column("apple_refresh_token", sa.String(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
         sa.UniqueConstraint("provider", "subject", name=op.f("uq_users_provider_subject")),
