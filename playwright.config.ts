@@ -1,6 +1,7 @@
 import { defineConfig } from '@playwright/test';
 
 import { buildLaunchOptions } from './e2e/support/chromium';
+import { SPEECH_FILE_PATH } from './test/speech';
 
 // With E2E_PREVIEW_PORT set, a preview that already runs on that port is reused.
 const previewPort = process.env.E2E_PREVIEW_PORT ?? '8091';
@@ -22,7 +23,7 @@ export default defineConfig({
     timezoneId: 'Europe/Paris',
     permissions: ['microphone', 'clipboard-read', 'clipboard-write'],
     screenshot: 'only-on-failure',
-    launchOptions: buildLaunchOptions('tiling-quote.wav'),
+    launchOptions: buildLaunchOptions(SPEECH_FILE_PATH),
   },
   projects: [
     { name: 'e2e', testDir: 'e2e', testIgnore: 'screenshots/**' },

@@ -1,12 +1,12 @@
 import type { PcmBuffer } from '@/services';
 
-const HEADER_SIZE = 44;
+export const WAV_HEADER_SIZE = 44;
 const BYTES_PER_SAMPLE = 2;
 
 /** Encodes mono int16 buffers as a WAV file, in the layout that expo-audio writes on a phone. */
 export function encodeWav(buffers: PcmBuffer[], sampleRate: number): Uint8Array<ArrayBuffer> {
   const dataSize = buffers.reduce((size, buffer) => size + buffer.samples.byteLength, 0);
-  const bytes = new Uint8Array(HEADER_SIZE + dataSize);
+  const bytes = new Uint8Array(WAV_HEADER_SIZE + dataSize);
   const header = new DataView(bytes.buffer);
   const textEncoder = new TextEncoder();
 
@@ -23,7 +23,7 @@ export function encodeWav(buffers: PcmBuffer[], sampleRate: number): Uint8Array<
   bytes.set(textEncoder.encode('data'), 36);
   header.setUint32(40, dataSize, true);
 
-  let offset = HEADER_SIZE;
+  let offset = WAV_HEADER_SIZE;
   for (const { samples } of buffers) {
     new Int16Array(bytes.buffer, offset, samples.length).set(samples);
     offset += samples.byteLength;

@@ -15,8 +15,8 @@ function findChromium(): string {
   return executablePath;
 }
 
-/** The browser's microphone plays `audioFileName`, a WAV file in e2e/audio/, once at each recording. */
-export function buildLaunchOptions(audioFileName: string): LaunchOptions {
+/** The browser's microphone plays the WAV file at `audioPath` once at each recording. */
+export function buildLaunchOptions(audioPath: string): LaunchOptions {
   return {
     executablePath: findChromium(),
     args: [
@@ -28,7 +28,7 @@ export function buildLaunchOptions(audioFileName: string): LaunchOptions {
       '--disable-sync',
       '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1',
       '--use-fake-device-for-media-stream',
-      `--use-file-for-fake-audio-capture=${path.join(__dirname, '../audio', audioFileName)}%noloop`,
+      `--use-file-for-fake-audio-capture=${audioPath}%noloop`,
     ],
   };
 }
