@@ -20,6 +20,9 @@ from aussitot.dictation.router import router as dictation_router
 from aussitot.library.router import router as library_router
 from aussitot.quotes.router import router as quotes_router
 from aussitot.services import Services
+from aussitot.signing.link_router import router as signing_link_router
+from aussitot.signing.pages import static_files
+from aussitot.signing.router import router as signing_router
 
 # Holds the largest quote. Upload routes set their own `max_body_size`.
 DEFAULT_MAX_BODY_BYTES = 4_000_000
@@ -33,6 +36,8 @@ ROUTERS = (
     library_router,
     dictation_router,
     quotes_router,
+    signing_router,
+    signing_link_router,
     account_router,
 )
 
@@ -69,4 +74,5 @@ def define_api() -> FastAPI:
     app.exception_handler(RequestReplay)(send_stored_response)
     for router in ROUTERS:
         app.include_router(router)
+    app.mount("/static", static_files)
     return app

@@ -51,6 +51,10 @@ class ErrorCode(StrEnum):
     QUOTE_SUPERSEDED = auto()
     QUOTE_WITHDRAWN = auto()
 
+    EMPTY_SIGNATURE = auto()
+    DATE_BEFORE_ISSUE = auto()
+    WITHDRAWAL_NOT_ALLOWED = auto()
+
     IBAN_REQUIRED = auto()
     DATE_IN_FUTURE = auto()
     DEPOSIT_NOT_REQUESTED = auto()

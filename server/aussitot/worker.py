@@ -13,11 +13,13 @@ from aussitot.jobs.loop import consume_queues
 from aussitot.jobs.runner import JobHandler, create_job_app, schedule_periodic_jobs
 from aussitot.quotes.jobs import QuoteDeliveryHandler, expire_quotes
 from aussitot.services import Services
+from aussitot.signing.jobs import create_signing_handlers
 
 
 def create_job_handlers(settings: Settings, services: Services) -> list[JobHandler]:
     return [
         QuoteDeliveryHandler(settings, services.email_sender, services.sms_sender),
+        *create_signing_handlers(settings, services.email_sender, services.push_sender),
         TranscriptionHandler(services.transcriber, services.structurer),
     ]
 

@@ -1,6 +1,6 @@
 """Stand-ins that record SMS and push notifications, and the list behind `GET /dev/messages`."""
 
-from collections.abc import Collection
+from collections.abc import Sequence
 from dataclasses import dataclass, field
 from typing import Literal
 
@@ -28,10 +28,10 @@ class RecordingPushSender:
     notifications: list[PushNotification] = field(default_factory=list)
     unregistered_tokens: set[str] = field(default_factory=set)
 
-    def send_notifications(self, notifications: Collection[PushNotification]) -> list[PushTicket]:
+    def send_notifications(self, notifications: Sequence[PushNotification]) -> list[PushTicket]:
         self.notifications += notifications
         tokens = [notification.token for notification in notifications]
-        return [PushTicket(token, token, self.is_device_unregistered(token)) for token in tokens]
+        return [PushTicket(token, self.is_device_unregistered(token)) for token in tokens]
 
     def is_device_unregistered(self, receipt_id: str) -> bool:
         return receipt_id in self.unregistered_tokens

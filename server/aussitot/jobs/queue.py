@@ -23,12 +23,19 @@ class JobType:
     name: str
     queue: QueueName
     max_attempt_count: int
+    delay_seconds: int = 0
+    """The wait before the first attempt."""
 
 
 def enqueue_job(session: Session, job_type: JobType, company_id: UUID, record_id: UUID) -> None:
     """Queue a job on one record. `company_id` lets account deletion find the job."""
     connection = session.connection().connection.driver_connection
-    deferrer = producer.configure_task(job_type.name, queue=job_type.queue, connection=connection)
+    deferrer = producer.configure_task(
+        job_type.name,
+        queue=job_type.queue,
+        connection=connection,
+        schedule_in={"seconds": job_type.delay_seconds} if job_type.delay_seconds else None,
+    )
     deferrer.defer(company_id=str(company_id), record_id=str(record_id))
 
 

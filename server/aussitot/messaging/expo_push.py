@@ -1,6 +1,6 @@
 """Notifications through Expo's push service: https://docs.expo.dev/push-notifications/sending-notifications/"""
 
-from collections.abc import Collection
+from collections.abc import Sequence
 from typing import Any
 
 import httpx
@@ -13,6 +13,8 @@ from aussitot.messaging.types import PushNotification, PushTicket
 logger = structlog.get_logger(__name__)
 
 TIMEOUT_SECONDS = 15
+# The channel that the app creates before it asks for a token.
+ANDROID_CHANNEL_ID = "default"
 
 
 class ExpoPushSettings(EnvironmentSettings):
@@ -53,8 +55,8 @@ class ExpoPushSender:
     def post_request(self, path: str, body: object) -> Any:
         return self.client.post(path, json=body).raise_for_status().json()["data"]
 
-    def send_notifications(self, notifications: Collection[PushNotification]) -> list[PushTicket]:
-        """Send 1 to 100 notifications, Expo's limit for one request. Tickets come back in the same order."""
+    def send_notifications(self, notifications: Sequence[PushNotification]) -> list[PushTicket]:
+        """Send 1 to 100 notifications, Expo's limit for one request."""
         messages = [
             {
                 "to": notification.token,
@@ -63,14 +65,12 @@ class ExpoPushSender:
                 "data": notification.data,
                 "sound": "default",
                 "priority": "high",
+                "channelId": ANDROID_CHANNEL_ID,
             }
             for notification in notifications
         ]
         results = map(parse_result, self.post_request("send", messages))
-        return [
-            PushTicket(notification.token, result.id, result.is_unregistered)
-            for notification, result in zip(notifications, results, strict=True)
-        ]
+        return [PushTicket(result.id, result.is_unregistered) for result in results]
 
     def is_device_unregistered(self, receipt_id: str) -> bool:
         receipt = self.post_request("getReceipts", {"ids": [receipt_id]}).get(receipt_id)

@@ -1,6 +1,6 @@
 """Outgoing messages and their senders. Senders are called from jobs, which retry every error but a refusal."""
 
-from collections.abc import Collection
+from collections.abc import Sequence
 from dataclasses import dataclass
 from typing import Protocol
 from uuid import UUID
@@ -64,7 +64,6 @@ class PushNotification:
 
 @dataclass(frozen=True)
 class PushTicket:
-    token: str
     receipt_id: str | None = None
     is_unregistered: bool = False
 
@@ -78,7 +77,8 @@ class SmsSender(Protocol):
 
 
 class PushSender(Protocol):
-    def send_notifications(self, notifications: Collection[PushNotification]) -> list[PushTicket]: ...
+    def send_notifications(self, notifications: Sequence[PushNotification]) -> list[PushTicket]:
+        """Return one ticket a notification, in the same order."""
 
     def is_device_unregistered(self, receipt_id: str) -> bool:
         """Tell whether the receipt of a notification says that its token is no longer valid."""

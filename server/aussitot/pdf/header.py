@@ -74,15 +74,10 @@ def create_recipient_block(recipient: Recipient | None) -> list[Flowable]:
 
 
 def create_site_block(document: Document) -> list[Flowable]:
-    schedule = []
-    if isinstance(document, QuoteDocument):
-        schedule = [("Début des travaux", document.work_start), ("Durée estimée", document.work_duration)]
-    if isinstance(document, InvoiceDocument) and document.completed_on:
-        schedule = [("Fin des travaux", format_date(document.completed_on))]
     content = [
         *create_paragraphs([document.title], styles.HEADING),
         *create_paragraphs([document.site_address], styles.DETAIL),
-        *create_labelled_paragraphs(schedule, styles.DETAIL),
+        *create_labelled_paragraphs(mentions.list_schedule(document), styles.DETAIL),
     ]
     return [create_paragraph("CHANTIER", styles.OVERLINE), *content] if content else []
 

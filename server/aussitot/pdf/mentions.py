@@ -4,7 +4,7 @@ from decimal import Decimal
 
 from stdnum.fr import siren, siret
 
-from aussitot.formatting import format_money, format_percent
+from aussitot.formatting import format_date, format_money, format_percent
 from aussitot.pdf.types import Document, DocumentLine, InvoiceDocument, Issuer, QuoteDocument, Recipient
 from aussitot.pricing.totals import Totals, compute_deposit, compute_vat_subtotal
 from aussitot.pricing.types import Unit, VatRegime
@@ -27,6 +27,8 @@ WITHDRAWAL_NOTICE = (
     "Envoyez à l’entreprise, avant la fin de ce délai, le formulaire joint au devis ou toute autre déclaration claire. "
     "Pour un devis signé à votre domicile, aucun paiement ne peut vous être demandé pendant 7 jours."
 )
+WITHDRAWAL_BUTTON = "Renoncer au contrat ici"
+WITHDRAWAL_CONFIRMATION_BUTTON = "Confirmer la rétractation"
 WITHDRAWAL_STATEMENT = "J’ai pris connaissance de mon droit de me rétracter dans les 14 jours."
 URGENT_REPAIR_STATEMENT = (
     "J’ai expressément demandé ce dépannage urgent. Le droit de rétractation ne s’applique pas aux travaux "
@@ -93,9 +95,9 @@ def has_withdrawal_right(quote: QuoteDocument) -> bool:
     return is_for_consumer(quote) and not quote.is_urgent_repair
 
 
-def get_tax_suffix(document: Document) -> str:
+def get_tax_suffix(vat_regime: VatRegime) -> str:
     """Return the word that qualifies an amount to pay."""
-    return "TTC" if document.vat_regime is VatRegime.STANDARD else "net"
+    return "TTC" if vat_regime is VatRegime.STANDARD else "net"
 
 
 def format_hourly_rate(document: Document, line: DocumentLine) -> str | None:
@@ -134,7 +136,7 @@ def list_deposit_amounts(quote: QuoteDocument) -> list[tuple[str, int]]:
 
 def list_approval_statements(quote: QuoteDocument) -> list[str]:
     """Return what the client approves by signing: on paper, on the signing page or on the owner's phone."""
-    total = f"{format_money(quote.totals.total_ttc)}\u00a0{get_tax_suffix(quote)}"
+    total = f"{format_money(quote.totals.total_ttc)}\u00a0{get_tax_suffix(quote.vat_regime)}"
     client_name = quote.recipient.name if quote.recipient else "…"
     statements = [
         f"J’ai lu ce devis et ses conditions, et je l’accepte pour un montant de {total}.",
@@ -143,6 +145,14 @@ def list_approval_statements(quote: QuoteDocument) -> list[str]:
     if is_for_consumer(quote):
         statements.append(URGENT_REPAIR_STATEMENT if quote.is_urgent_repair else WITHDRAWAL_STATEMENT)
     return [statement for statement in statements if statement]
+
+
+def list_schedule(document: Document) -> list[tuple[str, str]]:
+    if isinstance(document, QuoteDocument):
+        return [("Début des travaux", document.work_start), ("Durée estimée", document.work_duration)]
+    if isinstance(document, InvoiceDocument) and document.completed_on:
+        return [("Fin des travaux", format_date(document.completed_on))]
+    return []
 
 
 def list_quote_terms(quote: QuoteDocument) -> list[tuple[str, str]]:

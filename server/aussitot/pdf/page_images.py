@@ -4,10 +4,13 @@ from contextlib import closing
 from io import BytesIO
 from threading import Lock
 
+from PIL.Image import Quantize
 from pypdfium2 import PdfDocument
 
 PAGE_IMAGE_MEDIA_TYPE = "image/webp"
 PIXELS_PER_POINT = 2
+# A page has few colours, and a palette makes its image much smaller.
+PALETTE_SIZE = 128
 
 # PDFium is not thread-safe, so each of its objects is created and closed under this lock.
 pdfium_lock = Lock()
@@ -23,5 +26,5 @@ def render_page_image(pdf_content: bytes, page_index: int) -> bytes:
         image = bitmap.to_pil().copy()
     output = BytesIO()
     # For a lossless image, `quality` and `method` set the compression effort.
-    image.save(output, "WEBP", lossless=True, quality=20, method=1)
+    image.quantize(PALETTE_SIZE, Quantize.FASTOCTREE).save(output, "WEBP", lossless=True, quality=20, method=1)
     return output.getvalue()

@@ -77,8 +77,7 @@ def erase_page_number(page: PageObject) -> None:
             form.get_object().set_data(b"")
 
 
-def render_signed_copy(issued_content: bytes, quote_number: str, evidence: SignatureEvidence) -> bytes:
-    title = f"Devis {quote_number}"
+def render_signed_copy(issued_content: bytes, title: str, evidence: SignatureEvidence) -> bytes:
     issued_pdf = PdfReader(BytesIO(issued_content))
     writer = PdfWriter(clone_from=issued_pdf)
     writer.append(BytesIO(render_pages(create_evidence_page(evidence, title), title)))

@@ -74,7 +74,10 @@ def get_total_label(document: Document) -> str:
 
 def create_totals_table(document: Document) -> Flowable:
     subtotal_rows = list_subtotal_rows(document)
-    total_row = (f"{get_total_label(document)} {mentions.get_tax_suffix(document)}", document.totals.total_ttc)
+    total_row = (
+        f"{get_total_label(document)} {mentions.get_tax_suffix(document.vat_regime)}",
+        document.totals.total_ttc,
+    )
     deposit_rows = mentions.list_deposit_amounts(document) if isinstance(document, QuoteDocument) else []
     rows = [[label, format_money(amount)] for label, amount in [*subtotal_rows, total_row, *deposit_rows]]
     total_index = len(subtotal_rows)

@@ -236,6 +236,24 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("company_id", "series", "year", name=op.f("pk_number_counters")),
     )
     op.create_table(
+        "push_tokens",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("token", sa.String(), nullable=False),
+        sa.Column("user_session_id", sa.Uuid(), nullable=False),
+        sa.Column("receipt_id", sa.String(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_push_tokens_company_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_session_id"], ["user_sessions.id"], name=op.f("fk_push_tokens_user_session_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_push_tokens")),
+        sa.UniqueConstraint("token", name=op.f("uq_push_tokens_token")),
+    )
+    op.create_index(op.f("ix_push_tokens_company_id"), "push_tokens", ["company_id"], unique=False)
+    op.create_index(op.f("ix_push_tokens_user_session_id"), "push_tokens", ["user_session_id"], unique=False)
+    op.create_table(
         "compliance_documents",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("company_id", sa.Uuid(), nullable=False),
@@ -623,6 +641,35 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("quote_id", "id", name=op.f("pk_quote_lines")),
     )
     op.create_table(
+        "signatures",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("quote_id", sa.Uuid(), nullable=False),
+        sa.Column("signer_name", sa.String(), nullable=False),
+        sa.Column("image_file_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "mode",
+            sa.Enum(
+                "device", "remote", "paper", name="signaturemode", native_enum=False, create_constraint=True, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("ip_address", sa.String(), nullable=True),
+        sa.Column("signed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("pdf_hash", sa.String(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_signatures_company_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["image_file_id"], ["files.id"], name=op.f("fk_signatures_image_file_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["quote_id"], ["quotes.id"], name=op.f("fk_signatures_quote_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_signatures")),
+        sa.UniqueConstraint("quote_id", name=op.f("uq_signatures_quote_id")),
+    )
+    op.create_index(op.f("ix_signatures_company_id"), "signatures", ["company_id"], unique=False)
+    op.create_index(op.f("ix_signatures_image_file_id"), "signatures", ["image_file_id"], unique=False)
+    op.create_table(
         "deliveries",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("company_id", sa.Uuid(), nullable=False),
@@ -723,6 +770,9 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_deliveries_company_id_created_at"), table_name="deliveries")
     op.drop_index(op.f("ix_deliveries_company_id"), table_name="deliveries")
     op.drop_table("deliveries")
+    op.drop_index(op.f("ix_signatures_image_file_id"), table_name="signatures")
+    op.drop_index(op.f("ix_signatures_company_id"), table_name="signatures")
+    op.drop_table("signatures")
     op.drop_table("quote_lines")
     op.drop_index(
         op.f("ix_invoices_quote_id_kind"), table_name="invoices", postgresql_where=sa.text("kind <> 'credit_note'")
@@ -761,6 +811,9 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_compliance_documents_file_id"), table_name="compliance_documents")
     op.drop_index(op.f("ix_compliance_documents_company_id"), table_name="compliance_documents")
     op.drop_table("compliance_documents")
+    op.drop_index(op.f("ix_push_tokens_user_session_id"), table_name="push_tokens")
+    op.drop_index(op.f("ix_push_tokens_company_id"), table_name="push_tokens")
+    op.drop_table("push_tokens")
     op.drop_table("number_counters")
     op.drop_index(op.f("ix_library_items_company_id"), table_name="library_items")
     op.drop_table("library_items")
