@@ -1,5 +1,8 @@
-"""Composes the job handlers and the daily job."""
+"""Composes the job handlers and the daily job. Production entry of the worker: `python -m aussitot.worker`."""
 
+import asyncio
+import signal
+from contextlib import suppress
 from functools import partial
 
 from sqlalchemy import Engine
@@ -11,6 +14,8 @@ from aussitot.database import create_database_engine
 from aussitot.dictation.jobs import TranscriptionHandler
 from aussitot.jobs.loop import consume_queues
 from aussitot.jobs.runner import JobHandler, create_job_app, schedule_periodic_jobs
+from aussitot.logs import configure_logging
+from aussitot.production import create_services, load_settings
 from aussitot.quotes.jobs import QuoteDeliveryHandler, expire_quotes
 from aussitot.services import Services
 from aussitot.signing.jobs import create_signing_handlers
@@ -37,3 +42,22 @@ async def run_worker(settings: Settings, services: Services) -> None:
     app = create_job_app(settings.database_url, engine, create_job_handlers(settings, services))
     schedule_periodic_jobs(app, partial(run_daily_job, engine, services.clock))
     await consume_queues(app)
+
+
+async def run_until_terminated(settings: Settings, services: Services) -> None:
+    """A cancelled worker takes no new job and waits for those that are running."""
+    worker_task = asyncio.create_task(run_worker(settings, services))
+    for signal_number in (signal.SIGINT, signal.SIGTERM):
+        asyncio.get_running_loop().add_signal_handler(signal_number, worker_task.cancel)
+    with suppress(asyncio.CancelledError):
+        await worker_task
+
+
+def main() -> None:
+    settings = load_settings()
+    configure_logging()
+    asyncio.run(run_until_terminated(settings, create_services(settings)))
+
+
+if __name__ == "__main__":
+    main()

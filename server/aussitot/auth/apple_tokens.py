@@ -6,10 +6,10 @@ from http import HTTPStatus
 import httpx
 import jwt
 import structlog
-from pydantic import FilePath
 
 from aussitot.config import EnvironmentSettings
 from aussitot.errors import ErrorCode, ServiceUnavailableError
+from aussitot.validation.key_files import PemPrivateKeyPath
 
 logger = structlog.get_logger(__name__)
 
@@ -22,7 +22,7 @@ class AppleSignInSettings(EnvironmentSettings):
     apple_bundle_id: str
     apple_team_id: str
     apple_sign_in_key_id: str
-    apple_sign_in_key_path: FilePath
+    apple_sign_in_key_path: PemPrivateKeyPath
 
 
 class AppleTokenClient:

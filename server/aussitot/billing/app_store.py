@@ -8,11 +8,11 @@ from appstoreserverlibrary.models.Environment import Environment
 from appstoreserverlibrary.models.LastTransactionsItem import LastTransactionsItem
 from appstoreserverlibrary.models.Status import Status
 from appstoreserverlibrary.signed_data_verifier import SignedDataVerifier, VerificationException
-from pydantic import FilePath
 
 from aussitot.billing.purchases import PLANS_BY_PRODUCT_ID, Subscription, select_current_subscription
 from aussitot.config import EnvironmentSettings
 from aussitot.errors import ErrorCode, ServiceUnavailableError
+from aussitot.validation.key_files import DerCertificatePath, PemPrivateKeyPath
 
 ACTIVE_STATUSES = {Status.ACTIVE, Status.BILLING_GRACE_PERIOD}
 UNKNOWN_TRANSACTION_ERRORS = {
@@ -27,8 +27,8 @@ class AppStoreSettings(EnvironmentSettings):
     app_store_app_id: int
     app_store_issuer_id: str
     app_store_key_id: str
-    app_store_key_path: FilePath
-    app_store_root_certificate_path: FilePath
+    app_store_key_path: PemPrivateKeyPath
+    app_store_root_certificate_path: DerCertificatePath
 
 
 class AppStoreEnvironment:
