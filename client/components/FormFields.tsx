@@ -5,6 +5,7 @@ import { ChoicePills, type ChoicePillsProps } from '@/components/ChoicePills';
 import { DateField, type DateFieldProps } from '@/components/DateField';
 import { SwitchRow, type SwitchRowProps } from '@/components/SwitchRow';
 import { TextField, type TextFieldProps } from '@/components/TextField';
+import { VatRatePicker, type VatRatePickerProps } from '@/components/VatRatePicker';
 
 /** The props of a field whose value and error come from react-hook-form. `Output` is the resolver's result. */
 type FormFieldProps<Props, Values extends FieldValues, Output, Name = FieldPath<Values>> = {
@@ -42,6 +43,16 @@ export function FormChoicePills<Values extends FieldValues, Output, Name extends
   return (
     <ChoicePills value={field.value} onChange={field.onChange} error={fieldState.error?.message} {...fieldProps} />
   );
+}
+
+export function FormVatRatePicker<Values extends FieldValues, Output>({
+  control,
+  name,
+  ...fieldProps
+}: FormFieldProps<VatRatePickerProps, Values, Output>) {
+  const { field } = useController({ control, name });
+
+  return <VatRatePicker value={field.value} onChange={field.onChange} {...fieldProps} />;
 }
 
 /** With `clearable`, the user can reset the value to `null`. */

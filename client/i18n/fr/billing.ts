@@ -1,3 +1,67 @@
 export const billing = {
-  title: 'Aussitôt Pro',
+  upgrade: 'Passer à Pro',
+  restore: 'Restaurer mes achats',
+  status: {
+    trialTitle: 'Essai gratuit',
+    trialDetail_one: 'Dernier jour, tout est inclus',
+    trialDetail_other: 'Encore {{count}} jours, tout inclus',
+    expiredTrialTitle: 'Essai terminé',
+    expiredPlanTitle: 'Abonnement terminé',
+    expiredDetail: 'Vos devis restent consultables',
+    activeTitle: 'Aussitôt Pro',
+    activeDetail: '{{plan}}, jusqu’au {{date}}',
+    manage: 'Gérer',
+    manageLabel: 'Gérer mon abonnement',
+  },
+  trialBanner_one: 'Dernier jour d’essai gratuit',
+  trialBanner_other: 'Plus que {{count}} jours d’essai',
+  plans: {
+    label: 'Formule',
+    monthly: { name: 'Mensuel', period: 'par mois' },
+    yearly: { name: 'Annuel', period: 'par an' },
+    monthlyDetail: 'Sans engagement',
+    yearlyDetail: 'Soit {{amount}} par mois',
+    saving: '−{{percent}} %',
+    unavailableTitle: 'Formules indisponibles',
+  },
+  paywall: {
+    title: 'Passez à Aussitôt Pro',
+    subtitle: 'Vos devis signés avant de quitter le chantier.',
+    expiredSubtitle: 'Abonnez-vous pour créer et envoyer de nouveaux devis. Les anciens restent consultables.',
+    benefits: {
+      quotes: 'Devis dictés en illimité',
+      signature: 'Signature sur place ou à distance',
+      invoices: 'Factures et relances automatiques',
+      documents: 'Mentions et attestations jointes',
+    },
+    subscribe: 'S’abonner',
+    subscribeWithPrice: 'S’abonner · {{price}} {{period}}',
+    renewalTerms:
+      'L’abonnement se renouvelle automatiquement au même prix, sauf résiliation dans votre boutique au moins 24 heures avant l’échéance.',
+    terms: 'Conditions',
+    privacy: 'Confidentialité',
+    successTitle: 'Bienvenue dans Aussitôt Pro',
+    successMessage: 'Votre abonnement est actif. Vous reprenez là où vous en étiez.',
+  },
+  purchase: {
+    cancelled: { title: 'Achat annulé', message: 'Aucun montant n’a été débité.' },
+    pending: {
+      title: 'Paiement en attente',
+      message: 'Votre abonnement s’activera tout seul dès que la boutique aura accepté le paiement.',
+    },
+    failed: { title: 'L’achat n’a pas abouti', message: 'Vérifiez votre moyen de paiement, puis réessayez.' },
+    activationDelayed: {
+      title: 'Paiement reçu',
+      message: 'L’activation prend plus de temps que prévu. Elle se poursuit même si vous fermez cet écran.',
+    },
+    activationFailed: {
+      title: 'Abonnement non activé',
+      message: 'Votre achat n’a pas pu être vérifié. Ne payez pas à nouveau : touchez « Restaurer mes achats ».',
+    },
+  },
+  restoration: {
+    restored: 'Votre abonnement est restauré.',
+    empty: 'Aucun abonnement en cours n’a été trouvé dans votre boutique.',
+  },
+  storeUnavailable: 'La boutique ne répond pas. Réessayez dans un instant.',
 } as const;

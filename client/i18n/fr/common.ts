@@ -56,6 +56,11 @@ export const common = {
     placeholder: 'Choisir une date',
     clear: 'Effacer la date',
   },
+  vatRates: {
+    reduced: 'Rénovation énergétique d’un logement de plus de 2 ans.',
+    intermediate: 'Travaux dans un logement de plus de 2 ans.',
+    standard: 'Neuf, local professionnel, jardin, chaudière gaz ou fioul.',
+  },
   validation: {
     required: 'Ce champ est obligatoire.',
     tooLong: '{{maximum}} caractères au maximum.',

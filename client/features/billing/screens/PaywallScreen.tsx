@@ -5,5 +5,5 @@ import { StackPage } from '@/components/StackPage';
 export function PaywallScreen() {
   const { t } = useTranslation('billing');
 
-  return <StackPage title={t('title')} leftAction="close" />;
+  return <StackPage title={t('paywall.title')} leftAction="close" />;
 }

@@ -5,5 +5,5 @@ import { StackPage } from '@/components/StackPage';
 export function AccountDeletionScreen() {
   const { t } = useTranslation('settings');
 
-  return <StackPage title={t('deletionTitle')} />;
+  return <StackPage title={t('deletion.title')} />;
 }

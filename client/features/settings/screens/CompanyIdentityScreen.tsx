@@ -5,5 +5,5 @@ import { StackPage } from '@/components/StackPage';
 export function CompanyIdentityScreen() {
   const { t } = useTranslation('settings');
 
-  return <StackPage title={t('identityTitle')} />;
+  return <StackPage title={t('identity.title')} />;
 }

@@ -5,5 +5,5 @@ import { StackPage } from '@/components/StackPage';
 export function ComplianceDocumentsScreen() {
   const { t } = useTranslation('settings');
 
-  return <StackPage title={t('documentsTitle')} />;
+  return <StackPage title={t('documents.title')} />;
 }

@@ -5,5 +5,5 @@ import { StackPage } from '@/components/StackPage';
 export function DataExportScreen() {
   const { t } = useTranslation('settings');
 
-  return <StackPage title={t('exportTitle')} />;
+  return <StackPage title={t('export.title')} />;
 }

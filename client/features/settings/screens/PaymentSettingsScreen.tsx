@@ -5,5 +5,5 @@ import { StackPage } from '@/components/StackPage';
 export function PaymentSettingsScreen() {
   const { t } = useTranslation('settings');
 
-  return <StackPage title={t('paymentTitle')} />;
+  return <StackPage title={t('payment.title')} />;
 }

@@ -5,5 +5,5 @@ import { StackPage } from '@/components/StackPage';
 export function QuoteSettingsScreen() {
   const { t } = useTranslation('settings');
 
-  return <StackPage title={t('quoteTitle')} />;
+  return <StackPage title={t('quote.title')} />;
 }

@@ -5,5 +5,5 @@ import { StackPage } from '@/components/StackPage';
 export function TradeSettingsScreen() {
   const { t } = useTranslation('settings');
 
-  return <StackPage title={t('tradeTitle')} />;
+  return <StackPage title={t('trade.title')} />;
 }
