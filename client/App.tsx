@@ -13,6 +13,8 @@ import { RootNavigator } from '@/navigation/RootNavigator';
 import { useNavigationTheme } from '@/navigation/useNavigationTheme';
 import { ServicesProvider, type Services } from '@/services';
 import { SessionProvider, useApi, useSession } from '@/session';
+import { useOfflinePrefetch } from '@/sync/useOfflinePrefetch';
+import { useSyncNotices } from '@/sync/useSyncNotices';
 
 interface AppProps {
   services: Services;
@@ -61,12 +63,23 @@ function SignedInContent() {
   const { data: company, error, isPaused, refetch } = useQuery(getCompanyQuery(useApi()));
 
   if (company !== undefined) {
-    return <RootNavigator stage={company ? 'ready' : 'onboarding'} />;
+    return (
+      <>
+        <RootNavigator stage={company ? 'ready' : 'onboarding'} />
+        {company && <SyncEffects />}
+      </>
+    );
   }
   if (isPaused) {
     return <OfflineState />;
   }
   return error ? <ErrorState message={getErrorMessage(error)} onRetry={() => refetch()} /> : <LoadingIndicator />;
+}
+
+function SyncEffects() {
+  useOfflinePrefetch();
+  useSyncNotices();
+  return null;
 }
 
 function LoadingIndicator() {

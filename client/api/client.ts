@@ -75,7 +75,7 @@ export async function unwrapOptionalResponse<Data>(
   }
 }
 
-/** Returns the request options that send `fields` as multipart form data, with the longer timeout. */
+/** Returns the request options that send `fields` as multipart form data, with a longer timeout for a file. */
 export function createUploadOptions<const Fields extends Record<string, string | Blob | undefined>>(fields: Fields) {
   const formData = new FormData();
   for (const [name, value] of Object.entries(fields)) {
@@ -85,5 +85,6 @@ export function createUploadOptions<const Fields extends Record<string, string |
   }
   // The generated schema types a binary field as a string.
   const body = fields as { [Name in keyof Fields]: Fields[Name] extends Blob ? string : Fields[Name] };
-  return { body, bodySerializer: () => formData, timeoutMs: TRANSFER_TIMEOUT_MS };
+  const hasFile = Object.values(fields).some((value) => typeof value === 'object');
+  return { body, bodySerializer: () => formData, timeoutMs: hasFile ? TRANSFER_TIMEOUT_MS : REQUEST_TIMEOUT_MS };
 }

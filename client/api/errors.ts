@@ -30,13 +30,21 @@ export function isApiFailure(value: unknown): value is ApiFailure {
   return typeof value === 'object' && value !== null && 'code' in value && 'fieldErrors' in value;
 }
 
+export function toApiFailure(error: unknown): ApiFailure {
+  if (isApiFailure(error)) {
+    return { status: error.status, code: error.code, fieldErrors: error.fieldErrors };
+  }
+  console.warn('Request failed with an unexpected error', error);
+  return { status: null, code: 'internal_error', fieldErrors: [] };
+}
+
 export function hasErrorCode(error: unknown, ...codes: ApiErrorCode[]): boolean {
   return isApiFailure(error) && codes.includes(error.code);
 }
 
-/** Tells whether the same request can succeed later. */
+/** Tells whether the same request can succeed later, which for a 401 is after the next sign-in. */
 export function isRetryable({ status, code }: ApiFailure): boolean {
-  return status === null || status === 429 || status >= 500 || code === 'unexpected_response';
+  return status === null || status === 401 || status === 429 || status >= 500 || code === 'unexpected_response';
 }
 
 function isErrorResponse(body: unknown): body is Schemas['ErrorResponse'] {

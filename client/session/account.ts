@@ -4,6 +4,8 @@ import { createApiClient, type ApiClient } from '@/api/client';
 import { createQueryClient } from '@/api/queryClient';
 import { createQueryPersistence } from '@/api/queryPersistence';
 import type { Services, Unsubscribe } from '@/services';
+import { openOutbox } from '@/sync/outbox';
+import type { Outbox } from '@/sync/types';
 
 import { createAccountStorage, hasAccountData } from './accountStorage';
 
@@ -13,6 +15,7 @@ export interface Account {
   sessionToken: string;
   api: ApiClient;
   queryClient: QueryClient;
+  outbox: Outbox;
   startSync(): void;
   stopSync(): Promise<void>;
   deleteLocalData(): Promise<void>;
@@ -37,23 +40,30 @@ export async function openAccount(
   const queryClient = createQueryClient();
   const queryPersistence = createQueryPersistence(queryClient, storage);
   await queryPersistence.restoreQueries();
-  let subscriptions: Unsubscribe[] = [];
+  const outbox = await openOutbox({ services, api, queryClient }, storage);
+  let stopPersistingQueries: Unsubscribe | undefined;
 
   return {
     userId,
     sessionToken,
     api,
     queryClient,
+    outbox,
     startSync() {
-      subscriptions = [queryPersistence.persistChanges()];
+      stopPersistingQueries = queryPersistence.persistChanges();
+      outbox.startSync();
     },
     async stopSync() {
-      subscriptions.splice(0).forEach((unsubscribe) => unsubscribe());
+      stopPersistingQueries?.();
+      await outbox.stopSync();
     },
     async deleteLocalData() {
       await storage.multiRemove(await storage.getAllKeys());
-      // An account whose session expired may still have recordings to upload.
-      if (!(await hasAccountData(services.storage))) {
+      if (await hasAccountData(services.storage)) {
+        // Another account, whose session expired, may still have recordings to upload.
+        const fileNames = outbox.store.getState().dictations.flatMap(({ fileName }) => fileName ?? []);
+        await Promise.all(fileNames.map((fileName) => services.files.deleteRecording(fileName)));
+      } else {
         await services.files.clearFiles();
       }
     },

@@ -1,2 +1,2 @@
-export { useCompany } from './queries';
+export { useCompany, useCompanyTrade, useComplianceDocuments, useEntitlement, useTrades } from './queries';
 export { SessionProvider, useAccount, useApi, useSession } from './SessionProvider';

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { getCompanyQuery } from '@/api/queries';
-import type { Company } from '@/api/types';
+import { getCompanyQuery, getComplianceDocumentsQuery, getEntitlementQuery, getTradesQuery } from '@/api/queries';
+import type { Company, Trade } from '@/api/types';
 
 import { useApi } from './SessionProvider';
 
@@ -12,4 +12,22 @@ export function useCompany(): Company {
     throw new Error('useCompany requires a completed onboarding');
   }
   return company;
+}
+
+export function useTrades() {
+  return useQuery(getTradesQuery(useApi()));
+}
+
+/** Returns undefined until the table of trades has loaded once. */
+export function useCompanyTrade(): Trade | undefined {
+  const company = useCompany();
+  return useTrades().data?.find(({ code }) => code === company.trade);
+}
+
+export function useEntitlement() {
+  return useQuery(getEntitlementQuery(useApi()));
+}
+
+export function useComplianceDocuments() {
+  return useQuery(getComplianceDocumentsQuery(useApi()));
 }
