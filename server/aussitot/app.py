@@ -17,6 +17,7 @@ from aussitot.companies.router import router as companies_router
 from aussitot.config import Settings
 from aussitot.database import create_database_engine
 from aussitot.dictation.router import router as dictation_router
+from aussitot.invoices.router import router as invoices_router
 from aussitot.library.router import router as library_router
 from aussitot.quotes.router import router as quotes_router
 from aussitot.services import Services
@@ -38,6 +39,7 @@ ROUTERS = (
     quotes_router,
     signing_router,
     signing_link_router,
+    invoices_router,
     account_router,
 )
 

@@ -12,6 +12,7 @@ from aussitot.clock import Clock, to_business_date
 from aussitot.config import Settings
 from aussitot.database import create_database_engine
 from aussitot.dictation.jobs import TranscriptionHandler
+from aussitot.invoices.jobs import InvoiceDeliveryHandler, ReminderHandler, enqueue_due_reminders, mark_overdue_invoices
 from aussitot.jobs.loop import consume_queues
 from aussitot.jobs.runner import JobHandler, create_job_app, schedule_periodic_jobs
 from aussitot.logs import configure_logging
@@ -26,6 +27,8 @@ def create_job_handlers(settings: Settings, services: Services) -> list[JobHandl
         QuoteDeliveryHandler(settings, services.email_sender, services.sms_sender),
         *create_signing_handlers(settings, services.email_sender, services.push_sender),
         TranscriptionHandler(services.transcriber, services.structurer),
+        InvoiceDeliveryHandler(services.email_sender),
+        ReminderHandler(services.clock, services.email_sender),
     ]
 
 
@@ -33,6 +36,8 @@ def run_daily_job(engine: Engine, clock: Clock) -> None:
     """Run each step in its own transactions. Every step is idempotent."""
     today = to_business_date(clock.get_time())
     expire_quotes(engine, today)
+    mark_overdue_invoices(engine, today)
+    enqueue_due_reminders(engine, today)
     delete_expired_auth_records(engine)
 
 

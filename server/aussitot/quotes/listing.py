@@ -13,24 +13,25 @@ from aussitot.quotes.search import build_list_conditions
 from aussitot.quotes.transitions import AWAITING_STATUSES
 
 IS_ACTIVE = and_(col(Quote.revoked_at).is_(None), col(Quote.withdrawn_at).is_(None))
+CLIENT_NAME = select(Client.name).where(Client.id == Quote.client_id).scalar_subquery()
+DELIVERY_STATE = select_latest_delivery_state(col(Delivery.quote_id) == Quote.id)
 
 
 def list_quotes(context: CompanyContext, query: QuoteListQuery) -> Page[QuoteRow]:
-    client_name = select(Client.name).where(Client.id == Quote.client_id).scalar_subquery()
-    delivery_state = select_latest_delivery_state(col(Delivery.quote_id) == Quote.id)
-    statement = select(Quote, client_name, delivery_state).where(*build_list_conditions(Quote, context.company, query))
+    conditions = build_list_conditions(Quote, context.company, query)
     if query.status is not None:
-        statement = statement.where(Quote.status == query.status, IS_ACTIVE)
+        conditions += [col(Quote.status) == query.status, IS_ACTIVE]
+    statement = select(Quote, CLIENT_NAME, DELIVERY_STATE).where(*conditions)
     statement = select_page(statement, query, col(Quote.updated_at), col(Quote.id))
     rows = [
         QuoteRow(
             **dict(QuoteState.model_validate(quote)),
-            client_name=name,
+            client_name=client_name,
             first_labels=quote.first_labels,
             total_ttc=quote.get_totals(context.company).total_ttc,
-            has_failed_delivery=state is DeliveryState.FAILED,
+            has_failed_delivery=delivery_state is DeliveryState.FAILED,
         )
-        for quote, name, state in context.session.exec(statement)
+        for quote, client_name, delivery_state in context.session.exec(statement)
     ]
     return create_page(rows, query, lambda row: (row.updated_at, row.id))
 

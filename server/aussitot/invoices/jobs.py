@@ -1,0 +1,113 @@
+from dataclasses import dataclass
+from datetime import date
+from uuid import UUID
+
+from sqlalchemy import Engine
+from sqlmodel import Session, and_, col, select, tuple_, update
+
+from aussitot.clients.models import Client
+from aussitot.clock import Clock, to_business_date
+from aussitot.database import open_transaction
+from aussitot.invoices.messages import build_invoice_email, get_delivery_text, get_reminder_text
+from aussitot.invoices.models import Invoice, InvoiceStatus, Reminder, ReminderState
+from aussitot.invoices.reminders import SEND_REMINDER_JOB, enqueue_reminder, is_superseded, list_reminders
+from aussitot.messaging.types import EmailSender
+from aussitot.quotes.deliveries import DELIVER_INVOICE_JOB, DeliveryHandler, list_deliveries
+from aussitot.quotes.models import Delivery, DeliveryState
+
+REMINDER_BATCH_SIZE = 500
+
+
+@dataclass(frozen=True)
+class InvoiceDeliveryHandler(DeliveryHandler):
+    email_sender: EmailSender
+
+    job_type = DELIVER_INVOICE_JOB
+
+    def send_message(self, session: Session, delivery: Delivery) -> DeliveryState:
+        invoice = session.get_one(Invoice, delivery.invoice_id)
+        text = get_delivery_text(invoice)
+        self.email_sender.send_email(build_invoice_email(session, invoice, text, delivery.id, delivery.recipient))
+        return DeliveryState.SENT
+
+
+def dequeue_reminder(session: Session, reminder_id: UUID) -> Reminder | None:
+    """Lock the reminder of a job, and return it if it is still scheduled. A payment waits for this lock."""
+    reminder = session.get(Reminder, reminder_id, with_for_update=True)
+    if reminder is None:
+        return None
+    reminder.is_queued = False
+    return reminder if reminder.state is ReminderState.SCHEDULED else None
+
+
+def has_reached_client(session: Session, invoice: Invoice) -> bool:
+    is_delivered = any(delivery.state is DeliveryState.SENT for delivery in list_deliveries(session, invoice))
+    return is_delivered or any(reminder.state is ReminderState.SENT for reminder in list_reminders(session, invoice))
+
+
+@dataclass(frozen=True)
+class ReminderHandler:
+    clock: Clock
+    email_sender: EmailSender
+
+    job_type = SEND_REMINDER_JOB
+
+    def run_job(self, session: Session, record_id: UUID) -> None:
+        reminder = dequeue_reminder(session, record_id)
+        if reminder is None:
+            return
+        now = self.clock.get_time()
+        if is_superseded(reminder, to_business_date(now)):
+            reminder.state = ReminderState.CANCELLED
+            return
+        invoice = session.get_one(Invoice, reminder.invoice_id)
+        client = session.get_one(Client, invoice.client_id)
+        if invoice.reminders_paused or client.email is None:
+            return
+        text = get_reminder_text(invoice, reminder.level, is_first_notice=not has_reached_client(session, invoice))
+        self.email_sender.send_email(build_invoice_email(session, invoice, text, reminder.id, client.email))
+        reminder.state = ReminderState.SENT
+        reminder.sent_at = now
+
+    def mark_failed(self, session: Session, record_id: UUID) -> None:
+        if reminder := dequeue_reminder(session, record_id):
+            reminder.state = ReminderState.FAILED
+
+
+def mark_overdue_invoices(engine: Engine, today: date) -> None:
+    """A row that a request has locked is left to the next run."""
+    invoice_ids = (
+        select(Invoice.id)
+        .where(col(Invoice.status).in_([InvoiceStatus.DRAFT, InvoiceStatus.SENT]), col(Invoice.due_date) < today)
+        .with_for_update(key_share=True, skip_locked=True)
+    )
+    statement = update(Invoice).where(col(Invoice.id).in_(invoice_ids)).values(status=InvoiceStatus.OVERDUE)
+    with engine.begin() as connection:
+        connection.execute(statement)
+
+
+def enqueue_due_reminders(engine: Engine, today: date) -> None:
+    """Queue one job for each due reminder, in batches that each resume the index scan where the last one ended."""
+    is_deliverable = (
+        select(and_(~col(Invoice.reminders_paused), col(Client.email).is_not(None)))
+        .where(Invoice.id == Reminder.invoice_id, Client.id == Invoice.client_id)
+        .scalar_subquery()
+    )
+    sort_columns = (col(Reminder.scheduled_for), col(Reminder.id))
+    statement = (
+        select(Reminder)
+        .where(Reminder.state == ReminderState.SCHEDULED, ~col(Reminder.is_queued))
+        .where(Reminder.scheduled_for <= today, is_deliverable)
+        .order_by(*sort_columns)
+        .limit(REMINDER_BATCH_SIZE)
+        .with_for_update(skip_locked=True)
+    )
+    last_sort_key = (date.min, UUID(int=0))
+    while True:
+        with open_transaction(engine) as session:
+            reminders = session.exec(statement.where(tuple_(*sort_columns) > last_sort_key)).all()
+            for reminder in reminders:
+                enqueue_reminder(session, reminder)
+        if len(reminders) < REMINDER_BATCH_SIZE:
+            return
+        last_sort_key = (reminders[-1].scheduled_for, reminders[-1].id)
