@@ -1,8 +1,17 @@
 """Scores the gap between two elements: positive where a line tends to end, negative where it tends to go on."""
 
-from aussitot.dictation.structuring.chunks import Tag
+from collections.abc import Sequence
+from typing import NamedTuple
+
+from aussitot.dictation.structuring.chunks import Chunk, Tag
 from aussitot.dictation.structuring.elements import Element
-from aussitot.dictation.structuring.vocabulary.words import INDEFINITE_ARTICLES, OF_PREPOSITIONS, is_action, is_plural
+from aussitot.dictation.structuring.vocabulary.words import (
+    DEFINITE_ARTICLES,
+    INDEFINITE_ARTICLES,
+    OF_PREPOSITIONS,
+    is_action,
+    is_plural,
+)
 
 BOUNDARY_STRENGTHS = {
     Tag.LINE_BREAK: 7.0,
@@ -16,43 +25,74 @@ BOUNDARY_STRENGTHS = {
     Tag.FILLER: 0.3,
 }
 TIGHT_LINK = -4.0
+MIN_CONVERSATIONAL_SUBJECT_RATIO = 0.04
 
 
-def score_boundary(previous: Element, element: Element, is_punctuated: bool) -> float:
-    """`is_punctuated` says that the text marks its sentences, so that a gap with no mark is rarely a boundary."""
+class TextStyle(NamedTuple):
+    is_punctuated: bool
+    """Sentences are marked, so a gap with no mark is rarely a boundary."""
+    is_conversational: bool
+    """The speaker talks about each item, so consecutive descriptions tend to belong to one line."""
+
+
+def detect_text_style(chunks: Sequence[Chunk]) -> TextStyle:
+    subject_count = sum(chunk.tag is Tag.SUBJECT and chunk.key != "tu" for chunk in chunks)
+    return TextStyle(
+        is_punctuated=any(chunk.key in (".", "\n") for chunk in chunks),
+        is_conversational=subject_count >= max(2, len(chunks) * MIN_CONVERSATIONAL_SUBJECT_RATIO),
+    )
+
+
+def score_boundary(previous: Element, element: Element, style: TextStyle) -> float:
     strength = max((BOUNDARY_STRENGTHS.get(chunk.tag, 0) for chunk in element.lead), default=0)
-    if strength == BOUNDARY_STRENGTHS[Tag.PERIOD] and _refers_back(element):
+    if strength == BOUNDARY_STRENGTHS[Tag.PERIOD] and _refers_back(previous, element):
         strength = BOUNDARY_STRENGTHS[Tag.COMMA]
     is_marked = strength >= BOUNDARY_STRENGTHS[Tag.COMMA]
-    if is_punctuated and not is_marked:
+    if style.is_punctuated and not is_marked:
         strength -= 1.5
-    if element.is_description:
-        return strength + _score_description_start(previous, element, is_marked)
-    return strength + _score_value_start(previous, element, is_marked)
+    if not element.is_description:
+        return strength + _score_value_start(previous, element, is_marked)
+    if element.is_complement:
+        return strength - 1
+    if _is_new_topic(element):
+        strength += 1.2
+    if not previous.is_description:
+        return strength + _score_description_after_value(previous, element, is_marked)
+    return strength + _score_second_description(element) * (0.4 if style.is_conversational else 1)
 
 
-def _refers_back(element: Element) -> bool:
+def _is_new_topic(element: Element) -> bool:
+    """Whether a pronoun takes the description up again, as in "les volets, j'en ai compté 5"."""
+    is_stated = element.names_work and not element.is_incidental and element.link_keys[-1:] != ()
+    is_object = element.governor.tag in (Tag.INSTRUCTION, Tag.ACTION_VERB) or element.link_keys in (("de",), ("d'",))
+    return is_stated and not is_object and element.following.tag in (Tag.SUBJECT, Tag.QUANTITY_CUE)
+
+
+def _refers_back(previous: Element, element: Element) -> bool:
     """Whether the element's sentence goes on about the same item, as in "Je les fais à 90"."""
+    if previous.head.tag is Tag.UNKNOWN_PRICE and not previous.head.value:
+        return False
     if not element.is_description:
         return element.following.tag is not Tag.WORD and bool(element.sentence_lead)
-    return element.is_incidental and element.governor.key != "y a"
+    is_remark = element.is_incidental and Tag.SUBJECT in element.cue_tags and element.governor.key != "y a"
+    return is_remark or element.is_complement
 
 
-def _score_description_start(previous: Element, element: Element, is_marked: bool) -> float:
-    first_link = element.link_keys[0] if element.link_keys else ""
-    if element.is_complement:
-        return -1
+def _score_description_after_value(previous: Element, element: Element, is_marked: bool) -> float:
+    first_link = element.link_keys[0] if element.link_keys and not is_marked else ""
     if previous.head.tag is Tag.NUMBER and not element.lead:
         return -1 if is_plural(element.head.key) and previous.link_keys != ("a",) else 0
-    if not previous.is_description and not is_marked and first_link in OF_PREPOSITIONS:
+    if first_link in OF_PREPOSITIONS and not element.is_incidental:
         return TIGHT_LINK
-    if not previous.is_description:
-        return -0.5 if first_link == "pour" and not is_marked else 1
-    if element.is_incidental or element.governor.tag in (Tag.INSTRUCTION, Tag.ACTION_VERB):
+    return -0.5 if first_link == "pour" else 1
+
+
+def _score_second_description(element: Element) -> float:
+    if not element.link_keys or element.is_incidental or element.governor.tag in (Tag.INSTRUCTION, Tag.ACTION_VERB):
         return 0
-    if first_link in (*INDEFINITE_ARTICLES, "des"):
-        return 1.5 if is_marked else 2.3
-    if first_link in ("le", "la", "l'", "les"):
+    if element.link_keys[0] in (*INDEFINITE_ARTICLES, "des"):
+        return 2.3
+    if element.link_keys[0] in DEFINITE_ARTICLES:
         return 0.7 if element.governor.tag is Tag.CONJUNCTION else 1.5
     return 0
 

@@ -56,6 +56,7 @@ class Tag(IntEnum):
     DISCOUNT_CUE = auto()
     DEPOSIT_CUE = auto()
     VALIDITY_CUE = auto()
+    HEADING_CUE = auto()
     CLIENT_CUE = auto()
     TITLE = auto()
     CORRECTION = auto()

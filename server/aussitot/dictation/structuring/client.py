@@ -3,7 +3,16 @@
 from collections.abc import Sequence
 from dataclasses import replace
 
-from aussitot.dictation.structuring.chunks import LINK_TAGS, Chunk, Cursor, RuleTable, Tag, apply_rules, join_text
+from aussitot.dictation.structuring.chunks import (
+    BOUNDARY_TAGS,
+    LINK_TAGS,
+    Chunk,
+    Cursor,
+    RuleTable,
+    Tag,
+    apply_rules,
+    join_text,
+)
 from aussitot.dictation.structuring.vocabulary.tables import (
     AMBIGUOUS_STREETS,
     FIRST_NAMES,
@@ -19,6 +28,7 @@ PHONE_DIGIT_COUNT = 10
 # A recogniser may drop or fuse digits of a spoken phone number.
 MIN_PHONE_DIGIT_COUNT = 8
 POSTCODE_LENGTH = 5
+MAX_BENEFICIARY_INDEX = 10
 LOWER_CASE_NAME_WORDS = frozenset({"et", "de", "d'", "du", "des"})
 LEGAL_FORMS = frozenset({"sci", "sarl", "sas", "eurl"})
 
@@ -35,7 +45,11 @@ def extract_client_name(chunks: Sequence[Chunk]) -> tuple[list[Chunk], str | Non
         previous = Cursor(tagged_chunks, index).find_previous({Tag.COMMA, Tag.SUBJECT, Tag.STOPWORD, Tag.PREPOSITION})
         if client_name is None or previous.tag is Tag.CORRECTION:
             client_name = chunk.text
-        output.append(replace(chunk, tag=Tag.CONTACT_DETAIL))
+        # In "la véranda de Monsieur Picard" the sentence goes on.
+        if output and output[-1].key == "de":
+            output[-1] = replace(chunk, tag=Tag.STOPWORD)
+        else:
+            output.append(replace(chunk, tag=Tag.CONTACT_DETAIL))
     return output, client_name
 
 
@@ -56,7 +70,8 @@ def _accept_proper_name(cursor: Cursor) -> bool:
     if not (_is_capitalized(word) or word.tag is Tag.WORD):
         return False
     cursor.advance(offset + 1)
-    if word.key.split()[0] in FIRST_NAMES and _is_unknown_word(cursor.peek()):
+    ends_phrase = cursor.peek(1).tag in BOUNDARY_TAGS | {Tag.FILLER, Tag.SUBJECT} and not _is_capitalized(word)
+    if _is_unknown_word(cursor.peek()) and (word.key.split()[0] in FIRST_NAMES or ends_phrase):
         cursor.advance()
     while _is_capitalized(cursor.peek()) and (_is_unknown_word(cursor.peek()) or cursor.peek().key in NAME_PARTICLES):
         cursor.advance()
@@ -81,8 +96,19 @@ def _read_titled_name(cursor: Cursor) -> Chunk | None:
     return _merge_name(cursor, cursor.start_index) if _accept_proper_name(cursor) else None
 
 
+def _follows_number(cursor: Cursor) -> bool:
+    return any(chunk.tag is Tag.NUMBER for chunk in cursor.chunks[: cursor.start_index])
+
+
+def _read_company_name(cursor: Cursor) -> Chunk | None:
+    is_match = cursor.first.key in (*LEGAL_FORMS, "ste", "societe") and _accept_proper_name(cursor)
+    return _merge_name(cursor, cursor.start_index) if is_match else None
+
+
 def _read_untitled_name(cursor: Cursor) -> Chunk | None:
     """Match "client : Dupont", "chez les Martin" and "devis pour la SCI des Lilas"."""
+    if cursor.first.key == "chez" and _follows_number(cursor):
+        return None
     while cursor.accept_key("pour", ":", "c'", "est"):
         pass
     has_singular_article = cursor.accept_key("le", "la", "l'")
@@ -96,6 +122,17 @@ def _read_untitled_name(cursor: Cursor) -> Chunk | None:
     if not (is_name or word.key in FIRST_NAMES) or (is_subject_of_sentence and not _is_capitalized(word)):
         return None
     return _merge_name(cursor, name_index) if _accept_proper_name(cursor) else None
+
+
+def _read_beneficiary(cursor: Cursor) -> Chunk | None:
+    """Match "pour Dupont", "pour la société Verdalis" and "chantier Dupont", before any number."""
+    if cursor.first.key not in ("pour", "chantier") or cursor.start_index > MAX_BENEFICIARY_INDEX:
+        return None
+    if any(chunk.tag in (Tag.NUMBER, Tag.WORD) for chunk in cursor.chunks[: cursor.start_index]):
+        return None
+    word = cursor.find_next({Tag.ARTICLE})
+    is_organization = word.key in ORGANIZATIONS and stem_word(word.key) not in PLACE_STEMS
+    return _read_untitled_name(cursor) if _is_capitalized(word) or is_organization else None
 
 
 def _read_phone_number(cursor: Cursor) -> Chunk | None:
@@ -157,7 +194,12 @@ def _read_town_after_name(cursor: Cursor) -> Chunk:
     return cursor.first
 
 
-NAME_RULES: RuleTable = {Tag.TITLE: (_read_titled_name,), Tag.CLIENT_CUE: (_read_untitled_name,)}
+NAME_RULES: RuleTable = {
+    Tag.TITLE: (_read_titled_name,),
+    Tag.CLIENT_CUE: (_read_untitled_name,),
+    Tag.PREPOSITION: (_read_beneficiary,),
+    Tag.WORD: (_read_beneficiary, _read_company_name),
+}
 CONTACT_RULES: RuleTable = {
     Tag.NUMBER: (_read_phone_number, _read_numbered_address),
     Tag.SPECIFICATION: (_read_phone_number,),

@@ -47,10 +47,10 @@ def apply_corrections(chunks: Sequence[Chunk]) -> list[Chunk]:
 
 
 def _read_negated_value(cursor: Cursor) -> Chunk | None:
-    """In "c'est pas 6, c'est 8", "pas 6" only announces a correction."""
+    """In "c'est pas 6, c'est 8", "pas 6" is a correction whose value names its target."""
     negated = cursor.accept_tag(*AMOUNT_TAGS) if cursor.first.key == "pas" else None
     was_dictated = negated and any(chunk.value == negated.value for chunk in cursor.chunks[: cursor.start_index])
-    return cursor.merge_as(Tag.CORRECTION) if was_dictated else None
+    return cursor.merge_as(Tag.CORRECTION, negated.value) if negated and was_dictated else None
 
 
 def _accept_new_value(cursor: Cursor) -> Chunk | None:
@@ -77,8 +77,9 @@ def _correct_value(output: list[Chunk], cursor: Cursor) -> int | None:
     introduces_item = cursor.peek().key in OF_PREPOSITIONS or (
         new_value.tag is Tag.NUMBER and cursor.peek().tag is Tag.WORD and is_plural(cursor.peek().key)
     )
-    is_line_complete = any(chunk.tag is Tag.PRICE for chunk in output[target_index:])
-    if introduces_item and is_line_complete and not repeated_count and cursor.first.key in WEAK_CORRECTIONS:
+    is_priced = any(chunk.tag is Tag.PRICE for chunk in output[target_index:])
+    opens_line = cursor.first.key in WEAK_CORRECTIONS and (is_priced or cursor.first.key != "non")
+    if introduces_item and opens_line and not repeated_count:
         return None
     output[target_index] = replace(
         new_value,
@@ -96,8 +97,11 @@ def _correct_value(output: list[Chunk], cursor: Cursor) -> int | None:
 
 
 def _find_target_index(output: Sequence[Chunk], cursor: Cursor, new_value: Chunk) -> int | None:
+    cues = cursor.chunks[cursor.start_index : cursor.index]
+    if negated_value := max(cue.value for cue in cues if cue.tag is Tag.CORRECTION):
+        return next((index for index in reversed(range(len(output))) if output[index].value == negated_value), None)
     candidates = _list_candidate_indexes(output)
-    cue_tags = {chunk.tag for chunk in cursor.chunks[cursor.start_index : cursor.index]}
+    cue_tags = {cue.tag for cue in cues}
     if new_value.tag is not Tag.NUMBER:
         tags = {Tag.PERCENTAGE, Tag.VAT_RATE} if new_value.tag is Tag.PERCENTAGE else {new_value.tag}
         same_kind = [index for index in candidates if output[index].tag in tags]
@@ -108,12 +112,17 @@ def _find_target_index(output: Sequence[Chunk], cursor: Cursor, new_value: Chunk
         if noun and noun[0].tag is Tag.WORD and stem_word(noun[0].key) == stem_word(cursor.peek().key):
             return index
     if Tag.QUANTITY_CUE in cue_tags:
-        candidates = [index for index in candidates if output[index].tag in (Tag.NUMBER, Tag.MEASURE)]
+        candidates = [index for index in candidates if _may_be_quantity(Cursor(output, index))]
     elif Tag.PRICE_CUE in cue_tags or cursor.peek(-2).key == "a":
         candidates = candidates[:1]
     # A bare number replaces the last value, unless only an earlier one has its order of magnitude.
     similar = [index for index in candidates if _is_same_magnitude(output[index].value, new_value.value)]
     return next(iter(similar + candidates), None)
+
+
+def _may_be_quantity(cursor: Cursor) -> bool:
+    previous = cursor.find_previous({Tag.COMMA})
+    return cursor.first.tag in (Tag.NUMBER, Tag.MEASURE) and previous.tag is not Tag.PRICE_CUE and previous.key != "a"
 
 
 def _is_same_magnitude(first: Decimal, second: Decimal) -> bool:
@@ -126,7 +135,10 @@ def _list_candidate_indexes(output: Sequence[Chunk]) -> list[int]:
     has_crossed_item = False
     for index in reversed(range(max(len(output) - MAX_SEARCH_DISTANCE, 0), len(output))):
         chunk = output[index]
-        if chunk.tag in (Tag.LINE_BREAK, Tag.TRANSITION) and (indexes or has_crossed_item):
+        starts_item = chunk.tag not in CONTENT_TAGS | CORRECTABLE_TAGS | LINK_TAGS or (
+            chunk.tag is Tag.ARTICLE and output[index - 1].key not in OF_PREPOSITIONS
+        )
+        if (chunk.tag in (Tag.LINE_BREAK, Tag.TRANSITION) and indexes) or (has_crossed_item and starts_item):
             break
         if chunk.tag is Tag.PRICE and (has_crossed_item or any(output[found].tag in AMOUNT_TAGS for found in indexes)):
             break

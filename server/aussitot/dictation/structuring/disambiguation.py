@@ -14,12 +14,16 @@ from aussitot.dictation.structuring.vocabulary.tables import (
 from aussitot.dictation.structuring.vocabulary.words import (
     DEFINITE_ARTICLES,
     INDEFINITE_ARTICLES,
+    INFINITIVE_ENDINGS,
     OF_PREPOSITIONS,
     is_trade_term,
 )
 
 OBJECT_PRONOUNS = frozenset({*DEFINITE_ARTICLES, "lui", "leur", "me", "m'", "te", "se", "s'", "ne", "n'", "en", "y"})
 WORKER_SUBJECTS = frozenset({"je", "j'", "on", "nous", "j' en", "on en"})
+COPULAS = frozenset({"est", "sont", "sommes", "etait", "etaient", "sera", "seront"})
+AUXILIARIES = frozenset({"a", "ai", "ont", "avons", "avait", "avais", "tout"})
+MAX_CREW_SIZE = 4
 APPROXIMATION_ADJECTIVES = ("bon", "bons", "bonne", "bonnes", "petit", "petite", "petites", "gros", "grosse", "grosses")
 
 
@@ -57,12 +61,12 @@ def _read_ordinal_heading(cursor: Cursor) -> Chunk | None:
     if cursor.first.key not in ORDINALS or not cursor.accept_key(*LINE_NOUNS):
         return None
     _accept_spoken_colon(cursor)
-    return cursor.merge_as(Tag.LINE_BREAK)
+    return cursor.merge_as(Tag.LINE_BREAK, Decimal(ORDINALS[cursor.first.key]))
 
 
 def _read_numbered_heading(cursor: Cursor) -> Chunk | None:
     """Match "poste 2" and "ligne numéro 3"."""
-    if cursor.first.key not in LINE_NOUNS - {"point"} or cursor.peek_behind().tag in LINK_TAGS:
+    if cursor.first.key not in LINE_NOUNS - {"point"} or cursor.peek_behind().key in INDEFINITE_ARTICLES:
         return None
     cursor.accept_key("numero", "n")
     cursor.accept_key("°")
@@ -70,8 +74,9 @@ def _read_numbered_heading(cursor: Cursor) -> Chunk | None:
         return None
     if cursor.peek().tag in (Tag.UNIT, Tag.SPECIFICATION_UNIT, Tag.CURRENCY) or cursor.peek().key == "a":
         return None
+    line_number = cursor.peek(-1).value or Decimal(1)
     _accept_spoken_colon(cursor)
-    return cursor.merge_as(Tag.LINE_BREAK)
+    return cursor.merge_as(Tag.LINE_BREAK, line_number)
 
 
 def _read_list_marker(cursor: Cursor) -> Chunk | None:
@@ -133,6 +138,34 @@ def _read_abbreviated_title(cursor: Cursor) -> Chunk | None:
     return cursor.merge_as(Tag.TITLE)
 
 
+def _read_predicate(cursor: Cursor) -> Chunk | None:
+    """Match the state in "est tout bouché" and the crew size in "on sera 2"."""
+    if cursor.first.key not in COPULAS or cursor.peek_behind().key in ("c'", "ce", "ca"):
+        return None
+    is_crew = cursor.peek_behind().key in ("on", "nous") and cursor.peek().value <= MAX_CREW_SIZE
+    predicate = cursor.accept_tag(Tag.NUMBER if is_crew else Tag.WORD, skipping={Tag.FILLER, Tag.WHOLE_QUOTE})
+    return cursor.merge_as(Tag.STOPWORD) if predicate else None
+
+
+def _read_participle(cursor: Cursor) -> Chunk | None:
+    """Match the verb of "le moteur a grillé" and the state of "tout rouillé"."""
+    if cursor.first.text not in AUXILIARIES or cursor.peek().tag is not Tag.WORD:
+        return None
+    word = cursor.peek()
+    cursor.advance()
+    is_match = word.text.rstrip("es").endswith("é") or (
+        cursor.first.key == "tout" and not is_trade_term(word.key) and not word.key.endswith(INFINITIVE_ENDINGS)
+    )
+    return cursor.merge_as(Tag.STOPWORD) if is_match else None
+
+
+def _read_reported_removal(cursor: Cursor) -> Chunk | None:
+    """Tell the instruction "enlève" from "j'ai enlevé" and "elle l'enlève"."""
+    subject = cursor.find_previous({Tag.ARTICLE})
+    is_reported = cursor.first.text.rstrip("s").endswith("é") or subject.key in ("il", "elle", "qui", "ca", "s'", "se")
+    return cursor.merge_as(Tag.STOPWORD) if is_reported else None
+
+
 def _read_reduction(cursor: Cursor) -> Chunk | None:
     """Tell the work in "réduction du tilleul" from a discount."""
     following = cursor.find_next(LINK_TAGS)
@@ -143,7 +176,10 @@ RULES: RuleTable = {
     Tag.WORD: (_read_ordinal_heading, _read_numbered_heading, _read_spoken_period),
     Tag.NUMBER: (_read_list_marker, _read_spoken_colon, _read_approximate_number),
     Tag.ARTICLE: (_read_collective_number, _read_approximate_number),
-    Tag.PREPOSITION: (_read_approximation,),
+    Tag.PREPOSITION: (_read_approximation, _read_participle),
+    Tag.STOPWORD: (_read_predicate, _read_participle),
+    Tag.WHOLE_QUOTE: (_read_participle,),
+    Tag.REMOVAL: (_read_reported_removal,),
     Tag.UNIT: (_read_abbreviated_title,),
     Tag.DISCOUNT_CUE: (_read_reduction,),
 }

@@ -3,16 +3,21 @@
 from collections.abc import Sequence
 from dataclasses import replace
 
+from aussitot.dictation.structuring.boundaries import detect_text_style
 from aussitot.dictation.structuring.chunks import CONTENT_TAGS, LINK_TAGS, Chunk, Cursor, Tag
 from aussitot.dictation.structuring.elements import build_elements
 from aussitot.dictation.structuring.interpretation import Segment
 from aussitot.dictation.structuring.library import LibraryIndex, extract_search_terms
+from aussitot.dictation.structuring.roles import SIZE_UNITS
 from aussitot.dictation.structuring.segmenter import segment_elements
+from aussitot.dictation.structuring.vocabulary.words import DEFINITE_ARTICLES
+
+DITTO_WORDS = frozenset({"pareil", "pareille", "idem", "autant"})
 
 
 def build_segments(chunks: Sequence[Chunk], library: LibraryIndex) -> list[Segment]:
     """Segment the text between removal instructions, and apply each instruction to the segments before it."""
-    is_punctuated = any(chunk.key in (".", "\n") for chunk in chunks)
+    style = detect_text_style(chunks)
     segments: list[Segment] = []
     dictated_stems: set[str] = set()
     start_index = 0
@@ -22,26 +27,34 @@ def build_segments(chunks: Sequence[Chunk], library: LibraryIndex) -> list[Segme
         if chunk.tag not in (Tag.CANCELLATION, Tag.REMOVAL):
             continue
         cursor = Cursor(chunks, index)
-        target_stems = _accept_removal_target(cursor, dictated_stems)
+        line_number = _accept_line_number(cursor)
+        target_stems = frozenset() if line_number else _accept_removal_target(cursor, dictated_stems)
         if target_stems is None:
             continue
-        new_segments = segment_elements(build_elements(chunks[start_index:index]), library, is_punctuated)
+        new_segments = segment_elements(build_elements(chunks[start_index:index]), library, style)
         segments += new_segments
-        # "Laisse tomber, annule ça" is one instruction.
-        if new_segments or target_stems:
+        if line_number:
+            numbered_lines = [segment for segment in segments if segment.is_line][line_number - 1 : line_number]
+            segments = [segment for segment in segments if segment not in numbered_lines]
+        elif new_segments or target_stems:  # "Laisse tomber, annule ça" is one instruction.
             _remove_segment(segments, target_stems)
         start_index = cursor.index
-    segments += segment_elements(build_elements(chunks[start_index:]), library, is_punctuated)
+    segments += segment_elements(build_elements(chunks[start_index:]), library, style)
     return _apply_amendments(segments)
+
+
+def _accept_line_number(cursor: Cursor) -> int:
+    """Consume "le poste 2" or "la deuxième ligne". Return 0 if there is no such reference."""
+    reference = cursor.peek(1)
+    if cursor.peek().tag is not Tag.ARTICLE or reference.tag is not Tag.LINE_BREAK:
+        return 0
+    cursor.advance(2 if reference.value else 1)
+    return int(reference.value)
 
 
 def _accept_removal_target(cursor: Cursor, dictated_stems: set[str]) -> frozenset[str] | None:
     """Return the stems of the line to remove, an empty set for the last line, or None if the verb describes work."""
-    if (
-        cursor.first.tag is Tag.CANCELLATION
-        or cursor.peek().tag is not Tag.ARTICLE
-        or cursor.peek().key in ("un", "une")
-    ):
+    if cursor.first.tag is Tag.CANCELLATION or cursor.peek().key not in (*DEFINITE_ARTICLES, "ce", "cette"):
         return frozenset()
     cursor.accept_tag(Tag.NUMBER, Tag.MEASURE, skipping=LINK_TAGS)
     stems: set[str] = set()
@@ -88,10 +101,25 @@ def _remove_segment(segments: list[Segment], target_stems: frozenset[str]) -> No
         del segments[index]
 
 
+def _inherit_quantity(segment: Segment, previous_segments: Sequence[Segment]) -> Segment:
+    """Give "la peinture, pareil, à 22 euros" the measure of the line before it."""
+    quantity = next((previous.quantity for previous in reversed(previous_segments) if previous.is_line), None)
+    if segment.quantity or quantity is None or quantity.chunk.unit not in SIZE_UNITS or not segment.is_line:
+        return segment
+    if not any(
+        chunk.key in DITTO_WORDS for element in segment.elements for chunk in (*element.lead, element.following)
+    ):
+        return segment
+    return replace(
+        segment, quantity=quantity, is_ambiguous=segment.price is not None and segment.price.chunk.unit is None
+    )
+
+
 def _apply_amendments(segments: Sequence[Segment]) -> list[Segment]:
     """Fold into an earlier line each segment that names it again, as in "finalement les prises, mets-en 8"."""
     output: list[Segment] = []
-    for segment in segments:
+    for dictated_segment in segments:
+        segment = _inherit_quantity(dictated_segment, output)
         is_corrective = any(chunk.tag is Tag.CORRECTION for element in segment.elements for chunk in element.lead)
         has_amount = segment.quantity is not None or segment.price is not None
         index = _find_line_index(output, _collect_stems(segment)) if is_corrective or not has_amount else None

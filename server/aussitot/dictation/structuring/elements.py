@@ -28,6 +28,7 @@ from aussitot.dictation.structuring.vocabulary.words import (
 
 VALUE_TAGS = AMOUNT_TAGS | {Tag.UNKNOWN_PRICE, Tag.VAT_RATE, Tag.UNUSED_NUMBER}
 CLAUSE_TAGS = frozenset({Tag.SUBJECT, Tag.STOPWORD, Tag.CLIENT_CUE})
+CONCLUSION_PHRASES = frozenset({"donc", "soit", "disons", "mettons", "allez", "je dirais", "on va dire", "du coup"})
 ATTACHED_TAGS = LINK_TAGS | {Tag.FILLER, Tag.WHOLE_QUOTE, Tag.FLAT_RATE}
 
 
@@ -63,7 +64,7 @@ class Element:
 
     @cached_property
     def is_place(self) -> bool:
-        return bool(self.stems) and PLACE_STEMS.issuperset(self.stems)
+        return not self.names_work and not PLACE_STEMS.isdisjoint(self.stems[:1])
 
     @cached_property
     def sentence_lead(self) -> tuple[Chunk, ...]:
@@ -97,10 +98,23 @@ class Element:
         return self.governor.tag in CLAUSE_TAGS
 
     @cached_property
+    def action_verbs(self) -> tuple[Chunk, ...]:
+        return tuple(chunk for chunk in self.lead if chunk.tag is Tag.ACTION_VERB)
+
+    @cached_property
+    def is_conclusion(self) -> bool:
+        """Whether it settles what was said before, as in "2 par étage, donc 8" or "je sais pas, disons 300"."""
+        return any(chunk.key in CONCLUSION_PHRASES for chunk in self.sentence_lead[-2:])
+
+    @cached_property
     def is_complement(self) -> bool:
         """Whether it adds to the line before it, as in "pose comprise" or "avec la colle"."""
-        return self.link_keys[:1] in (("avec",), ("sans",), ("en",)) or any(
-            stem_word(word) in COMPLEMENT_STEMS for chunk in self.chunks for word in chunk.key.split()
+        is_participle = len(self.chunks) == 1 and not self.link_keys and self.head.text.rstrip("es").endswith("é")
+        is_participle = is_participle and self.starts_with_action
+        return (
+            is_participle
+            or self.link_keys[:1] in (("avec",), ("sans",), ("en",))
+            or any(stem_word(word) in COMPLEMENT_STEMS for chunk in self.chunks for word in chunk.key.split())
         )
 
     @cached_property
@@ -162,7 +176,7 @@ def _drop_small_talk(elements: Sequence[Element]) -> list[Element]:
 
 def _read_as_label_word(cursor: Cursor) -> Chunk | None:
     """A qualifier that no number claimed is an ordinary word inside a noun phrase, as in "peinture de la pièce"."""
-    is_in_phrase = cursor.find_previous(LINK_TAGS).tag is Tag.WORD or cursor.find_next(LINK_TAGS).tag is Tag.WORD
+    is_in_phrase = Tag.WORD in (cursor.find_previous(LINK_TAGS).tag, cursor.find_next(LINK_TAGS).tag)
     is_price_basis = cursor.first.tag is Tag.UNIT and cursor.peek_behind().key in ("le", "la", "l'", "au", "du", "par")
     is_field_name = cursor.first.tag is Tag.UNIT and cursor.peek_behind().tag in BOUNDARY_TAGS | {Tag.UNIT}
     is_noun = cursor.first.tag is not Tag.EACH or cursor.first.key.endswith("piece")

@@ -75,7 +75,8 @@ class LibraryIndex:
         is_tied = sum(other_rank == rank for other_rank, _ in ranked) > 1
         differing_stems = (self._stem_sets[index] ^ query_stems) - NEUTRAL_STEMS
         is_vague = len(differing_stems) > 2 or (len(ranked) > 1 and bool(self._stem_sets[index] - query_stems))
-        is_certain = not (has_other_unit or is_tied or is_vague)
+        has_other_subject = next(stem for stem in query.stems if stem in required_stems) not in self._stem_sets[index]
+        is_certain = not (has_other_unit or is_tied or is_vague or has_other_subject)
         return LibraryMatch(
             self._entries[index], is_exact=not differing_stems and not has_other_unit, is_certain=is_certain
         )

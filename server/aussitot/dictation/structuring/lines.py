@@ -5,13 +5,14 @@ from dataclasses import replace
 from decimal import ROUND_HALF_UP, Decimal
 
 from aussitot.dictation.structuring.chunks import Tag
-from aussitot.dictation.structuring.interpretation import TIME_UNITS, Segment
+from aussitot.dictation.structuring.interpretation import Segment
 from aussitot.dictation.structuring.labels import build_label
 from aussitot.dictation.structuring.library import SUPPLY_ACTIONS, extract_search_terms
 from aussitot.dictation.structuring.quote_fields import QuoteFields
 from aussitot.dictation.structuring.review import find_review_reason, has_unused_number
+from aussitot.dictation.structuring.roles import SIZE_UNITS, TIME_UNITS
 from aussitot.dictation.structuring.types import StructuredLine, StructuringContext
-from aussitot.dictation.structuring.vocabulary.words import is_action
+from aussitot.dictation.structuring.vocabulary.words import is_action, is_plural
 from aussitot.pricing.rounding import round_cents
 from aussitot.pricing.types import (
     MAX_LABEL_LENGTH,
@@ -26,7 +27,8 @@ from aussitot.pricing.types import (
 
 STANDARD_VAT_RATE = Decimal(20)
 FOSSIL_FUEL_STEMS = frozenset({"gaz", "fioul", "fuel", "mazout", "condensation", "propan"})
-QUANTITY_STEP = Decimal("0.001")
+# "Bloc-porte 3 à 160" is a count, although the noun is singular.
+MAX_SINGULAR_COUNT = 6
 
 
 def build_lines(
@@ -45,8 +47,24 @@ def build_lines(
         line = _build_line(group[0], fields, context, _extract_source_text(group, display_text))
         if len(group) > 1 and line.review_reason is None:
             line = replace(line, review_reason=ReviewReason.UNUSED_NUMBER)
+        if lines and lines[-1].unit in SIZE_UNITS and _omits_unit(group[0]):
+            line = replace(line, unit=lines[-1].unit)
         lines.append(line)
     return _enforce_limits(lines)
+
+
+def _omits_unit(segment: Segment) -> bool:
+    """Whether the quantity counts nothing, like the 18 of "doublage 42 m² à 40, plafond 18 à 45"."""
+    quantity = segment.quantity
+    if quantity is None or quantity.chunk.unit or quantity.chunk.value <= MAX_SINGULAR_COUNT:
+        return False
+    has_plural = any(is_plural(chunk.key) for element in segment.descriptions for chunk in element.chunks)
+    return (
+        not has_plural
+        and segment.price is not None
+        and segment.price.chunk.unit is None
+        and quantity.element.following.tag is not Tag.WORD
+    )
 
 
 def _extract_source_text(segments: Sequence[Segment], display_text: str) -> str:
@@ -85,8 +103,8 @@ def _build_line(segment: Segment, fields: QuoteFields, context: StructuringConte
 
 
 def _round_quantity(quantity: Decimal) -> Decimal:
-    rounded = quantity.quantize(QUANTITY_STEP, ROUND_HALF_UP) if quantity <= MAX_QUANTITY else quantity
-    return quantity if rounded == quantity and len(str(quantity)) <= len(str(rounded)) else rounded
+    """Round to 3 decimals, with no trailing zeros."""
+    return Decimal(int((quantity * 1000).to_integral_value(ROUND_HALF_UP))) / 1000
 
 
 def _is_flat_rate(segment: Segment) -> bool:
@@ -127,8 +145,8 @@ def _apply_price(line: StructuredLine, segment: Segment, cents: int, is_total: b
         if 0 < line.qty <= MAX_QUANTITY and cents % line.qty == 0:
             return replace(line, unit_price_ht=int(cents / line.qty))
     # The quantity leaves its column, so the label keeps it for the client.
-    label = f"{line.label} ({segment.quantity.chunk.text})" if segment.quantity and line.qty != 1 else line.label
-    return replace(line, label=label[:MAX_LABEL_LENGTH], qty=Decimal(1), unit=Unit.FLAT_RATE, unit_price_ht=cents)
+    label = build_label(segment, includes_quantity=line.qty != 1)
+    return replace(line, label=label, qty=Decimal(1), unit=Unit.FLAT_RATE, unit_price_ht=cents)
 
 
 def _enforce_limits(lines: Sequence[StructuredLine]) -> tuple[StructuredLine, ...]:

@@ -16,9 +16,9 @@ from aussitot.dictation.structuring.chunks import (
     apply_rules,
 )
 from aussitot.dictation.structuring.vocabulary.tables import (
+    APPOINTMENT_WORDS,
     BULK_UNIT_STEMS,
     CALENDAR_DAYS,
-    CALENDAR_WORDS,
     FEATURE_STEMS,
     MONTHS,
     PLACE_STEMS,
@@ -26,7 +26,7 @@ from aussitot.dictation.structuring.vocabulary.tables import (
     UNITS,
     stem_word,
 )
-from aussitot.dictation.structuring.vocabulary.words import OF_PREPOSITIONS, is_action
+from aussitot.dictation.structuring.vocabulary.words import INDEFINITE_ARTICLES, OF_PREPOSITIONS, is_action
 from aussitot.pricing.types import Unit
 
 HALF = Decimal("0.5")
@@ -118,7 +118,7 @@ def _read_measure(cursor: Cursor) -> Chunk | None:
     value = cursor.first.value + _accept_added_fraction(cursor)
     if cursor.accept_tag(Tag.MINUTE):
         return _merge_unless_time_reference(cursor, value / MINUTES_PER_HOUR, Unit.HOUR)
-    if cursor.peek().tag is Tag.COMMA and cursor.peek(1).key == "unite":
+    if cursor.peek().tag in (Tag.COMMA, Tag.PERIOD) and cursor.peek(1).key == "unite":
         cursor.advance()
     unit_chunk = cursor.accept_tag(Tag.UNIT)
     if unit_chunk is None:
@@ -130,15 +130,20 @@ def _read_measure(cursor: Cursor) -> Chunk | None:
     return _merge_unless_time_reference(cursor, value, unit)
 
 
+def _read_unit_field(cursor: Cursor) -> Chunk | None:
+    """Match "unité : mètre cube, quantité : 28"."""
+    unit = cursor.accept_tag(Tag.UNIT, skipping={Tag.COMMA, Tag.ARTICLE}) if cursor.first.key == "unite" else None
+    if unit is None or not cursor.accept_tag(Tag.QUANTITY_CUE, skipping={Tag.COMMA, Tag.PERIOD}):
+        return None
+    number = cursor.accept_tag(Tag.NUMBER, skipping={Tag.COMMA})
+    return cursor.merge_as(Tag.MEASURE, number.value, UNITS[unit.key]) if number else None
+
+
 def _merge_unless_time_reference(cursor: Cursor, value: Decimal, unit: Unit) -> Chunk:
     """Tell a billed duration from "dans 10 minutes", "demain à 8 heures" and "ça fait 3 jours que"."""
     previous, following = cursor.peek_behind(), cursor.peek()
-    is_clock_time = (previous.text == "à" or previous.key in CALENDAR_WORDS) and following.key not in OF_PREPOSITIONS
-    is_time_reference = (
-        previous.key in TIME_PREPOSITIONS
-        or following.key in ("que", "qu'")
-        or (is_clock_time and cursor.find_next(LINK_TAGS).tag is not Tag.NUMBER)
-    )
+    is_clock_time = cursor.peek_behind(2 if previous.key == "a" else 1).key in APPOINTMENT_WORDS
+    is_time_reference = previous.key in TIME_PREPOSITIONS or following.key in ("que", "qu'") or is_clock_time
     if unit in (Unit.HOUR, Unit.DAY) and is_time_reference:
         return cursor.merge_as(Tag.STOPWORD)
     return cursor.merge_as(Tag.MEASURE, value, unit)
@@ -176,12 +181,21 @@ def _read_specification(cursor: Cursor) -> Chunk | None:
     previous, unit = cursor.peek_behind(), cursor.peek()
     is_electrical = unit.text in ("A", "mA") or (unit.key in ("a", "ma") and not unit.prefix)
     is_floor = unit.key == "e" and cursor.peek(1).key == "etage"
-    follows_item = previous.tag in CONTENT_TAGS | {Tag.SPECIFICATION_UNIT} and not is_action(previous.key)
+    follows_item = previous.key in INDEFINITE_ARTICLES or (
+        previous.tag in CONTENT_TAGS | {Tag.SPECIFICATION_UNIT} and not is_action(previous.key)
+    )
     is_feature = stem_word(unit.key) in FEATURE_STEMS and (
         (follows_item and (stem_word(previous.key) not in PLACE_STEMS or unit.key == "pieces"))
         or (previous.key == "a" and cursor.first.value < 10 and cursor.peek_behind(2).tag is Tag.WORD)
     )
-    if not (unit.tag is Tag.SPECIFICATION_UNIT or is_electrical or is_floor or (is_feature and unit.tag is Tag.WORD)):
+    is_suffix = unit.tag is Tag.WORD and not unit.prefix and len(unit.key) <= 2
+    if not (
+        unit.tag is Tag.SPECIFICATION_UNIT
+        or is_suffix
+        or is_electrical
+        or is_floor
+        or (is_feature and unit.tag is Tag.WORD)
+    ):
         return None
     cursor.advance()
     cursor.accept_tag(Tag.EXTENT)
@@ -192,6 +206,7 @@ def _read_dimensions(cursor: Cursor) -> Chunk | None:
     """Match "4 mètres sur 3", which may be an area to price, and "60 par 60", which is a format."""
     length = cursor.first
     cursor.accept_tag(Tag.EXTENT)
+    cursor.advance(cursor.peek().tag is Tag.COMMA and cursor.peek(3).tag is Tag.EXTENT)
     operator = cursor.peek()
     width = (
         cursor.accept_tag(Tag.NUMBER, Tag.MEASURE, Tag.SPECIFICATION) if cursor.accept_key("sur", "par", "x") else None
@@ -224,7 +239,11 @@ def _read_named_size(cursor: Cursor) -> Chunk | None:
     if extent and extent.key.startswith("de long"):
         return cursor.merge_as(Tag.MEASURE, unit=Unit.LINEAR_METRE)
     name = cursor.peek_behind(2 if cursor.peek_behind().key in ("de", "=") else 1)
-    is_named = name.key in SPECIFICATION_NAMES and cursor.first.unit in (None, Unit.LINEAR_METRE, Unit.CUBIC_METRE)
+    is_named = (
+        name.key in SPECIFICATION_NAMES
+        and cursor.peek_behind(2).key not in ("/", "l'")
+        and cursor.first.unit in (None, Unit.LINEAR_METRE, Unit.CUBIC_METRE)
+    )
     return (
         cursor.merge_as(Tag.SPECIFICATION) if extent or (is_named and cursor.peek().tag is not Tag.CURRENCY) else None
     )
@@ -232,6 +251,7 @@ def _read_named_size(cursor: Cursor) -> Chunk | None:
 
 UNIT_RULES: RuleTable = {
     Tag.WORD: (_read_product_code,),
+    Tag.UNIT: (_read_unit_field,),
     Tag.FRACTION: (_read_spoken_fraction,),
     Tag.NUMBER: (
         _read_fraction,

@@ -58,7 +58,7 @@ def resolve_number(context: NumberContext) -> ResolvedNumber | None:
     for head in _list_heads(context.keys, number):
         if _is_complete_value(context, head):
             return ResolvedNumber(*head)
-        if _is_followed_by_quantity(context, head, number):
+        if _is_followed_by_quantity(context, head, number) or _is_followed_by_price(context, head, number):
             return ResolvedNumber(*head, is_ambiguous=True)
     may_start_with_adjective = context.keys[:2] == ["neuf", "mille"] and _is_singular_noun(context.preceding_keys[0])
     return ResolvedNumber(*number, is_ambiguous=may_start_with_adjective)
@@ -81,12 +81,14 @@ def _is_percent_sign(context: NumberContext) -> bool:
 def _is_homonym(context: NumberContext) -> bool:
     key, next_key = context.keys[:2]
     previous_key = context.preceding_keys[0]
-    if get_word_tag(next_key) in MEASURE_TAGS or stem_word(next_key) in BULK_UNIT_STEMS:
+    if get_word_tag(next_key) in MEASURE_TAGS or (len(next_key) > 1 and stem_word(next_key) in BULK_UNIT_STEMS):
         return next_key == "unite" and get_word_tag(context.keys[2]) is Tag.WORD
     if key in INDEFINITE_ARTICLES:
         is_line_number = previous_key in NUMBERED_NOUNS and get_word_tag(context.preceding_keys[1]) is not Tag.ARTICLE
         return previous_key != "quantite" and not (is_line_number and get_word_tag(next_key) is not Tag.WORD)
     if key != "neuf" or (get_word_tag(next_key) is Tag.WORD and is_plural(next_key)):
+        return False
+    if "j'" in context.preceding_keys and "en" in context.preceding_keys:
         return False
     if previous_key == "a":
         return not RENOVATION_WORDS.isdisjoint(context.preceding_keys)
@@ -127,6 +129,13 @@ def _is_followed_by_quantity(context: NumberContext, head: ParsedNumber, number:
         is_rarely_large = is_counted or not following_keys[0].startswith("m")
         return is_small_price and is_rarely_large and head.value in COMMON_CENTS and number.value - head.value < 10
     return follows_price_word and head.word_count == number.word_count - 1
+
+
+def _is_followed_by_price(context: NumberContext, head: ParsedNumber, number: ParsedNumber) -> bool:
+    """Whether an announced quantity runs into the price, as in "il y en a deux | cent cinquante euros"."""
+    is_announced = context.preceding_keys[0] == "quantite" or context.preceding_keys[:2] == ["a", "en"]
+    is_money = get_word_tag(context.keys[number.word_count]) is Tag.CURRENCY
+    return is_announced and is_money and context.keys[head.word_count] in NUMBER_WORDS
 
 
 def _has_own_quantity(keys: list[str]) -> bool:

@@ -71,7 +71,11 @@ def _read_percentage(cursor: Cursor) -> Chunk | None:
 def _read_vat_rate(cursor: Cursor) -> Chunk | None:
     skipped_tags = FUNCTION_TAGS | {Tag.COMMA, Tag.WHOLE_QUOTE, Tag.TOTAL, Tag.VAT_CUE, Tag.CLIENT_CUE}
     rate = cursor.accept_tag(Tag.NUMBER, skipping=skipped_tags)
-    if rate is None or cursor.peek().tag is Tag.CURRENCY:
+    if (
+        rate is None
+        or cursor.peek().tag is Tag.CURRENCY
+        or (cursor.first.key == "taux" and rate.value > max(VAT_RATES))
+    ):
         return None
     is_spelled_in_two_numbers = rate.value == 5 and cursor.accept_key("5", "50")
     cursor.accept_tag(Tag.PERCENT_SIGN)
@@ -92,17 +96,18 @@ def _accept_per_unit(cursor: Cursor) -> Unit | None:
     if marker.tag is Tag.UNIT and cursor.first.tag is Tag.PRICE:
         cursor.advance()
         return UNITS[marker.key]
-    if marker.key == "chaque" and noun.tag is not Tag.WORD:
+    if marker.key == "chaque" and not _was_counted(cursor, stem_word(noun.key)):
         cursor.advance()
         return Unit.PIECE
     if marker.key not in PER_UNIT_WORDS:
         return None
     stem = stem_word(noun.key)
-    starts_description = following.key in (*OF_PREPOSITIONS, "du", "a", "en") or following.tag is Tag.PRICE
+    starts_description = following.key in (*OF_PREPOSITIONS, "du", "a", "au", "aux", "en") or following.tag is Tag.PRICE
     is_piece = noun.tag in (Tag.WORD, Tag.EACH, Tag.CALENDAR_UNIT) and (
         marker.key in ("par", "/", "chaque")
         or stem in BULK_UNIT_STEMS
-        or (not starts_description and (stem in PACKAGE_STEMS or _was_counted(cursor, stem)))
+        or (stem in PACKAGE_STEMS and following.tag not in (Tag.WORD, Tag.PREPOSITION))
+        or (not starts_description and _was_counted(cursor, stem))
     )
     if noun.tag is not Tag.UNIT and not is_piece:
         return None
@@ -186,7 +191,11 @@ def _read_implicit_vat_rate(cursor: Cursor) -> Chunk | None:
         return None
     previous = cursor.find_previous(FUNCTION_TAGS | {Tag.COMMA, Tag.CONJUNCTION, Tag.PERIOD})
     is_scoped = Tag.WHOLE_QUOTE in (previous.tag, cursor.find_next(LINK_TAGS).tag) and previous.tag is not Tag.MEASURE
-    follows_bare_price = previous.tag is Tag.NUMBER and cursor.first.value % 1 != 0 and previous.value > 20
+    follows_bare_price = (
+        previous.tag is Tag.NUMBER
+        and cursor.first.key == "5,5"
+        and "a" in (cursor.peek_behind(3).key, cursor.peek_behind(4).key)
+    )
     return cursor.merge_as(Tag.VAT_RATE) if previous.tag is Tag.PRICE or is_scoped or follows_bare_price else None
 
 

@@ -9,6 +9,8 @@ from aussitot.dictation.structuring.tokenizer import Token, split_keys
 from aussitot.dictation.structuring.vocabulary.tables import PHRASE_TAGS, SPECIFICATION_NAMES, SPELLINGS
 
 MAX_DIGIT_COUNT = 15
+# The pronouns of "enlève-la" and "dis-lui".
+ENCLITIC_PRONOUNS = frozenset({"le", "la", "les", "lui", "leur", "moi", "ce", "il", "tu", "vous"})
 PHRASE_PREFIXES = frozenset(
     " ".join(words[:word_count])
     for words in (phrase.split(" ") for phrase in PHRASE_TAGS)
@@ -49,7 +51,9 @@ def _read_phrase(tokens: Sequence[Token], start_index: int) -> tuple[Chunk, int]
         phrase = f"{phrase} {tokens[index].key}" if phrase else tokens[index].key
         if phrase not in PHRASE_PREFIXES:
             break
-        if phrase in PHRASE_TAGS and not _is_hyphenated(tokens, index + 1):
+        if phrase in PHRASE_TAGS and (
+            not _is_hyphenated(tokens, index + 1) or tokens[index + 1].key in ENCLITIC_PRONOUNS
+        ):
             tag, end_index = PHRASE_TAGS[phrase], index + 1
     chunk = _build_chunk(tag, tokens[start_index:end_index])
     is_abbreviation = len(SPELLINGS.get(chunk.key, "")) > len(chunk.key) + 1 or tag in (Tag.TITLE, Tag.QUANTITY_CUE)

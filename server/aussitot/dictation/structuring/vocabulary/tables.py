@@ -44,7 +44,10 @@ _MAPPINGS = _load_table("mappings.toml")
 UNITS = {_build_key(phrase): Unit(unit) for unit, text in _MAPPINGS["units"].items() for phrase in text.split(",")}
 CALENDAR_DAYS: dict[str, int] = _MAPPINGS["calendar_days"]
 COLLECTIVE_NUMBERS: dict[str, int] = _MAPPINGS["collective_numbers"]
+ORDINALS: dict[str, int] = _MAPPINGS["ordinals"]
 PHRASE_TAGS = {
+    # A recogniser writes compound terms such as "sous-couche" with no hyphen.
+    **{key: Tag.WORD for key in _load_keys("items") | _load_keys("places") | _load_keys("streets") if " " in key},
     **{_build_key(phrase): Tag[name.upper()] for name, text in _PHRASES.items() for phrase in text.split(",")},
     **dict.fromkeys(UNITS, Tag.UNIT),
     **dict.fromkeys(CALENDAR_DAYS, Tag.CALENDAR_UNIT),
@@ -53,12 +56,12 @@ PHRASE_TAGS = {
 }
 
 SPELLINGS: dict[str, str] = {_build_key(word): spelling for word, spelling in _MAPPINGS["spellings"].items()}
-ACCENTED_SPELLINGS: dict[str, str] = {
-    normalize_word(word + ending): word + ending
+STANDARD_SPELLINGS: dict[str, str] = {
+    _build_key(word + ending): word + ending
     for name in ("actions", "items", "trees", "places", "accented_words")
     for word in _TERMS[name].split()
     for ending in ("", "s")
-    if not word.isascii()
+    if not word.isascii() or "-" in word
 }
 ACTION_NOUNS_BY_VERB: dict[str, str] = {
     normalize_word(verb): noun for noun, verbs in _MAPPINGS["action_verbs"].items() for verb in verbs.split()
@@ -74,7 +77,6 @@ ITEM_STEMS = _load_stems("items") | _load_stems("trees")
 SIZED_ITEM_STEMS = _load_stems("sized_items") | _load_stems("trees")
 FEATURE_STEMS = _load_stems("features")
 BULK_UNIT_STEMS = _load_stems("bulk_units")
-BULK_MATERIAL_STEMS = _load_stems("bulk_materials")
 PACKAGE_STEMS = _load_stems("packages")
 PLACE_STEMS = _load_stems("places")
 HEADING_STEMS = _load_stems("headings")
@@ -82,12 +84,12 @@ COMPLEMENT_STEMS = _load_stems("complements")
 GENERIC_STEMS = _load_stems("generic_words")
 
 SPECIFICATION_NAMES = _load_keys("specification_names")
+INVARIABLE_WORDS = _load_keys("invariable_words")
 ORGANIZATIONS = _load_keys("organizations")
 NAME_PARTICLES = _load_keys("name_particles")
 FIRST_NAMES = _load_keys("first_names")
 STREETS = _load_keys("streets")
 AMBIGUOUS_STREETS = _load_keys("ambiguous_streets")
 MONTHS = _load_keys("months")
-ORDINALS = _load_keys("ordinals")
 LINE_NOUNS = _load_keys("line_nouns")
-CALENDAR_WORDS = _load_keys("calendar_words")
+APPOINTMENT_WORDS = _load_keys("appointment_words")

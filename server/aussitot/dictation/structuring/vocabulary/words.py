@@ -1,10 +1,14 @@
 """Predicates on normalized words."""
 
-from aussitot.dictation.structuring.vocabulary.tables import ACTION_NOUNS_BY_VERB, ACTION_STEMS, ITEM_STEMS, stem_word
+from aussitot.dictation.structuring.vocabulary.tables import (
+    ACTION_NOUNS_BY_VERB,
+    ACTION_STEMS,
+    INVARIABLE_WORDS,
+    ITEM_STEMS,
+    stem_word,
+)
 
 INFINITIVE_ENDINGS = ("er", "ir", "dre", "ire", "ttre")
-# Singular words such as "bois", "châssis", "gris" and "lumineux".
-INVARIABLE_ENDINGS = ("ois", "is", "ineux", "chaux", "faux", "ss", "us")
 INDEFINITE_ARTICLES = ("un", "une")
 DEFINITE_ARTICLES = ("le", "la", "l'", "les")
 OF_PREPOSITIONS = ("de", "d'")
@@ -12,7 +16,7 @@ OF_PREPOSITIONS = ("de", "d'")
 
 def is_plural(key: str) -> bool:
     """Whether the word, or a part of the compound word, has a plural ending."""
-    return any(word.endswith(("s", "x")) and not word.endswith(INVARIABLE_ENDINGS) for word in key.split())
+    return any(word.endswith(("s", "x")) and word not in INVARIABLE_WORDS for word in key.split())
 
 
 def is_action_infinitive(key: str) -> bool:
