@@ -25,10 +25,11 @@ from aussitot.services import Services
 from aussitot.worker import run_worker
 from dev.clock import OffsetClock
 from dev.database import get_database_url, open_temporary_database, prepare_database
-from dev.identity import TOKEN_PREFIX, DevIdentityVerifier
+from dev.identity import TOKEN_PREFIX
 from dev.messaging import MessageLog
 from dev.purchases import DevPurchaseVerifier
 from dev.router import create_dev_router
+from dev.seed.identity import SeedingIdentityVerifier
 from dev.speech_model import prepare_speech_model
 
 SESSION_SECRET = "development-secret-that-protects-nothing"
@@ -65,7 +66,7 @@ async def serve_application(database_url: str, port: int, is_lan_enabled: bool) 
     message_log = MessageLog()
     services = Services(
         clock=clock,
-        identity_verifier=DevIdentityVerifier(),
+        identity_verifier=SeedingIdentityVerifier(settings, clock),
         purchase_verifier=DevPurchaseVerifier(clock),
         transcriber=VoskTranscriber(prepare_speech_model(settings.speech_model_path)),
         structurer=RuleBasedStructurer(),
