@@ -6,6 +6,7 @@ import { createDeviceServices } from '@/services/native/deviceServices';
 import { createDevBilling } from './billing';
 import { createBrowserServices } from './browser/services';
 import { readDevConfig } from './config';
+import { createFakeApi } from './fake-api';
 import { devIdentity } from './identity';
 import { PhonePdfView } from './phone/PhonePdfView';
 import { devPush } from './push';
@@ -15,6 +16,7 @@ export function createDevServices(): Services {
     Platform.OS === 'web' ? createBrowserServices() : { ...createDeviceServices(), PdfView: PhonePdfView };
   return {
     ...platformServices,
+    fetch: process.env.EXPO_PUBLIC_DEV_FAKE_API ? createFakeApi().fetch : platformServices.fetch,
     config: readDevConfig(),
     identity: devIdentity,
     billing: createDevBilling(),
