@@ -9,6 +9,7 @@ import { getCompanyQuery } from '@/api/queries';
 import { DesignSystemProvider } from '@/components/DesignSystemProvider';
 import { ErrorState } from '@/components/ErrorState';
 import { OfflineState } from '@/components/OfflineState';
+import { usePurchaseListener } from '@/features/billing/purchases';
 import { RootNavigator } from '@/navigation/RootNavigator';
 import { useNavigationTheme } from '@/navigation/useNavigationTheme';
 import { ServicesProvider, type Services } from '@/services';
@@ -79,6 +80,7 @@ function SignedInContent() {
 function SyncEffects() {
   useOfflinePrefetch();
   useSyncNotices();
+  usePurchaseListener();
   return null;
 }
 

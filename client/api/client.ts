@@ -12,6 +12,8 @@ const TRANSFER_TIMEOUT_MS = 300_000;
 export type ApiClient = Client<paths> & {
   /** Saves the response to `GET path` as a temporary file. Rejects with an `ApiError` when the request fails. */
   downloadFile(path: string, fileName: string): Promise<LocalFile>;
+  /** Like `downloadFile`, but keeps the body in memory. */
+  downloadBytes(path: string): Promise<Uint8Array>;
 };
 
 interface Credentials {
@@ -39,16 +41,25 @@ export function createApiClient(services: Services, credentials?: Credentials): 
     return response;
   }
 
-  async function downloadFile(path: string, fileName: string): Promise<LocalFile> {
+  async function startDownload(path: string): Promise<Response> {
     const request = Object.assign(new Request(baseUrl + path, { headers }), { timeoutMs: TRANSFER_TIMEOUT_MS });
     const response = await sendRequest(request).catch(throwNetworkError);
     if (!response.ok) {
       throw createResponseError(response.status, await response.json().catch(() => null));
     }
-    return services.files.saveDownload(response, fileName);
+    return response;
   }
 
-  return { ...createClient<paths>({ baseUrl, headers, fetch: sendRequest }), downloadFile };
+  async function downloadFile(path: string, fileName: string): Promise<LocalFile> {
+    return services.files.saveDownload(await startDownload(path), fileName);
+  }
+
+  async function downloadBytes(path: string): Promise<Uint8Array> {
+    const response = await startDownload(path);
+    return new Uint8Array(await response.arrayBuffer().catch(throwNetworkError));
+  }
+
+  return { ...createClient<paths>({ baseUrl, headers, fetch: sendRequest }), downloadFile, downloadBytes };
 }
 
 /** Resolves with the body of a successful response, and rejects with an `ApiError` otherwise. */

@@ -8,6 +8,7 @@ import { DictationScreen } from '@/features/dictation/screens/DictationScreen';
 import { PdfPreviewScreen } from '@/features/documents/screens/PdfPreviewScreen';
 import { InvoiceDetailScreen } from '@/features/invoices/screens/InvoiceDetailScreen';
 import { OnboardingScreen } from '@/features/onboarding/screens/OnboardingScreen';
+import { useOpenFirstDictation } from '@/features/onboarding/useOpenFirstDictation';
 import { QuoteDetailScreen } from '@/features/quotes/screens/QuoteDetailScreen';
 import { QuoteEditorScreen } from '@/features/quotes/screens/QuoteEditorScreen';
 import { AccountDeletionScreen } from '@/features/settings/screens/AccountDeletionScreen';
@@ -31,6 +32,8 @@ interface RootNavigatorProps {
 }
 
 export function RootNavigator({ stage }: RootNavigatorProps) {
+  useOpenFirstDictation(stage);
+
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       {stage === 'signedOut' && <Stack.Screen name="SignIn" component={SignInScreen} />}

@@ -3,9 +3,10 @@ import { useQueryClient } from '@tanstack/react-query';
 
 import { hasErrorCode } from '@/api/errors';
 import { queryKeys } from '@/api/queryKeys';
+import type { Entitlement } from '@/api/types';
+import { useEntitlement } from '@/session';
 
 import { waitForPaywallClose } from './paywallRequest';
-import { useEntitlement, type Entitlement } from './queries';
 
 type RunEntitledAction = <Result>(action: () => Result | Promise<Result>) => Promise<Result | undefined>;
 

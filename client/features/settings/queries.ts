@@ -1,8 +1,9 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
-import { unwrapResponse } from '@/api/client';
+import { createUploadOptions, unwrapResponse } from '@/api/client';
 import { queryKeys } from '@/api/queryKeys';
 import type { Schemas } from '@/api/types';
+import { useServices } from '@/services';
 import { useApi } from '@/session';
 
 export type CompanyUpdate = Schemas['CompanyUpdate'];
@@ -30,7 +31,7 @@ export function useVatNumberProposal(siretText: string): string | null {
   const api = useApi();
   const siret = siretText.replace(/\D/g, '');
   const { data } = useQuery({
-    queryKey: ['vatNumberProposal', siret],
+    queryKey: queryKeys.vatNumberProposal(siret),
     queryFn: () => unwrapResponse(api.GET('/company/vat-number-proposal', { params: { query: { siret } } })),
     enabled: siret.length === SIRET_LENGTH,
     staleTime: 'static',
@@ -39,11 +40,39 @@ export function useVatNumberProposal(siretText: string): string | null {
   return data?.vatNumber ?? null;
 }
 
-export function useComplianceDocuments() {
+/** Downloads an image once for each `versionId`. It stays idle while `versionId` is null. */
+export function useImageFile(path: string, versionId: string | null) {
   const api = useApi();
 
   return useQuery({
-    queryKey: queryKeys.complianceDocuments,
-    queryFn: () => unwrapResponse(api.GET('/compliance-documents')),
+    queryKey: queryKeys.imageFile(versionId),
+    queryFn: () => api.downloadFile(path, `${versionId}.jpg`),
+    enabled: versionId !== null,
+    staleTime: 'static',
+  });
+}
+
+/** `upload` opens the photo library first. */
+export function useLogoMutation() {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  const { files } = useServices();
+
+  async function uploadLogo(): Promise<void> {
+    const image = await files.pickImage();
+    if (image) {
+      await unwrapResponse(
+        api.PUT('/company/logo', createUploadOptions({ file: await files.createUploadPart(image) })),
+      );
+    }
+  }
+
+  async function deleteLogo(): Promise<void> {
+    await unwrapResponse(api.DELETE('/company/logo'));
+  }
+
+  return useMutation({
+    mutationFn: (operation: 'upload' | 'delete') => (operation === 'upload' ? uploadLogo() : deleteLogo()),
+    onSuccess: () => queryClient.invalidateQueries({ queryKey: queryKeys.company }),
   });
 }

@@ -1,5 +1,6 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
+import { queryKeys } from '@/api/queryKeys';
 import { useServices } from '@/services';
 import { useAccount } from '@/session';
 import { createAccountStorage } from '@/session/accountStorage';
@@ -12,14 +13,14 @@ export function useChecklistDismissal(): { isDismissed: boolean | undefined; dis
   const storage = createAccountStorage(useServices().storage, useAccount().userId);
 
   const { data: isDismissed } = useQuery({
-    queryKey: ['checklistDismissal'],
+    queryKey: queryKeys.checklistDismissal,
     queryFn: async () => (await storage.getItem(STORAGE_KEY)) !== null,
     networkMode: 'always',
     staleTime: 'static',
   });
   const { mutate } = useMutation({
     mutationFn: () => storage.setItem(STORAGE_KEY, 'true'),
-    onMutate: () => queryClient.setQueryData(['checklistDismissal'], true),
+    onMutate: () => queryClient.setQueryData(queryKeys.checklistDismissal, true),
   });
 
   return { isDismissed, dismissChecklist: () => mutate() };

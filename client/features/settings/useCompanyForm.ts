@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm, type DefaultValues, type FieldValues } from 'react-hook-form';
+import { useForm, type DefaultValues, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod';
 
 import { setServerErrors } from '@/api/errorMessages';
@@ -12,8 +12,16 @@ export interface CompanyFormOptions<Values extends FieldValues> {
   defaultValues: DefaultValues<NoInfer<Values>>;
 }
 
+export interface CompanyForm<Values extends FieldValues> {
+  form: UseFormReturn<Values, unknown, CompanyUpdate>;
+  submitForm: (onSaved: (company: Company) => void) => Promise<void>;
+}
+
 /** A form whose submission updates the company and shows the server's errors on its fields. */
-export function useCompanyForm<Values extends FieldValues>({ schema, defaultValues }: CompanyFormOptions<Values>) {
+export function useCompanyForm<Values extends FieldValues>({
+  schema,
+  defaultValues,
+}: CompanyFormOptions<Values>): CompanyForm<Values> {
   const form = useForm<Values, unknown, CompanyUpdate>({ resolver: zodResolver(schema), defaultValues });
   const { mutateAsync: updateCompany } = useUpdateCompany();
 

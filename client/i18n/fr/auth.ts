@@ -1,3 +1,13 @@
 export const auth = {
-  title: 'Connexion',
+  headlineStart: 'Aussitôt dit,',
+  headlineEnd: 'aussitôt signé.',
+  message: 'Dictez votre devis sur le chantier. Votre client le signe avant votre départ.',
+  example: {
+    transcript: '« Pose de 12 m² de carrelage à 45 euros, fourniture 300 euros »',
+    labour: { label: 'Pose de carrelage', detail: '12 m² × 45,00 €', amount: '540,00 €' },
+    supply: { label: 'Fourniture', detail: 'Forfait', amount: '300,00 €' },
+  },
+  providers: { apple: 'Continuer avec Apple', google: 'Continuer avec Google' },
+  footnote: '7 jours d’essai gratuit · Données hébergées en Europe',
+  providerFailure: 'La connexion n’a pas abouti. Réessayez, ou choisissez un autre compte.',
 } as const;

@@ -10,6 +10,7 @@ export const billing = {
     expiredDetail: 'Vos devis restent consultables',
     activeTitle: 'Aussitôt Pro',
     activeDetail: '{{plan}}, jusqu’au {{date}}',
+    unavailable: 'L’état de votre abonnement n’a pas pu être chargé.',
     manage: 'Gérer',
     manageLabel: 'Gérer mon abonnement',
   },
@@ -21,6 +22,7 @@ export const billing = {
     yearly: { name: 'Annuel', period: 'par an' },
     monthlyDetail: 'Sans engagement',
     yearlyDetail: 'Soit {{amount}} par mois',
+    singlePayment: 'Un seul paiement',
     saving: '−{{percent}} %',
     unavailableTitle: 'Formules indisponibles',
   },
@@ -34,7 +36,6 @@ export const billing = {
       invoices: 'Factures et relances automatiques',
       documents: 'Mentions et attestations jointes',
     },
-    subscribe: 'S’abonner',
     subscribeWithPrice: 'S’abonner · {{price}} {{period}}',
     renewalTerms:
       'L’abonnement se renouvelle automatiquement au même prix, sauf résiliation dans votre boutique au moins 24 heures avant l’échéance.',

@@ -44,6 +44,7 @@ export const common = {
     errorMessage: 'Un problème est survenu. Réessayez dans un instant.',
     offlineTitle: 'Connexion requise',
     offlineMessage: 'Vérifiez votre réseau, puis réessayez.',
+    linkFailure: 'Aucune application de ce téléphone ne peut ouvrir ce lien.',
     crashTitle: 'Un problème est survenu',
     crashMessage: 'Cet écran n’a pas pu s’afficher. Ce que vous avez enregistré est conservé.',
   },

@@ -7,8 +7,7 @@ import { Icon } from '@/components/Icon';
 import { SpringPressable } from '@/components/SpringPressable';
 import { radii, sizes, spacing } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
-
-import { useEntitlement } from '../queries';
+import { useEntitlement } from '@/session';
 
 const WARNING_DAY_COUNT = 2;
 

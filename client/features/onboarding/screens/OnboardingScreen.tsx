@@ -1,9 +1,20 @@
-import { useTranslation } from 'react-i18next';
+import { useState } from 'react';
 
-import { StackPage } from '@/components/StackPage';
+import { NameStep } from '../components/NameStep';
+import { TradeStep } from '../components/TradeStep';
 
 export function OnboardingScreen() {
-  const { t } = useTranslation('onboarding');
+  const [step, setStep] = useState<'name' | 'trade'>('name');
+  const [companyName, setCompanyName] = useState('');
 
-  return <StackPage title={t('title')} leftAction="none" />;
+  function handleNameSubmit(name: string) {
+    setCompanyName(name);
+    setStep('trade');
+  }
+
+  return step === 'name' ? (
+    <NameStep initialName={companyName} onSubmit={handleNameSubmit} />
+  ) : (
+    <TradeStep companyName={companyName} onBack={() => setStep('name')} />
+  );
 }

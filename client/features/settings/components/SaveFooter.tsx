@@ -1,7 +1,7 @@
 import { useFormState, type Control, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { OnlineActionFooter } from './OnlineActionFooter';
+import { OnlineActionFooter } from '@/components/OnlineActionFooter';
 
 interface SaveFooterProps<Values extends FieldValues, Output> {
   control: Control<Values, unknown, Output>;

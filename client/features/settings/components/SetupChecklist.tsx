@@ -9,9 +9,8 @@ import { Card } from '@/components/Card';
 import { IconButton } from '@/components/IconButton';
 import { SpringPressable } from '@/components/SpringPressable';
 import { spacing } from '@/constants/theme';
-import { useCompany } from '@/session';
+import { useCompany, useComplianceDocuments } from '@/session';
 
-import { useComplianceDocuments } from '../queries';
 import { useChecklistDismissal } from '../useChecklistDismissal';
 import { ProgressRing } from './ProgressRing';
 

@@ -1,0 +1,56 @@
+import FontAwesome from '@expo/vector-icons/FontAwesome';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { SpringPressable } from '@/components/SpringPressable';
+import { radii, signInButtonColors, sizes, spacing } from '@/constants/theme';
+import { useTheme } from '@/hooks/useTheme';
+import type { IdentityProvider } from '@/services';
+
+import { GoogleLogo } from './GoogleLogo';
+
+interface ProviderButtonProps {
+  provider: IdentityProvider;
+  loading: boolean;
+  disabled: boolean;
+  onPress: () => void;
+}
+
+export function ProviderButton({ provider, loading, disabled, onPress }: ProviderButtonProps) {
+  const { t } = useTranslation('auth');
+  const { color, ...surfaceColors } = signInButtonColors[provider][useTheme().isDark ? 'dark' : 'light'];
+  const label = t(`providers.${provider}`);
+  const logo =
+    provider === 'apple' ? <FontAwesome name="apple" size={22} color={color} aria-hidden /> : <GoogleLogo size={20} />;
+
+  return (
+    <SpringPressable
+      aria-label={label}
+      aria-busy={loading}
+      disabled={disabled}
+      onPress={onPress}
+      style={[styles.button, surfaceColors]}
+    >
+      <View style={styles.logo}>{loading ? <ActivityIndicator color={color} aria-hidden /> : logo}</View>
+      <AppText variant="bodyStrong" maxFontSizeMultiplier={1.5} style={[styles.label, { color }]}>
+        {label}
+      </AppText>
+    </SpringPressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    minHeight: sizes.button,
+    paddingHorizontal: spacing.lg,
+    borderWidth: 1,
+    borderRadius: radii.pill,
+  },
+  logo: { width: 24, alignItems: 'center' },
+  label: { flexShrink: 1 },
+});
