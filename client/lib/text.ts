@@ -31,3 +31,8 @@ export function getInitials(name: string): string {
   const [firstInitial = '', ...otherInitials] = name.split(/\s+/).flatMap((word) => word.match(/[\p{L}\d]/u) ?? []);
   return (firstInitial + (otherInitials.at(-1) ?? '')).toUpperCase();
 }
+
+/** Puts a multiline text, such as an address, on one line. */
+export function joinTextLines(text: string): string {
+  return text.trim().replace(/,?\s*\n\s*/g, ', ');
+}

@@ -1,5 +1,6 @@
 import { auth } from './auth';
 import { billing } from './billing';
+import { clientForm } from './clientForm';
 import { clients } from './clients';
 import { common } from './common';
 import { dictation } from './dictation';
@@ -18,6 +19,7 @@ import { sync } from './sync';
 export const fr = {
   auth,
   billing,
+  clientForm,
   clients,
   common,
   dictation,

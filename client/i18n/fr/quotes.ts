@@ -1,3 +1,46 @@
 export const quotes = {
   title: 'Devis',
+  search: 'Client, numéro ou travaux',
+  dictate: 'Dicter',
+  dictateLabel: 'Dicter un devis',
+  summary: {
+    awaitingSignature: 'En attente de signature',
+    signedInMonth: 'Signé en {{month}}',
+  },
+  filters: {
+    all: 'Tous',
+    draft: 'Brouillons',
+    sent: 'Envoyés',
+    viewed: 'Consultés',
+    signed: 'Signés',
+    invoiced: 'Facturés',
+    refused: 'Refusés',
+    expired: 'Expirés',
+  },
+  statuses: {
+    draft: 'Brouillon',
+    sent: 'Envoyé',
+    viewed: 'Consulté',
+    signed: 'Signé',
+    invoiced: 'Facturé',
+    refused: 'Refusé',
+    expired: 'Expiré',
+    superseded: 'Remplacé',
+    withdrawn: 'Rétracté',
+  },
+  row: {
+    noClient: 'Client à choisir',
+    noLines: 'Aucune ligne',
+    failedDelivery: 'Échec de l’envoi',
+    unseenAnswer: 'Nouvelle réponse',
+  },
+  empty: {
+    title: 'Dictez votre premier devis',
+    message: 'Décrivez les travaux, les quantités et les prix : le devis s’écrit pendant que vous parlez.',
+  },
+  pendingDictation: {
+    title: 'Dictée',
+    analyzing: 'Analyse…',
+    failed: 'À reprendre',
+  },
 } as const;
