@@ -118,8 +118,9 @@ test('the first screen transfers less than 300 KB', async ({ page, server }) => 
   await page.goto(signUrl, { waitUntil: 'networkidle' });
 
   const byteCount = await page.evaluate(() =>
-    performance.getEntries().reduce((sum, entry) => sum + (entry instanceof PerformanceResourceTiming ? entry.transferSize : 0), 0),
+    performance
+      .getEntries()
+      .reduce((sum, entry) => sum + (entry instanceof PerformanceResourceTiming ? entry.transferSize : 0), 0),
   );
-  console.log('BYTES', byteCount);
   expect(byteCount).toBeLessThan(300_000);
 });

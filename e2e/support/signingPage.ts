@@ -21,7 +21,9 @@ export async function sendSampleQuote(server: TestServer) {
     }),
   );
   const client = await unwrapData(
-    api.POST('/clients', { body: { name: 'Claire Lefèvre', email: clientEmail, address: '8 rue des Tanneurs, 44000 Nantes' } }),
+    api.POST('/clients', {
+      body: { name: 'Claire Lefèvre', email: clientEmail, address: '8 rue des Tanneurs, 44000 Nantes' },
+    }),
   );
   const draft = await unwrapData(
     api.POST('/quotes', {
@@ -38,7 +40,9 @@ export async function sendSampleQuote(server: TestServer) {
     }),
   );
   const params = { path: { id: draft.id } };
-  const { signUrl } = await unwrapData(api.POST('/quotes/{id}/send', { params, body: { channel: 'email', revision: draft.revision } }));
+  const { signUrl } = await unwrapData(
+    api.POST('/quotes/{id}/send', { params, body: { channel: 'email', revision: draft.revision } }),
+  );
 
   async function listMessagesTo(address: string) {
     return (await server.listMessages()).filter(({ recipient }) => recipient === address);

@@ -16,6 +16,7 @@ ALL_CELLS = ((0, 0), (-1, -1))
 # Control characters, joiners and variation selectors have no shape of their own.
 INVISIBLE_CATEGORIES = {"Cc", "Cf"}
 EMOJI_VARIATION_SELECTOR = "\N{VARIATION SELECTOR-16}"
+LINE_BREAK_TAG = "<br/>"
 MISSING_GLYPH = "\N{WHITE SQUARE}"
 
 
@@ -32,7 +33,7 @@ def to_printable_text(text: str) -> str:
 
 
 def escape_text(text: str) -> str:
-    return escape(to_printable_text(text), quote=False).replace("\n", "<br/>")
+    return escape(to_printable_text(text), quote=False).replace("\n", LINE_BREAK_TAG)
 
 
 def create_paragraph(text: str, style: ParagraphStyle = styles.BODY) -> Flowable:
@@ -45,12 +46,13 @@ def create_paragraphs(texts: Iterable[str | None], style: ParagraphStyle) -> lis
 
 
 def create_labelled_paragraphs(rows: Iterable[tuple[str, str]], style: ParagraphStyle) -> list[Flowable]:
-    """Skip the rows whose text is empty."""
-    return [
-        Paragraph(f'<font name="{styles.SEMIBOLD_FONT}">{escape_text(label)}&nbsp;:</font> {escape_text(text)}', style)
+    """Skip the rows whose text is empty. Each line is a paragraph: splitting a long one takes quadratic time."""
+    markups = [
+        f'<font name="{styles.SEMIBOLD_FONT}">{escape_text(label)}&nbsp;:</font> {escape_text(text)}'
         for label, text in rows
         if text
     ]
+    return [Paragraph(line, style) for markup in markups for line in markup.split(LINE_BREAK_TAG)]
 
 
 def create_gap(height: float = styles.GAP) -> Flowable:
@@ -75,7 +77,7 @@ def set_padding(horizontal: float, vertical: float) -> list[TableCommand]:
 
 
 def create_table(
-    rows: Sequence[Sequence[object]],
+    rows: Sequence[list[Any]],
     column_widths: Sequence[float],
     commands: Iterable[TableCommand] = (),
     has_header: bool = False,
@@ -92,7 +94,7 @@ def create_table(
     return Table(rows, column_widths, style=style, repeatRows=int(has_header), splitInRow=int(not has_header))
 
 
-def create_card(cells: Sequence[object], column_widths: Sequence[float]) -> Flowable:
+def create_card(cells: list[Any], column_widths: Sequence[float]) -> Flowable:
     commands = [
         ("BACKGROUND", *ALL_CELLS, styles.FILL_COLOR),
         ("ROUNDEDCORNERS", [styles.CORNER_RADIUS] * 4),

@@ -4,13 +4,10 @@ from contextlib import closing
 from io import BytesIO
 from threading import Lock
 
-from PIL.Image import Quantize
 from pypdfium2 import PdfDocument
 
 PAGE_IMAGE_MEDIA_TYPE = "image/webp"
 PIXELS_PER_POINT = 2
-# A page has few colours, and a palette makes its image much smaller.
-PALETTE_SIZE = 128
 
 # PDFium is not thread-safe, so each of its objects is created and closed under this lock.
 pdfium_lock = Lock()
@@ -25,6 +22,5 @@ def render_page_image(pdf_content: bytes, page_index: int) -> bytes:
     with pdfium_lock, PdfDocument(pdf_content) as pdf, closing(pdf[page_index].render(PIXELS_PER_POINT)) as bitmap:
         image = bitmap.to_pil().copy()
     output = BytesIO()
-    # For a lossless image, `quality` and `method` set the compression effort.
-    image.quantize(PALETTE_SIZE, Quantize.FASTOCTREE).save(output, "WEBP", lossless=True, quality=20, method=1)
+    image.save(output, "WEBP", lossless=True)
     return output.getvalue()

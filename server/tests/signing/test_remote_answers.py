@@ -5,6 +5,7 @@ import pytest
 from fastapi.testclient import TestClient
 
 from tests.factories.clients import create_client
+from tests.factories.companies import build_image
 from tests.factories.quotes import create_sent_quote, get_quote
 from tests.factories.signatures import draw_signature, sign_remotely
 from tests.pdf.reading import read_pages
@@ -99,6 +100,7 @@ def test_expired_quote_cannot_be_signed(anonymous_client, sent_quote, clock):
         pytest.param({"image": draw_signature([(90, 90), (94, 92)])}, "empty_signature", id="dot"),
         pytest.param({"image": draw_signature()[:500]}, "unsupported_file", id="truncated"),
         pytest.param({"image": b"0" * 1_000_001}, "file_too_large", id="oversized"),
+        pytest.param({"image": build_image(size=(3_000, 3_000), mode="1")}, "image_too_large", id="9 megapixels"),
         pytest.param({"imageBase64": "é"}, "unsupported_file", id="not base64"),
         pytest.param({"signerName": "  "}, "validation_failed", id="blank name"),
     ],

@@ -5,6 +5,7 @@ import pytest
 from aussitot.signing.withdrawal import compute_withdrawal_deadline
 from tests.factories.clients import create_client
 from tests.factories.quotes import create_sent_quote
+from tests.factories.requests import post_json
 from tests.factories.signatures import sign_remotely
 from tests.pdf.reading import read_text
 
@@ -63,3 +64,22 @@ def test_client_gets_a_dated_receipt(anonymous_client, signed_quote, clock, run_
 
     [receipt] = smtp_sink.messages[-1].iter_attachments()
     assert "le 13 janvier 2027 à 10 h 00" in read_text(receipt.get_content())
+
+
+def test_withdrawal_after_invoicing_pauses_reminders(api_client, anonymous_client, signed_quote):
+    invoice = post_json(api_client, f"/quotes/{signed_quote['id']}/invoice", {})
+
+    post_withdrawal(anonymous_client, signed_quote)
+
+    assert api_client.get(f"/invoices/{invoice['id']}").json()["remindersPaused"] is True
+
+
+def test_owner_is_told_that_reminders_are_paused(
+    api_client, anonymous_client, signed_quote, push_token, run_jobs, push_sender
+):
+    post_json(api_client, f"/quotes/{signed_quote['id']}/invoice", {})
+
+    post_withdrawal(anonymous_client, signed_quote)
+    run_jobs()
+
+    assert "Les relances sont en pause" in push_sender.notifications[-1].body

@@ -34,7 +34,7 @@
                   </td>
                   {% else %}
                   <td style="padding: 10px 0 10px 16px; border-top: 1px solid #E2E8F0; color: #5B6B82; font-size: 14px; white-space: nowrap;">{{ label }}</td>
-                  <td align="right" style="padding: 10px 16px; border-top: 1px solid #E2E8F0; font-size: 14px; font-weight: 600;">{{ value }}</td>
+                  <td align="right" style="padding: 10px 16px; border-top: 1px solid #E2E8F0; font-size: 14px; line-height: 20px; font-weight: 600;">{{ value }}</td>
                   {% endif %}
                 </tr>
                 {% endfor %}

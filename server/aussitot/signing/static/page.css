@@ -83,7 +83,6 @@ section > h2 {
 }
 
 .band {
-  min-height: 120px;
   padding: 24px 0 72px;
   background: linear-gradient(135deg, #2563eb, #1e40af);
   color: #fff;
@@ -127,6 +126,7 @@ footer {
   color: var(--secondary);
   font-size: 0.75rem;
   text-align: center;
+  text-wrap: balance;
 }
 
 .figures {
@@ -189,8 +189,8 @@ ul.rows {
 .amount {
   font-size: 2rem;
   font-weight: 600;
-  letter-spacing: -0.01em;
   line-height: 1.25;
+  word-spacing: 0.05em;
 }
 
 .amount span {

@@ -27,7 +27,7 @@
   </div>
   {% call confirmation_dialog("Renoncer au contrat ?", token ~ "/withdrawal", mentions.WITHDRAWAL_CONFIRMATION_BUTTON) %}
   <p class="secondary">
-    Vous renoncez au devis {{ quote.number }}, signé par {{ quote.signer_name }}. {{ company.name }} recevra votre
+    Vous renoncez au devis <span class="figures">{{ quote.number }}</span>, signé par {{ quote.signer_name }}. {{ company.name }} recevra votre
     décision, et un accusé de réception daté vous sera remis.
   </p>
   {% endcall %}

@@ -3,6 +3,8 @@
 
 {% block title %}Lien introuvable{% endblock %}
 
+{% block band %}<p class="column company">Aussitôt</p>{% endblock %}
+
 {% block content %}
 {% call outcome("neutral", "search") %}
 <h1>Lien introuvable</h1>
