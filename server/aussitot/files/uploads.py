@@ -24,12 +24,12 @@ def read_upload(upload: UploadFile, max_byte_count: int) -> bytes:
     return content
 
 
-def decode_image(content: bytes) -> Image.Image:
+def decode_image(content: bytes, max_pixel_count: int = MAX_PIXEL_COUNT) -> Image.Image:
     """Return the upright image. Its dimensions are checked before any pixel is decoded."""
-    size_error = ContentTooLargeError(ErrorCode.IMAGE_TOO_LARGE, f"image exceeds max_pixel_count={MAX_PIXEL_COUNT}")
+    size_error = ContentTooLargeError(ErrorCode.IMAGE_TOO_LARGE, f"image exceeds max_pixel_count={max_pixel_count}")
     try:
         image = Image.open(BytesIO(content), formats=IMAGE_FORMATS)
-        if image.width * image.height > MAX_PIXEL_COUNT:
+        if image.width * image.height > max_pixel_count:
             raise size_error
         ImageOps.exif_transpose(image, in_place=True)
     except Image.DecompressionBombError as error:
