@@ -13,7 +13,7 @@ from aussitot.pdf.approval_block import FIELD_HEIGHT, FIELD_LABEL_HEIGHT, FIELD_
 from aussitot.pdf.elements import ALL_CELLS, create_gap, create_image, create_paragraph, create_table, set_padding
 from aussitot.pdf.pages import PAGE_NUMBER_FORM_PREFIX, NumberedCanvas, render_pages
 
-EVIDENCE_LABEL_WIDTH = 130
+EVIDENCE_LABEL_WIDTH = 155
 STAMP_WIDTH = FIELD_WIDTH - 2 * FIELD_PADDING
 STAMP_HEIGHT = FIELD_HEIGHT - FIELD_LABEL_HEIGHT - FIELD_PADDING / 2
 STAMP_DRAWING_HEIGHT = 48
