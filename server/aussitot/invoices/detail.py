@@ -25,6 +25,7 @@ def build_invoice_read(context: CompanyContext, invoice: Invoice) -> InvoiceRead
     return InvoiceRead(
         **invoice.model_dump(exclude={"total_ttc"}),
         **dict(TotalsRead.model_validate(invoice.totals)),
+        amount_due=invoice.amount_due,
         client=context.get_record(Client, invoice.client_id),
         quote_number=quote.number,
         quote_withdrawn_at=quote.withdrawn_at,

@@ -9,14 +9,16 @@ from reportlab.pdfgen.canvas import Canvas
 
 
 def draw_certificate(title: str, company_name: str) -> bytes:
-    canvas = Canvas(BytesIO(), pagesize=A4)
+    output = BytesIO()
+    canvas = Canvas(output, pagesize=A4)
     center = A4[0] / 2
     canvas.setFont("Helvetica-Bold", 18)
     canvas.drawCentredString(center, 700, title)
     canvas.setFont("Helvetica", 13)
     canvas.drawCentredString(center, 665, company_name)
     canvas.drawCentredString(center, 620, "Spécimen de démonstration, sans valeur")
-    return canvas.getpdfdata()
+    canvas.save()
+    return output.getvalue()
 
 
 def draw_sample_signature() -> bytes:

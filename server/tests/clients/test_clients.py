@@ -3,6 +3,8 @@ from uuid import uuid4
 import pytest
 
 from tests.factories.clients import create_client
+from tests.factories.quotes import create_draft, create_sent_quote, get_quote
+from tests.factories.requests import get_error
 
 
 def test_client_keeps_the_id_chosen_by_the_app(api_client):
@@ -78,3 +80,21 @@ def test_invalid_field_is_named(api_client, field, value, expected_code):
     response = api_client.post("/clients", json={"name": "Claire", field: value})
 
     assert [(error["field"], error["code"]) for error in response.json()["fieldErrors"]] == [(field, expected_code)]
+
+
+def test_client_of_an_issued_quote_cannot_be_deleted(api_client):
+    client_id = create_sent_quote(api_client)["clientId"]
+    draft = create_draft(api_client, clientId=client_id)
+
+    response = api_client.delete(f"/clients/{client_id}")
+
+    assert get_error(response) == (409, "client_in_use")
+    assert get_quote(api_client, draft) == draft
+
+
+def test_draft_only_loses_its_deleted_client(api_client):
+    draft = create_draft(api_client)
+
+    api_client.delete(f"/clients/{draft['clientId']}")
+
+    assert get_quote(api_client, draft) == draft | {"clientId": None, "client": None}
