@@ -3,14 +3,15 @@ from datetime import date
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlmodel import select
+from sqlmodel import col, select
 
 from aussitot.account.csv_tables import CSV_BUILDERS
 from aussitot.account.schemas import ExportCsvFile, ExportDocument, ExportRead
 from aussitot.companies.context import CompanyContext
 from aussitot.files.models import StoredFile
 from aussitot.invoices.models import Invoice, InvoiceKind
-from aussitot.quotes.models import Quote
+from aussitot.quotes.models import Quote, SignatureMode
+from aussitot.signing.models import Signature
 
 
 class DocumentFile(NamedTuple):
@@ -20,9 +21,9 @@ class DocumentFile(NamedTuple):
 
 
 def list_quote_files(context: CompanyContext) -> Iterator[DocumentFile]:
-    statement = select(Quote.number, Quote.issue_date, Quote.pdf_file_id, Quote.signed_pdf_file_id).where(
-        Quote.company_id == context.company.id
-    )
+    statement = select(
+        col(Quote.number), col(Quote.issue_date), col(Quote.pdf_file_id), col(Quote.signed_pdf_file_id)
+    ).where(Quote.company_id == context.company.id)
     for number, issue_date, pdf_file_id, signed_pdf_file_id in context.session.exec(statement):
         if issue_date and pdf_file_id:
             yield DocumentFile(pdf_file_id, f"Devis/{number}.pdf", issue_date)
@@ -30,8 +31,19 @@ def list_quote_files(context: CompanyContext) -> Iterator[DocumentFile]:
             yield DocumentFile(signed_pdf_file_id, f"Devis/{number}-signe.pdf", issue_date)
 
 
+def list_paper_signature_files(context: CompanyContext) -> Iterator[DocumentFile]:
+    statement = (
+        select(col(Quote.number), col(Quote.issue_date), Signature.image_file_id)
+        .join(Signature)
+        .where(Signature.company_id == context.company.id, Signature.mode == SignatureMode.PAPER)
+    )
+    for number, issue_date, image_file_id in context.session.exec(statement):
+        if issue_date:
+            yield DocumentFile(image_file_id, f"Devis/{number}-signature-papier.jpg", issue_date)
+
+
 def list_invoice_files(context: CompanyContext) -> Iterator[DocumentFile]:
-    statement = select(Invoice.number, Invoice.issue_date, Invoice.pdf_file_id, Invoice.kind).where(
+    statement = select(Invoice.number, col(Invoice.issue_date), Invoice.pdf_file_id, col(Invoice.kind)).where(
         Invoice.company_id == context.company.id
     )
     for number, issue_date, pdf_file_id, kind in context.session.exec(statement):
@@ -40,7 +52,7 @@ def list_invoice_files(context: CompanyContext) -> Iterator[DocumentFile]:
 
 
 def list_documents(context: CompanyContext) -> list[ExportDocument]:
-    files = [*list_quote_files(context), *list_invoice_files(context)]
+    files = [*list_quote_files(context), *list_paper_signature_files(context), *list_invoice_files(context)]
     statement = select(StoredFile.id, StoredFile.byte_count).where(StoredFile.company_id == context.company.id)
     byte_counts = dict(context.session.exec(statement).all())
     documents = (

@@ -8,6 +8,7 @@ from aussitot.api.dependencies import RequestContextDep
 from aussitot.api.error_responses import describe_errors
 from aussitot.auth.dependencies import IdentityVerifierDep, UserSessionDep
 from aussitot.companies.context import CompanyContextDep
+from aussitot.companies.images import JPEG_MEDIA_TYPE
 from aussitot.files.models import StoredFile
 from aussitot.files.responses import create_file_response, describe_file_response
 from aussitot.pdf.types import PDF_MEDIA_TYPE
@@ -24,7 +25,7 @@ def get_export(context: CompanyContextDep) -> ExportRead:
 @router.get(
     "/export/files/{id}",
     response_class=Response,
-    responses=describe_file_response(PDF_MEDIA_TYPE, "image/*") | describe_errors(404),
+    responses=describe_file_response(PDF_MEDIA_TYPE, JPEG_MEDIA_TYPE) | describe_errors(404),
 )
 def get_export_file(id: UUID, context: CompanyContextDep) -> Response:
     stored_file = context.get_record(StoredFile, id)
