@@ -1,6 +1,7 @@
 """Scores the gap between two elements: positive where a line tends to end, negative where it tends to go on."""
 
 from collections.abc import Sequence
+from itertools import pairwise
 from typing import NamedTuple
 
 from aussitot.dictation.structuring.chunks import Chunk, Tag
@@ -43,7 +44,20 @@ def detect_text_style(chunks: Sequence[Chunk]) -> TextStyle:
     )
 
 
-def score_boundary(previous: Element, element: Element, style: TextStyle) -> float:
+def score_boundaries(elements: Sequence[Element], style: TextStyle) -> list[float]:
+    """Return the score of the gap after each element but the last."""
+    scores = []
+    pending_stems: set[str] = set()
+    for previous, element in pairwise(elements):
+        pending_stems = pending_stems.union(previous.stems) if previous.is_description else set()
+        # "Il faut un drain. Le drain fait 14 mètres" names one item twice.
+        is_named_again = element.last_link in DEFINITE_ARTICLES and pending_stems.issuperset(element.stems[:1])
+        score = _score_boundary(previous, element, style)
+        scores.append(min(score, 0) if is_named_again and element.names_work and style.is_conversational else score)
+    return scores
+
+
+def _score_boundary(previous: Element, element: Element, style: TextStyle) -> float:
     strength = max((BOUNDARY_STRENGTHS.get(chunk.tag, 0) for chunk in element.lead), default=0)
     if strength == BOUNDARY_STRENGTHS[Tag.PERIOD] and _refers_back(previous, element):
         strength = BOUNDARY_STRENGTHS[Tag.COMMA]
@@ -52,7 +66,7 @@ def score_boundary(previous: Element, element: Element, style: TextStyle) -> flo
         strength -= 1.5
     if not element.is_description:
         return strength + _score_value_start(previous, element, is_marked)
-    if element.is_complement:
+    if element.is_complement or (previous.is_description and (element.has_pronoun_object or not element.stems)):
         return strength - 1
     if _is_new_topic(element):
         strength += 1.2
@@ -73,9 +87,9 @@ def _refers_back(previous: Element, element: Element) -> bool:
     if previous.head.tag is Tag.UNKNOWN_PRICE and not previous.head.value:
         return False
     if not element.is_description:
-        return element.following.tag is not Tag.WORD and bool(element.sentence_lead)
+        return element.following.tag not in (Tag.WORD, Tag.ARTICLE) and bool(element.sentence_lead)
     is_remark = element.is_incidental and Tag.SUBJECT in element.cue_tags and element.governor.key != "y a"
-    return is_remark or element.is_complement
+    return is_remark or element.is_complement or element.has_pronoun_object
 
 
 def _score_description_after_value(previous: Element, element: Element, is_marked: bool) -> float:
@@ -98,6 +112,8 @@ def _score_second_description(element: Element) -> float:
 
 
 def _score_value_start(previous: Element, element: Element, is_marked: bool) -> float:
+    if element.head.tag is Tag.VAT_RATE and element.following.tag is Tag.ARTICLE and element.governor.tag is Tag.PERIOD:
+        return 1
     if element.head.tag in (Tag.VAT_RATE, Tag.UNKNOWN_PRICE) or Tag.QUANTITY_CUE in element.cue_tags:
         return -1
     is_price = element.head.tag is Tag.PRICE

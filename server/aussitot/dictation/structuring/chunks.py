@@ -70,7 +70,6 @@ class Tag(IntEnum):
     UNKNOWN_PRICE = auto()
     PERCENTAGE = auto()
     VAT_RATE = auto()
-    CALENDAR_PERIOD = auto()
     UNUSED_NUMBER = auto()
     CLIENT_NAME = auto()
 
@@ -94,11 +93,11 @@ class Chunk:
     prefix: str = " "
     is_uncertain: bool = False
     value: Decimal = Decimal(0)
-    """In euros for a price, and in days for a calendar period."""
+    """In euros for a price."""
     unit: Unit | None = None
     """The unit of a measure, or the unit that a price was explicitly given for."""
     is_bulk: bool = False
-    """Whether `unit` stands for kilograms, litres or tonnes."""
+    """Whether `unit` stands for a unit that lines lack: kilograms, litres, tonnes, weeks or months."""
     is_total: bool = False
     """Whether a price covers the whole line, or a VAT rate the whole quote."""
     includes_vat: bool | None = None

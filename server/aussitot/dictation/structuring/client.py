@@ -73,7 +73,9 @@ def _accept_proper_name(cursor: Cursor) -> bool:
     ends_phrase = cursor.peek(1).tag in BOUNDARY_TAGS | {Tag.FILLER, Tag.SUBJECT} and not _is_capitalized(word)
     if _is_unknown_word(cursor.peek()) and (word.key.split()[0] in FIRST_NAMES or ends_phrase):
         cursor.advance()
-    while _is_capitalized(cursor.peek()) and (_is_unknown_word(cursor.peek()) or cursor.peek().key in NAME_PARTICLES):
+    while _is_capitalized(cursor.peek()) and (
+        _is_unknown_word(cursor.peek()) or cursor.peek().key in NAME_PARTICLES or cursor.peek(1).tag in BOUNDARY_TAGS
+    ):
         cursor.advance()
     return True
 
@@ -92,6 +94,8 @@ def _merge_name(cursor: Cursor, name_index: int) -> Chunk:
 
 def _read_titled_name(cursor: Cursor) -> Chunk | None:
     """Match "Madame Lefèvre" and "Monsieur et Madame de Villeroy"."""
+    if cursor.peek_behind().tag is Tag.ARTICLE and cursor.first.key == "monsieur":
+        return None
     cursor.accept_tag(Tag.TITLE, skipping={Tag.CONJUNCTION})
     return _merge_name(cursor, cursor.start_index) if _accept_proper_name(cursor) else None
 

@@ -17,7 +17,7 @@ from aussitot.dictation.structuring.chunks import (
 from aussitot.dictation.structuring.vocabulary.tables import stem_word
 from aussitot.dictation.structuring.vocabulary.words import OF_PREPOSITIONS, is_plural, is_trade_term
 
-CORRECTABLE_TAGS = AMOUNT_TAGS | {Tag.SPECIFICATION, Tag.PERCENTAGE, Tag.VAT_RATE, Tag.CALENDAR_PERIOD}
+CORRECTABLE_TAGS = AMOUNT_TAGS | {Tag.SPECIFICATION, Tag.PERCENTAGE, Tag.VAT_RATE}
 INTERJECTION_TAGS = FUNCTION_TAGS | {
     Tag.COMMA,
     Tag.PERIOD,
@@ -72,28 +72,54 @@ def _correct_value(output: list[Chunk], cursor: Cursor) -> int | None:
     target_index = _find_target_index(output, cursor, new_value)
     if target_index is None:
         return None
-    target = output[target_index]
     repeated_count = _count_repeated_words(output, cursor)
-    introduces_item = cursor.peek().key in OF_PREPOSITIONS or (
-        new_value.tag is Tag.NUMBER and cursor.peek().tag is Tag.WORD and is_plural(cursor.peek().key)
+    introduces_item = (
+        not repeated_count
+        and new_value.tag is not Tag.PRICE
+        and (
+            (cursor.peek().key in OF_PREPOSITIONS and cursor.peek(1).tag is Tag.WORD)
+            or (new_value.tag is Tag.NUMBER and cursor.peek().tag is Tag.WORD and is_plural(cursor.peek().key))
+        )
     )
     is_priced = any(chunk.tag is Tag.PRICE for chunk in output[target_index:])
-    opens_line = cursor.first.key in WEAK_CORRECTIONS and (is_priced or cursor.first.key != "non")
-    if introduces_item and opens_line and not repeated_count:
+    cues = cursor.chunks[cursor.start_index : cursor.index]
+    is_addition = all(cue.key in WEAK_CORRECTIONS for cue in cues if cue.tag is Tag.CORRECTION) or any(
+        "oubli" in cue.key for cue in cues
+    )
+    if introduces_item and is_addition and (is_priced or cursor.first.key != "non"):
         return None
-    output[target_index] = replace(
+    if introduces_item and output[target_index].tag is new_value.tag and _may_be_quantity(Cursor(output, target_index)):
+        # "3 prises à 40 euros, pardon, 3 interrupteurs" starts the line again.
+        output[target_index:] = [replace(new_value, is_uncertain=is_priced)]
+        return cursor.index
+    output[target_index] = _merge_values(output[target_index], new_value)
+    while output[-1].tag in INTERJECTION_TAGS | {Tag.CONJUNCTION}:
+        output.pop()
+    cursor.advance(repeated_count)
+    # In "12 m² à 45 euros, non, 15 m² à 42 euros" the price is corrected too.
+    has_later_price = target_index < len(output) - 1 and (
+        output[-1].tag is Tag.PRICE or (output[-1].tag is Tag.NUMBER and output[-2].key == "a")
+    )
+    if (
+        has_later_price
+        and cursor.peek().key == "a"
+        and (price := cursor.accept_tag(Tag.PRICE, Tag.NUMBER, skipping=LINK_TAGS))
+    ):
+        output[-1] = _merge_values(output[-1], price)
+    return cursor.index
+
+
+def _merge_values(target: Chunk, new_value: Chunk) -> Chunk:
+    """The new value keeps whatever it does not restate: kind, unit, basis and VAT inclusion."""
+    is_untyped = new_value.tag in (Tag.NUMBER, Tag.PERCENTAGE) and target.tag is not Tag.NUMBER
+    return replace(
         new_value,
-        tag=target.tag
-        if new_value.tag in (Tag.NUMBER, Tag.PERCENTAGE) and target.tag is not Tag.NUMBER
-        else new_value.tag,
+        tag=target.tag if is_untyped else new_value.tag,
         start=target.start,
         unit=new_value.unit or (None if new_value.is_total else target.unit),
         is_total=new_value.is_total or (target.is_total and new_value.unit is None),
         includes_vat=target.includes_vat if new_value.includes_vat is None else new_value.includes_vat,
     )
-    while output[-1].tag in INTERJECTION_TAGS | {Tag.CONJUNCTION}:
-        output.pop()
-    return cursor.index + repeated_count
 
 
 def _find_target_index(output: Sequence[Chunk], cursor: Cursor, new_value: Chunk) -> int | None:
@@ -174,7 +200,9 @@ def _correct_word(output: list[Chunk], cursor: Cursor) -> int | None:
     replacement = cursor.peek()
     is_recount = replacement.tag is Tag.NUMBER and stem_word(cursor.peek(1).key) == stem_word(output[word_index].key)
     cue_keys = {chunk.key for chunk in cursor.chunks[cursor.start_index : cursor.index] if chunk.tag is Tag.CORRECTION}
-    is_parallel = replacement.tag is output[start_index].tag and cursor.find_next(LINK_TAGS).tag is Tag.WORD
+    is_parallel = (replacement.tag in LINK_TAGS) == (start_index < word_index) and cursor.find_next(
+        LINK_TAGS
+    ).tag is Tag.WORD
     is_explicit = not cue_keys <= WEAK_CORRECTIONS or ("non" in cue_keys and replacement.tag in LINK_TAGS)
     if not is_recount and not (is_parallel and is_explicit):
         return None

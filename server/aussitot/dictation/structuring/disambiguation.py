@@ -21,7 +21,7 @@ from aussitot.dictation.structuring.vocabulary.words import (
 
 OBJECT_PRONOUNS = frozenset({*DEFINITE_ARTICLES, "lui", "leur", "me", "m'", "te", "se", "s'", "ne", "n'", "en", "y"})
 WORKER_SUBJECTS = frozenset({"je", "j'", "on", "nous", "j' en", "on en"})
-COPULAS = frozenset({"est", "sont", "sommes", "etait", "etaient", "sera", "seront"})
+COPULAS = frozenset({"est", "sont", "sommes", "etait", "etaient", "sera", "seront", "etre"})
 AUXILIARIES = frozenset({"a", "ai", "ont", "avons", "avait", "avais", "tout"})
 MAX_CREW_SIZE = 4
 APPROXIMATION_ADJECTIVES = ("bon", "bons", "bonne", "bonnes", "petit", "petite", "petites", "gros", "grosse", "grosses")
@@ -87,6 +87,22 @@ def _read_list_marker(cursor: Cursor) -> Chunk | None:
     return cursor.merge_as(Tag.LINE_BREAK) if is_heading else None
 
 
+def _read_spoken_list_marker(cursor: Cursor) -> Chunk | None:
+    """Match the "Deux," or "En deux," that opens a sentence, once an earlier sentence has opened with "Un,"."""
+    if not _opens_enumerated_sentence(cursor):
+        return None
+    earlier_cursors = (Cursor(cursor.chunks, index) for index in range(cursor.start_index))
+    is_list = any(earlier.first.key == "un" and _opens_enumerated_sentence(earlier) for earlier in earlier_cursors)
+    return cursor.merge_as(Tag.LINE_BREAK) if is_list else None
+
+
+def _opens_enumerated_sentence(cursor: Cursor) -> bool:
+    return cursor.peek().tag is Tag.COMMA and cursor.find_previous({Tag.PREPOSITION}).tag in (
+        Tag.PERIOD,
+        Tag.LINE_BREAK,
+    )
+
+
 def _read_spoken_colon(cursor: Cursor) -> Chunk | None:
     """Tell the punctuation "deux points" from "verrou 2 points" and "2 points d'eau"."""
     if cursor.first.key != "2" or not cursor.accept_key("points"):
@@ -109,7 +125,7 @@ def _read_collective_number(cursor: Cursor) -> Chunk | None:
         return None
     cursor.advance()
     cursor.accept_key(*OF_PREPOSITIONS)
-    return cursor.merge_as(Tag.NUMBER, Decimal(value))
+    return replace(cursor.merge_as(Tag.NUMBER, Decimal(value)), text=str(value))
 
 
 def _read_approximate_number(cursor: Cursor) -> Chunk | None:
@@ -117,7 +133,11 @@ def _read_approximate_number(cursor: Cursor) -> Chunk | None:
     is_article = cursor.first.key in INDEFINITE_ARTICLES
     if not (is_article or cursor.first.tag is Tag.NUMBER) or not cursor.accept_key(*APPROXIMATION_ADJECTIVES):
         return None
-    return cursor.merge_as(Tag.NUMBER, Decimal(1) if is_article else None) if cursor.peek().tag is Tag.UNIT else None
+    return (
+        cursor.merge_as(Tag.NUMBER, Decimal(1) if is_article else None)
+        if cursor.peek().tag in (Tag.UNIT, Tag.SPECIFICATION_UNIT)
+        else None
+    )
 
 
 def _read_approximation(cursor: Cursor) -> Chunk | None:
@@ -142,7 +162,7 @@ def _read_predicate(cursor: Cursor) -> Chunk | None:
     """Match the state in "est tout bouché" and the crew size in "on sera 2"."""
     if cursor.first.key not in COPULAS or cursor.peek_behind().key in ("c'", "ce", "ca"):
         return None
-    is_crew = cursor.peek_behind().key in ("on", "nous") and cursor.peek().value <= MAX_CREW_SIZE
+    is_crew = cursor.peek_behind().key in ("on", "nous", "faut") and cursor.peek().value <= MAX_CREW_SIZE
     predicate = cursor.accept_tag(Tag.NUMBER if is_crew else Tag.WORD, skipping={Tag.FILLER, Tag.WHOLE_QUOTE})
     return cursor.merge_as(Tag.STOPWORD) if predicate else None
 
@@ -159,8 +179,10 @@ def _read_participle(cursor: Cursor) -> Chunk | None:
     return cursor.merge_as(Tag.STOPWORD) if is_match else None
 
 
-def _read_reported_removal(cursor: Cursor) -> Chunk | None:
-    """Tell the instruction "enlève" from "j'ai enlevé" and "elle l'enlève"."""
+def _read_removal_homonym(cursor: Cursor) -> Chunk | None:
+    """Tell the instruction "enlève" from "enlève 10 %", "j'ai enlevé" and "elle l'enlève"."""
+    if cursor.peek().tag is Tag.NUMBER and cursor.peek(1).tag is Tag.PERCENT_SIGN:
+        return cursor.merge_as(Tag.DISCOUNT_CUE)
     subject = cursor.find_previous({Tag.ARTICLE})
     is_reported = cursor.first.text.rstrip("s").endswith("é") or subject.key in ("il", "elle", "qui", "ca", "s'", "se")
     return cursor.merge_as(Tag.STOPWORD) if is_reported else None
@@ -174,12 +196,12 @@ def _read_reduction(cursor: Cursor) -> Chunk | None:
 
 RULES: RuleTable = {
     Tag.WORD: (_read_ordinal_heading, _read_numbered_heading, _read_spoken_period),
-    Tag.NUMBER: (_read_list_marker, _read_spoken_colon, _read_approximate_number),
+    Tag.NUMBER: (_read_list_marker, _read_spoken_list_marker, _read_spoken_colon, _read_approximate_number),
     Tag.ARTICLE: (_read_collective_number, _read_approximate_number),
     Tag.PREPOSITION: (_read_approximation, _read_participle),
     Tag.STOPWORD: (_read_predicate, _read_participle),
     Tag.WHOLE_QUOTE: (_read_participle,),
-    Tag.REMOVAL: (_read_reported_removal,),
+    Tag.REMOVAL: (_read_removal_homonym,),
     Tag.UNIT: (_read_abbreviated_title,),
     Tag.DISCOUNT_CUE: (_read_reduction,),
 }

@@ -4,12 +4,13 @@ from collections.abc import Sequence
 from dataclasses import replace
 
 from aussitot.dictation.structuring.boundaries import detect_text_style
-from aussitot.dictation.structuring.chunks import CONTENT_TAGS, LINK_TAGS, Chunk, Cursor, Tag
+from aussitot.dictation.structuring.chunks import AMOUNT_TAGS, CONTENT_TAGS, LINK_TAGS, Chunk, Cursor, Tag
 from aussitot.dictation.structuring.elements import build_elements
 from aussitot.dictation.structuring.interpretation import Segment
 from aussitot.dictation.structuring.library import LibraryIndex, extract_search_terms
 from aussitot.dictation.structuring.roles import SIZE_UNITS
 from aussitot.dictation.structuring.segmenter import segment_elements
+from aussitot.dictation.structuring.vocabulary.tables import ACTION_NOUNS_BY_VERB, LINE_NOUNS
 from aussitot.dictation.structuring.vocabulary.words import DEFINITE_ARTICLES
 
 DITTO_WORDS = frozenset({"pareil", "pareille", "idem", "autant"})
@@ -54,21 +55,30 @@ def _accept_line_number(cursor: Cursor) -> int:
 
 def _accept_removal_target(cursor: Cursor, dictated_stems: set[str]) -> frozenset[str] | None:
     """Return the stems of the line to remove, an empty set for the last line, or None if the verb describes work."""
-    if cursor.first.tag is Tag.CANCELLATION or cursor.peek().key not in (*DEFINITE_ARTICLES, "ce", "cette"):
+    if cursor.first.tag is Tag.CANCELLATION:
         return frozenset()
+    may_be_work = cursor.first.key in ACTION_NOUNS_BY_VERB
+    if cursor.peek().key not in (*DEFINITE_ARTICLES, "ce", "cette") and cursor.peek().tag is not Tag.WORD:
+        has_object = (
+            cursor.peek().tag in AMOUNT_TAGS | {Tag.ARTICLE} and cursor.peek_behind().key not in DEFINITE_ARTICLES
+        )
+        return None if may_be_work and has_object else frozenset()
     cursor.accept_tag(Tag.NUMBER, Tag.MEASURE, skipping=LINK_TAGS)
     stems: set[str] = set()
-    while not (stems and cursor.peek().tag is Tag.ARTICLE) and cursor.find_next(LINK_TAGS).tag in CONTENT_TAGS:
-        word_stems = extract_search_terms(cursor.find_next(LINK_TAGS).key).stems
-        if not dictated_stems.issuperset(word_stems):
+    while (word := cursor.find_next(LINK_TAGS)).tag in CONTENT_TAGS:
+        word_stems = extract_search_terms(word.key).stems
+        starts_other_item = bool(stems) and cursor.peek().tag is Tag.ARTICLE and cursor.peek().key != "des"
+        if starts_other_item or not (dictated_stems.issuperset(word_stems) or word.key in LINE_NOUNS):
             break
         cursor.accept_tag(*CONTENT_TAGS, skipping=LINK_TAGS)
-        stems.update(word_stems)
-    following = cursor.find_next(LINK_TAGS | {Tag.COMMA})
-    is_work = following.tag is Tag.PRICE or (
-        not stems and following.tag is Tag.WORD and not following.key.startswith("derni")
+        stems.update(dictated_stems.intersection(word_stems))
+    following = cursor.find_next(LINK_TAGS)
+    has_unknown_object = not stems and following.tag is Tag.WORD and (may_be_work or cursor.peek().tag is Tag.ARTICLE)
+    return (
+        None
+        if has_unknown_object or (may_be_work and following.tag is Tag.PRICE and cursor.peek().key != "a")
+        else frozenset(stems)
     )
-    return None if is_work else frozenset(stems)
 
 
 def _collect_stems(segment: Segment) -> frozenset[str]:
@@ -125,6 +135,9 @@ def _apply_amendments(segments: Sequence[Segment]) -> list[Segment]:
         index = _find_line_index(output, _collect_stems(segment)) if is_corrective or not has_amount else None
         if index is None or (not is_corrective and segment.descriptions[0].is_single_item):
             output.append(segment)
+            continue
+        if is_corrective and not has_amount and any(chunk.key == "pas" for chunk in segment.elements[0].sentence_lead):
+            del output[index]
             continue
         line = output[index]
         output[index] = replace(

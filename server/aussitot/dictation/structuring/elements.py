@@ -17,12 +17,19 @@ from aussitot.dictation.structuring.chunks import (
     Tag,
     apply_rules,
 )
-from aussitot.dictation.structuring.vocabulary.tables import COMPLEMENT_STEMS, PLACE_STEMS, stem_word
+from aussitot.dictation.structuring.vocabulary.tables import (
+    ACTION_NOUNS_BY_VERB,
+    COMPLEMENT_STEMS,
+    PLACE_STEMS,
+    stem_word,
+)
 from aussitot.dictation.structuring.vocabulary.words import (
+    DEFINITE_ARTICLES,
     INDEFINITE_ARTICLES,
     OF_PREPOSITIONS,
     is_action,
     is_action_infinitive,
+    is_plural,
     is_trade_term,
 )
 
@@ -63,6 +70,10 @@ class Element:
         return is_action(self.head.key) or self.stems[:1] == ("fournitur",)
 
     @cached_property
+    def has_plural_noun(self) -> bool:
+        return any(chunk.tag is Tag.WORD and is_plural(chunk.key) for chunk in self.chunks)
+
+    @cached_property
     def is_place(self) -> bool:
         return not self.names_work and not PLACE_STEMS.isdisjoint(self.stems[:1])
 
@@ -86,6 +97,14 @@ class Element:
             if chunk.tag in LINK_TAGS:
                 keys.insert(0, chunk.key)
         return tuple(keys)
+
+    @property
+    def first_link(self) -> str:
+        return self.link_keys[0] if self.link_keys else ""
+
+    @property
+    def last_link(self) -> str:
+        return self.link_keys[-1] if self.link_keys else ""
 
     @cached_property
     def governor(self) -> Chunk:
@@ -116,6 +135,11 @@ class Element:
             or self.link_keys[:1] in (("avec",), ("sans",), ("en",))
             or any(stem_word(word) in COMPLEMENT_STEMS for chunk in self.chunks for word in chunk.key.split())
         )
+
+    @cached_property
+    def has_pronoun_object(self) -> bool:
+        """Whether it is an action on an item named earlier, as in "pour les nettoyer"."""
+        return is_action_infinitive(self.head.key) and any(key in DEFINITE_ARTICLES for key in self.link_keys[-1:])
 
     @cached_property
     def is_single_item(self) -> bool:
@@ -183,12 +207,11 @@ def _read_as_label_word(cursor: Cursor) -> Chunk | None:
     return cursor.merge_as(Tag.WORD) if is_in_phrase and is_noun and not is_price_basis and not is_field_name else None
 
 
-def _read_period_as_specification(cursor: Cursor) -> Chunk:
-    """Weeks and months are no unit of a line, so they stay in the label."""
-    return cursor.merge_as(Tag.SPECIFICATION)
+def _read_removal_as_work(cursor: Cursor) -> Chunk | None:
+    return cursor.merge_as(Tag.ACTION_VERB) if cursor.first.key in ACTION_NOUNS_BY_VERB else None
 
 
 LEFTOVER_RULES: RuleTable = {
     **dict.fromkeys((Tag.UNIT, Tag.EACH, Tag.SPECIFICATION_UNIT, Tag.EXTENT), (_read_as_label_word,)),
-    Tag.CALENDAR_PERIOD: (_read_period_as_specification,),
+    Tag.REMOVAL: (_read_removal_as_work,),
 }

@@ -10,7 +10,7 @@ from aussitot.dictation.structuring.chunks import AMOUNT_TAGS, Tag
 from aussitot.dictation.structuring.elements import CLAUSE_TAGS, Element
 from aussitot.dictation.structuring.library import LibraryMatch
 from aussitot.dictation.structuring.roles import SIZE_UNITS, TIME_UNITS, Amount
-from aussitot.dictation.structuring.vocabulary.tables import HEADING_STEMS
+from aussitot.dictation.structuring.vocabulary.tables import GENERIC_STEMS, HEADING_STEMS
 from aussitot.pricing.types import Unit
 
 DEFAULT_LABOUR_LABEL = "Main d’œuvre"
@@ -18,6 +18,8 @@ UNUSED_NUMBER_COST = 5.0
 UNUSED_PRICE_COST = 9.0
 MISSING_DESCRIPTION_COST = 7.0
 MISSING_PRICE_COST = 2.5
+# The only negative cost, and so the lower bound of a segment's cost.
+EXACT_MATCH_COST = -0.6
 MIN_DECISIVE_MARGIN = 0.45
 # In euros. Above these, a price that names no unit is more likely the price of the whole item.
 MAX_LIKELY_UNIT_PRICES = {Unit.LINEAR_METRE: 200, Unit.SQUARE_METRE: 200, Unit.CUBIC_METRE: 300, Unit.HOUR: 130}
@@ -93,15 +95,20 @@ def interpret_elements(
 
 def is_restatement(amount: Amount, quantity: Amount | None, price: Amount | None) -> bool:
     """Whether `amount` only repeats the line's quantity or price, or gives their product."""
-    values = [chosen.chunk.value for chosen in (quantity, price) if chosen]
-    is_product = len(values) == 2 and amount.chunk.value == values[0] * values[1] and amount.costs.price < inf
-    return is_product or (amount.chunk.value in values and amount.described_item is None)
+    value = amount.chunk.value
+    if (
+        price
+        and amount.costs.price < inf
+        and value in (price.chunk.value, price.chunk.value * (quantity.chunk.value if quantity else 1))
+    ):
+        return True
+    return quantity is not None and amount.costs.quantity < amount.costs.price and value == quantity.chunk.value
 
 
 def _score_leftover(
     amount: Amount, elements: Sequence[Element], quantity: Amount | None, price: Amount | None
 ) -> float:
-    if amount.chunk.tag is Tag.PRICE:
+    if amount.costs.price == 0 and amount.costs.specification == inf:
         return 1 if is_restatement(amount, quantity, price) else UNUSED_PRICE_COST
     if quantity and price and amount.chunk.start > price.chunk.start and amount.element.is_conclusion:
         return 1 if is_restatement(amount, quantity, price) else UNUSED_NUMBER_COST
@@ -149,7 +156,9 @@ def _score_quantity(quantity: Amount | None, price: Amount | None, match: Librar
     if quantity is None and price and is_too_small_for_flat_price(price):
         return 3
     if quantity is None:
-        return 2 if price_unit in (*SIZE_UNITS, Unit.HOUR) or (price and price_unit is Unit.PIECE) else 0
+        if price:
+            return 3.5 if price_unit in (*SIZE_UNITS, Unit.HOUR, Unit.PIECE) else 0
+        return 2 if price_unit in (*SIZE_UNITS, Unit.HOUR) else 0
     cost = quantity.costs.quantity
     if price and not are_units_compatible(quantity, price):
         return cost + 3
@@ -183,20 +192,24 @@ def _is_single_product(description: Element | None) -> bool:
 
 def _score_missing_price(quantity: Amount | None, descriptions: Sequence[Element], match: LibraryMatch | None) -> float:
     if match and match.is_exact:
-        return -0.6
+        return EXACT_MATCH_COST
     if match:
         return 1 if match.is_certain else MISSING_PRICE_COST
     if quantity:
         return MISSING_PRICE_COST
     # Nothing but words: the cost is that of an unpriced line, or of dropping them as small talk.
-    if any(_is_listed_item(description) for description in descriptions):
+    if _is_unpriced_item(descriptions):
         return 2
     return sum(_score_dropped_description(description) for description in descriptions)
 
 
 def _score_dropped_description(description: Element) -> float:
+    if description.is_single_item and not description.stems:
+        return UNUSED_NUMBER_COST  # "mais un 1000 watts" specifies the item before it.
     if description.is_incidental:
         return 1.25 if description.names_work else 0.15
+    if description.names_work and description.following.tag is Tag.SUBJECT:
+        return 2.9
     return 2.05 if description.names_work or description.following.tag in AMOUNT_TAGS else 0.95
 
 
@@ -222,8 +235,23 @@ def _score_descriptions(
     if not descriptions:
         return cost + (4 if cost else 1.5)
     if (quantity or price) and not any(description.names_work for description in descriptions):
-        cost += 3 if all(description.is_incidental or description.is_complement for description in descriptions) else 1
+        cost += (
+            3
+            if all(
+                description.is_incidental or description.is_complement or GENERIC_STEMS.issuperset(description.stems)
+                for description in descriptions
+            )
+            else 1
+        )
     return cost
+
+
+def _is_unpriced_item(descriptions: Sequence[Element]) -> bool:
+    is_topic_of_talk = any(
+        description.following.tag in CLAUSE_TAGS | {Tag.CORRECTION} and description.governor.tag is not Tag.INSTRUCTION
+        for description in descriptions[-1:]
+    )
+    return not is_topic_of_talk and any(_is_listed_item(description) for description in descriptions)
 
 
 def _is_listed_item(description: Element) -> bool:
@@ -249,4 +277,4 @@ def _is_line(
     if quantity:
         is_remark = (quantity.element.is_incidental or descriptions[0].is_place) and quantity.chunk.unit is None
         return any(description.names_work for description in descriptions) or (is_deliberate and not is_remark)
-    return is_deliberate if has_price_source else any(_is_listed_item(description) for description in descriptions)
+    return is_deliberate if has_price_source else _is_unpriced_item(descriptions)

@@ -15,10 +15,11 @@ from aussitot.dictation.structuring.vocabulary.tables import (
     ACTION_NOUNS_BY_VERB,
     BULK_UNIT_STEMS,
     PACKAGE_STEMS,
+    SPELLINGS,
     STANDARD_SPELLINGS,
     stem_word,
 )
-from aussitot.dictation.structuring.vocabulary.words import is_action, is_action_infinitive
+from aussitot.dictation.structuring.vocabulary.words import is_action, is_action_infinitive, is_trade_term
 from aussitot.pricing.types import MAX_LABEL_LENGTH
 
 DEFAULT_LABEL = "Prestation"
@@ -84,7 +85,7 @@ def _is_aside(element: Element, segment: Segment) -> bool:
         return _is_remark(element, segment, is_introduced) or any(
             other.head.tag is Tag.UNKNOWN_PRICE for other in preceding
         )
-    if not element.is_incidental or element.starts_with_action:
+    if not element.is_incidental or (element.starts_with_action and element.governor.key != "pas"):
         return False
     stated_items = [other for other in segment.descriptions if other.names_work and not other.is_incidental]
     if stated_items and segment.price and segment.price.element in preceding and element is segment.elements[-1]:
@@ -165,6 +166,8 @@ def _restore_spelling(chunk: Chunk) -> Chunk:
         text = "à"
     elif chunk.tag is Tag.WORD and (text.isascii() or " " in text):
         text = STANDARD_SPELLINGS.get(chunk.key, text)
+    if chunk.tag is Tag.WORD and text.istitle() and is_trade_term(chunk.key) and chunk.key not in SPELLINGS:
+        text = text.lower()
     return chunk if text == chunk.text else replace(chunk, text=text)
 
 

@@ -4,7 +4,13 @@ import re
 from collections import defaultdict
 from collections.abc import Sequence
 from functools import lru_cache
+from heapq import nsmallest
+from itertools import chain, combinations
+from operator import itemgetter
 from typing import NamedTuple
+
+from rapidfuzz import process
+from rapidfuzz.distance import OSA
 
 from aussitot.dictation.structuring.chunks import Tag
 from aussitot.dictation.structuring.tokenizer import normalize_word
@@ -21,12 +27,18 @@ from aussitot.dictation.structuring.vocabulary.tables import (
     SYNONYM_STEMS,
     stem_word,
 )
-from aussitot.dictation.structuring.vocabulary.words import is_action_infinitive
+from aussitot.dictation.structuring.vocabulary.words import is_action_infinitive, is_trade_term
 from aussitot.pricing.types import Unit
 
-TERM_PATTERN = re.compile(r"m[23](?![0-9])|[a-z]+|[0-9]+(?:[.,][0-9]+)?")
+LETTERS_PATTERN = re.compile(r"[a-z]{2,}")
+# The digit of "m2" or "m3" is no specification.
+NUMBER_PATTERN = re.compile(r"(?<![mM])[0-9]+(?:\.[0-9]+)?")
+MIN_CORRECTABLE_LENGTH = 5
+MAX_QUERY_STEM_COUNT = 8
+MAX_LONGER_ITEM_COUNT = 30
 # An item named with one of these is still that item; "dépose de X" is other work than "X".
 SUPPLY_ACTIONS = frozenset({"pos", "remplacement", "location", "passag", "application", "creation", "realisation"})
+LABOUR_STEM = "oeuvr"
 NEUTRAL_STEMS = PLACE_STEMS | PACKAGE_STEMS
 
 
@@ -45,62 +57,93 @@ class SearchTerms(NamedTuple):
 class LibraryIndex:
     def __init__(self, entries: Sequence[LibraryEntry]) -> None:
         self._entries = entries
-        self._terms = [extract_search_terms(entry.label) for entry in entries]
-        self._stem_sets = [frozenset(terms.stems) for terms in self._terms]
         self._indexes_by_stem: dict[str, set[int]] = defaultdict(set)
-        for index, stems in enumerate(self._stem_sets):
+        self._indexes_by_item: dict[frozenset[str], list[int]] = defaultdict(list)
+        for index, entry in enumerate(entries):
+            stems = frozenset(chain.from_iterable(map(_extract_stems, entry.label.split())))
+            stems = stems - GENERIC_STEMS or stems
+            self._indexes_by_item[stems - SUPPLY_ACTIONS or stems].append(index)
             for stem in stems:
                 self._indexes_by_stem[stem].add(index)
         self._matches: dict[tuple[str, Unit | None], LibraryMatch | None] = {}
 
     def find_match(self, description: str, unit: Unit | None) -> LibraryMatch | None:
         if self._entries and (description, unit) not in self._matches:
-            self._matches[description, unit] = self._search_entries(extract_search_terms(description), unit)
+            query = extract_search_terms(description)
+            corrected_query = query._replace(stems=tuple(map(self._correct_spelling, query.stems)))
+            match = self._search_entries(corrected_query, unit)
+            self._matches[description, unit] = (
+                match._replace(is_certain=False) if match and corrected_query != query else match
+            )
         return self._matches.get((description, unit))
+
+    def _correct_spelling(self, stem: str) -> str:
+        """Return the library's stem that is one letter away from an unknown `stem`, or else `stem`."""
+        if (
+            len(stem) < MIN_CORRECTABLE_LENGTH
+            or stem in self._indexes_by_stem
+            or is_trade_term(stem)
+            or stem in NEUTRAL_STEMS
+        ):
+            return stem
+        nearest = process.extractOne(stem, self._indexes_by_stem.keys(), scorer=OSA.distance, score_cutoff=1)
+        return nearest[0] if nearest else stem
+
+    def _list_candidates(self, query: SearchTerms, required_stems: frozenset[str]) -> list[LibraryEntry]:
+        """List the items whose words are all in the query, then the shortest that have all its required words.
+
+        Where each side has a word that the other lacks ("cuivre", "PVC"), they are different items.
+        """
+        known_stems = [stem for stem in dict.fromkeys(query.stems) if stem in self._indexes_by_stem][
+            :MAX_QUERY_STEM_COUNT
+        ]
+        subsets = (subset for size in range(len(known_stems), 0, -1) for subset in combinations(known_stems, size))
+        indexes = {index for subset in subsets for index in self._indexes_by_item.get(frozenset(subset), ())}
+        postings = sorted((self._indexes_by_stem.get(stem, set()) for stem in required_stems), key=len)
+        longer_indexes = set.intersection(*postings) if postings else set()
+        indexes.update(
+            nsmallest(MAX_LONGER_ITEM_COUNT, longer_indexes, key=lambda index: len(self._entries[index].label))
+        )
+        return [self._entries[index] for index in sorted(indexes)]
 
     def _search_entries(self, query: SearchTerms, unit: Unit | None) -> LibraryMatch | None:
         query_stems = frozenset(query.stems)
         required_stems = query_stems - NEUTRAL_STEMS - SUPPLY_ACTIONS or query_stems
-        ranked: list[tuple[tuple[bool, int], int]] = []
-        for index in set().union(*(self._indexes_by_stem.get(stem, ()) for stem in query_stems)):
-            stems, terms = self._stem_sets[index], self._terms[index]
-            # Where each side has a word that the other lacks ("cuivre", "PVC"), they are different items.
-            if (stems >= required_stems or stems - SUPPLY_ACTIONS <= query_stems) and _is_same_item(query, terms):
-                distance = len(stems ^ query_stems) + len(terms.numbers ^ query.numbers)
-                ranked.append(((unit not in (None, self._entries[index].unit), distance), index))
+        ranked: list[tuple[tuple[bool, int], LibraryEntry]] = []
+        for entry in self._list_candidates(query, required_stems):
+            terms = extract_search_terms(entry.label)
+            if _is_same_item(query, terms):
+                distance = len(query_stems.symmetric_difference(terms.stems)) + len(terms.numbers ^ query.numbers)
+                ranked.append(((unit not in (None, entry.unit), distance), entry))
         if not ranked:
             return None
-        rank, index = min(ranked)
+        rank, entry = min(ranked, key=itemgetter(0))
         has_other_unit, _ = rank
+        entry_stems = frozenset(extract_search_terms(entry.label).stems)
+        differing_stems = (entry_stems ^ query_stems) - NEUTRAL_STEMS
+        if has_other_unit and differing_stems:
+            return None
         is_tied = sum(other_rank == rank for other_rank, _ in ranked) > 1
-        differing_stems = (self._stem_sets[index] ^ query_stems) - NEUTRAL_STEMS
-        is_vague = len(differing_stems) > 2 or (len(ranked) > 1 and bool(self._stem_sets[index] - query_stems))
-        has_other_subject = next(stem for stem in query.stems if stem in required_stems) not in self._stem_sets[index]
+        is_vague = len(differing_stems) > 2 or (len(ranked) > 1 and bool(entry_stems - query_stems))
+        has_other_subject = next(stem for stem in query.stems if stem in required_stems) not in entry_stems
         is_certain = not (has_other_unit or is_tied or is_vague or has_other_subject)
-        return LibraryMatch(
-            self._entries[index], is_exact=not differing_stems and not has_other_unit, is_certain=is_certain
-        )
+        return LibraryMatch(entry, is_exact=not differing_stems and not has_other_unit, is_certain=is_certain)
 
 
+@lru_cache(maxsize=5_000)
 def extract_search_terms(text: str) -> SearchTerms:
-    terms = [term for word in text.split() for term in _split_terms(word)]
-    stems = [term for term in terms if not term[0].isdigit()]
-    significant_stems = [stem for stem in stems if stem not in GENERIC_STEMS] or stems
-    return SearchTerms(tuple(significant_stems), frozenset(term for term in terms if term[0].isdigit()))
+    stems = tuple(chain.from_iterable(map(_extract_stems, text.split())))
+    significant_stems = tuple(stem for stem in stems if stem not in GENERIC_STEMS) or stems
+    return SearchTerms(significant_stems, frozenset(NUMBER_PATTERN.findall(text.replace(",", "."))))
 
 
 @lru_cache(maxsize=20_000)
-def _split_terms(word: str) -> tuple[str, ...]:
+def _extract_stems(word: str) -> tuple[str, ...]:
     key = normalize_word(word)
     spelling = ACTION_NOUNS_BY_VERB[key] if is_action_infinitive(key) else SPELLINGS.get(key.rstrip("."), key)
-    terms: list[str] = []
-    for part in TERM_PATTERN.findall(normalize_word(spelling)):
-        stem = stem_word(part)
-        if part[0].isdigit():
-            terms.append(part.replace(",", "."))
-        elif len(part) > 1 and PHRASE_TAGS.get(part, Tag.WORD) is Tag.WORD and stem not in BULK_UNIT_STEMS:
-            terms.append(SYNONYM_STEMS.get(stem, stem))
-    return tuple(terms)
+    parts = LETTERS_PATTERN.findall(normalize_word(spelling))
+    stems = (stem_word(part) for part in parts if PHRASE_TAGS.get(part, Tag.WORD) is Tag.WORD)
+    return tuple(SYNONYM_STEMS.get(stem, stem) for stem in stems if stem not in BULK_UNIT_STEMS)
 
 
 def _find_head_noun(terms: SearchTerms) -> str | None:
@@ -112,7 +155,10 @@ def _is_same_item(query: SearchTerms, entry: SearchTerms) -> bool:
         return False
     query_actions, entry_actions = ACTION_STEMS.intersection(query.stems), ACTION_STEMS.intersection(entry.stems)
     if query_actions and entry_actions:
-        return not query_actions.isdisjoint(entry_actions)
+        return (
+            next(stem for stem in query.stems if stem in query_actions) in entry_actions
+            or LABOUR_STEM in entry_actions & query_actions
+        )
     if any(terms.stems[0] in ACTION_STEMS and terms.stems[0] not in SUPPLY_ACTIONS for terms in (query, entry)):
         # "Vitres" may stand for "Nettoyage des vitres", but never for their removal.
         return not query_actions and entry.stems[0] != "depos" and _find_head_noun(query) in entry.stems

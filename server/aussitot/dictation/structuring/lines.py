@@ -7,7 +7,7 @@ from decimal import ROUND_HALF_UP, Decimal
 from aussitot.dictation.structuring.chunks import Tag
 from aussitot.dictation.structuring.interpretation import Segment
 from aussitot.dictation.structuring.labels import build_label
-from aussitot.dictation.structuring.library import SUPPLY_ACTIONS, extract_search_terms
+from aussitot.dictation.structuring.library import LABOUR_STEM, SUPPLY_ACTIONS, extract_search_terms
 from aussitot.dictation.structuring.quote_fields import QuoteFields
 from aussitot.dictation.structuring.review import find_review_reason, has_unused_number
 from aussitot.dictation.structuring.roles import SIZE_UNITS, TIME_UNITS
@@ -42,7 +42,7 @@ def build_lines(
         line_count += segment.is_line
         if line_count > MAX_LINE_COUNT or (not segment.is_line and has_unused_number(segment)):
             groups[min(max(line_count, 1), MAX_LINE_COUNT) - 1].append(segment)
-    lines = []
+    lines: list[StructuredLine] = []
     for group in groups:
         line = _build_line(group[0], fields, context, _extract_source_text(group, display_text))
         if len(group) > 1 and line.review_reason is None:
@@ -82,7 +82,7 @@ def _build_line(segment: Segment, fields: QuoteFields, context: StructuringConte
     if match and set(label_terms.stems) <= set(extract_search_terms(match.entry.label).stems):
         label = match.entry.label if label_terms.numbers <= extract_search_terms(match.entry.label).numbers else label
     unit = _resolve_unit(segment)
-    is_labour = unit in TIME_UNITS or any(is_action(stem) for stem in label_terms.stems[:2])
+    is_labour = unit in TIME_UNITS or LABOUR_STEM in label_terms.stems or any(map(is_action, label_terms.stems[:1]))
     line = StructuredLine(
         label=label,
         qty=_round_quantity(segment.quantity.chunk.value) if segment.quantity else Decimal(1),

@@ -18,7 +18,6 @@ from aussitot.dictation.structuring.chunks import (
 from aussitot.dictation.structuring.vocabulary.tables import (
     APPOINTMENT_WORDS,
     BULK_UNIT_STEMS,
-    CALENDAR_DAYS,
     FEATURE_STEMS,
     MONTHS,
     PLACE_STEMS,
@@ -47,7 +46,7 @@ def _read_product_code(cursor: Cursor) -> Chunk | None:
     if cursor.first.tag is Tag.WORD:
         is_code = second.tag is Tag.NUMBER and not (third.prefix == "" and third.tag in (Tag.UNIT, Tag.CURRENCY))
     else:
-        is_code = second.key in ("/", "g") and third.tag is Tag.NUMBER and third.prefix == ""
+        is_code = second.key in ("/", "g", "+") and third.tag is Tag.NUMBER and third.prefix == ""
     if second.prefix or not is_code:
         return None
     while cursor.peek().prefix == "" and cursor.peek().tag not in BOUNDARY_TAGS:
@@ -140,13 +139,16 @@ def _read_unit_field(cursor: Cursor) -> Chunk | None:
 
 
 def _merge_unless_time_reference(cursor: Cursor, value: Decimal, unit: Unit) -> Chunk:
-    """Tell a billed duration from "dans 10 minutes", "demain à 8 heures" and "ça fait 3 jours que"."""
-    previous, following = cursor.peek_behind(), cursor.peek()
-    is_clock_time = cursor.peek_behind(2 if previous.key == "a" else 1).key in APPOINTMENT_WORDS
-    is_time_reference = previous.key in TIME_PREPOSITIONS or following.key in ("que", "qu'") or is_clock_time
-    if unit in (Unit.HOUR, Unit.DAY) and is_time_reference:
+    if unit in (Unit.HOUR, Unit.DAY) and _is_time_reference(cursor):
         return cursor.merge_as(Tag.STOPWORD)
     return cursor.merge_as(Tag.MEASURE, value, unit)
+
+
+def _is_time_reference(cursor: Cursor) -> bool:
+    """Tell a billed duration from "dans 10 minutes", "demain à 8 heures" and "ça fait 3 jours que"."""
+    previous = cursor.peek_behind()
+    is_clock_time = cursor.peek_behind(2 if previous.key == "a" else 1).key in APPOINTMENT_WORDS
+    return previous.key in TIME_PREPOSITIONS or cursor.peek().key in ("que", "qu'") or is_clock_time
 
 
 def _read_piece_count(cursor: Cursor) -> Chunk | None:
@@ -159,17 +161,17 @@ def _read_piece_count(cursor: Cursor) -> Chunk | None:
 
 
 def _read_bulk_measure(cursor: Cursor) -> Chunk | None:
-    if stem_word(cursor.peek().key) not in BULK_UNIT_STEMS:
+    unit = cursor.peek()
+    if unit.tag not in (Tag.WORD, Tag.CALENDAR_UNIT) or stem_word(unit.key) not in BULK_UNIT_STEMS:
         return None
     cursor.advance()
     value = cursor.first.value + _accept_added_fraction(cursor)
+    if unit.tag is Tag.CALENDAR_UNIT and (_is_time_reference(cursor) or cursor.peek_behind().key == "y a"):
+        return cursor.merge_as(Tag.STOPWORD)
     return replace(cursor.merge_as(Tag.MEASURE, value, Unit.PIECE), is_bulk=True)
 
 
-def _read_calendar_reference(cursor: Cursor) -> Chunk | None:
-    if unit := cursor.accept_tag(Tag.CALENDAR_UNIT):
-        count = cursor.first.value + _accept_added_fraction(cursor)
-        return cursor.merge_as(Tag.CALENDAR_PERIOD, count * CALENDAR_DAYS[unit.key])
+def _read_date(cursor: Cursor) -> Chunk | None:
     if cursor.accept_key(*MONTHS):
         cursor.advance(cursor.peek().tag is Tag.NUMBER and len(cursor.peek().key) == 4)
         return cursor.merge_as(Tag.STOPWORD)
@@ -205,12 +207,11 @@ def _read_specification(cursor: Cursor) -> Chunk | None:
 def _read_dimensions(cursor: Cursor) -> Chunk | None:
     """Match "4 mètres sur 3", which may be an area to price, and "60 par 60", which is a format."""
     length = cursor.first
-    cursor.accept_tag(Tag.EXTENT)
+    has_extent = cursor.accept_tag(Tag.EXTENT) is not None
     cursor.advance(cursor.peek().tag is Tag.COMMA and cursor.peek(3).tag is Tag.EXTENT)
+    operators = ("sur", "par", "x", "et") if has_extent and cursor.peek(2).tag is Tag.EXTENT else ("sur", "par", "x")
     operator = cursor.peek()
-    width = (
-        cursor.accept_tag(Tag.NUMBER, Tag.MEASURE, Tag.SPECIFICATION) if cursor.accept_key("sur", "par", "x") else None
-    )
+    width = cursor.accept_tag(Tag.NUMBER, Tag.MEASURE, Tag.SPECIFICATION) if cursor.accept_key(*operators) else None
     if width is None or {length.unit, width.unit} - {None, Unit.LINEAR_METRE} or cursor.peek().tag is Tag.CURRENCY:
         return None
     is_format = max(length.value, width.value) > MAX_UNITLESS_SIDE_METRES and length.unit is None
@@ -260,7 +261,7 @@ UNIT_RULES: RuleTable = {
         _read_measure,
         _read_piece_count,
         _read_bulk_measure,
-        _read_calendar_reference,
+        _read_date,
         _read_specification,
     ),
 }

@@ -15,7 +15,7 @@ from aussitot.dictation.transcript import Transcript, TranscriptWord
 
 MIN_CERTAIN_CONFIDENCE = 0.7
 MIN_BOUNDARY_PAUSE_SECONDS = 0.5
-CONTEXT_TOKEN_COUNT = 4
+CONTEXT_TOKEN_COUNT = 6
 MAX_NUMBER_TOKEN_COUNT = 30
 NUMBER_SUFFIX_TAGS = frozenset({Tag.UNIT, Tag.CURRENCY, Tag.CENT, Tag.SPECIFICATION_UNIT})
 
@@ -36,7 +36,7 @@ def normalize_transcript(transcript: Transcript) -> DisplayText:
     while index < len(tokens):
         number = resolve_number(_build_context(tokens, index)) if tokens[index].key in NUMBER_WORDS else None
         if number is None or _is_in_compound_word(tokens, index, index + number.word_count):
-            index += 1
+            index += number.word_count if number else 1
             continue
         number_tokens = tokens[index : index + number.word_count]
         digits = f"{number.value:f}".replace(".", ",")

@@ -1,19 +1,24 @@
 """Decides from their neighbours whether number words are a number, and where that number ends."""
 
 from decimal import Decimal
+from itertools import takewhile
 from typing import NamedTuple
 
 from aussitot.dictation.structuring.chunks import Tag
 from aussitot.dictation.structuring.number_words import (
     HUNDRED_WORDS,
     NUMBER_WORDS,
+    SMALL_NUMBERS,
     ParsedNumber,
     is_eighty,
     parse_number,
 )
 from aussitot.dictation.structuring.vocabulary.tables import (
     BULK_UNIT_STEMS,
+    LINE_NOUNS,
+    ORDINALS,
     PHRASE_TAGS,
+    PIPE_STEMS,
     SPECIFICATION_NAMES,
     stem_word,
 )
@@ -21,11 +26,12 @@ from aussitot.dictation.structuring.vocabulary.words import INDEFINITE_ARTICLES,
 from aussitot.pricing.types import VAT_RATES
 
 MEASURE_TAGS = frozenset({Tag.UNIT, Tag.CURRENCY, Tag.CENT, Tag.CALENDAR_UNIT, Tag.PERCENT_SIGN})
+RATE_CUE_TAGS = frozenset({Tag.VAT_CUE, Tag.DISCOUNT_CUE, Tag.DEPOSIT_CUE})
 WORDS_BEFORE_ADJECTIVE = frozenset({"un", "du", "tout", "est", "en", "le", "comme"})
 WORDS_BEFORE_VERB = frozenset({"y", "en", "il", "elle", "on"})
 RENOVATION_WORDS = frozenset({"remise", "remis", "remettre", "refaire", "refait", "refais", "refection"})
-NUMBERED_NOUNS = frozenset({"poste", "ligne", "numero", "article"})
 PRODUCT_CODES = frozenset({"ba 10", "ba 13", "ba 15", "ba 18", "ba 25", "rj 45"})
+MAX_LINE_NUMBER = 20
 COMMON_CENTS = (50, 80, 90)
 
 
@@ -55,13 +61,39 @@ def resolve_number(context: NumberContext) -> ResolvedNumber | None:
     number = parse_number(context.keys)
     if number is None or _is_percent_sign(context) or (number.word_count == 1 and _is_homonym(context)):
         return None
+    if number.value > MAX_LINE_NUMBER and context.keys[0] in SMALL_NUMBERS and _follows_line_noun(context):
+        return ResolvedNumber(Decimal(SMALL_NUMBERS[context.keys[0]]), 1)
     for head in _list_heads(context.keys, number):
         if _is_complete_value(context, head):
             return ResolvedNumber(*head)
         if _is_followed_by_quantity(context, head, number) or _is_followed_by_price(context, head, number):
             return ResolvedNumber(*head, is_ambiguous=True)
-    may_start_with_adjective = context.keys[:2] == ["neuf", "mille"] and _is_singular_noun(context.preceding_keys[0])
-    return ResolvedNumber(*number, is_ambiguous=may_start_with_adjective)
+    return ResolvedNumber(*number, is_ambiguous=_has_second_reading(context, number))
+
+
+def _has_second_reading(context: NumberContext, number: ParsedNumber) -> bool:
+    """Detect "ballon neuf | mille euros", "deux mille cinq" for 2,500, and "PVC de cent | six mètres"."""
+    previous_key, second_previous_key = context.preceding_keys[:2]
+    may_start_with_adjective = context.keys[:2] == ["neuf", "mille"] and _is_singular_noun(previous_key)
+    may_omit_hundreds = number.value > 1000 and 0 < number.value % 1000 < 10
+    may_start_with_diameter = (
+        previous_key == "de"
+        and stem_word(second_previous_key) in PIPE_STEMS
+        and number.word_count > 1
+        and get_word_tag(context.keys[number.word_count]) is Tag.UNIT
+    )
+    return may_start_with_adjective or may_omit_hundreds or may_start_with_diameter
+
+
+def _follows_line_noun(context: NumberContext) -> bool:
+    noun, determiner = [key for key in context.preceding_keys if key != "numero"][:2]
+    return (
+        noun in LINE_NOUNS
+        and noun != "point"
+        and get_word_tag(determiner) is not Tag.ARTICLE
+        and determiner not in ORDINALS
+        and determiner not in ("nouvelle", "nouveau", "autre")
+    )
 
 
 def _is_singular_noun(key: str) -> bool:
@@ -75,7 +107,8 @@ def _is_percent_sign(context: NumberContext) -> bool:
         return False
     next_key = next(key for key in context.keys if key not in NUMBER_WORDS)
     follows_number = get_word_tag(second_previous_key) is Tag.NUMBER or second_previous_key in ("demi", "un")
-    return follows_number and get_word_tag(next_key) is not Tag.CURRENCY
+    is_rate_expected = any(get_word_tag(key) in RATE_CUE_TAGS for key in context.preceding_keys)
+    return follows_number and (is_rate_expected or get_word_tag(next_key) is not Tag.CURRENCY)
 
 
 def _is_homonym(context: NumberContext) -> bool:
@@ -84,15 +117,16 @@ def _is_homonym(context: NumberContext) -> bool:
     if get_word_tag(next_key) in MEASURE_TAGS or (len(next_key) > 1 and stem_word(next_key) in BULK_UNIT_STEMS):
         return next_key == "unite" and get_word_tag(context.keys[2]) is Tag.WORD
     if key in INDEFINITE_ARTICLES:
-        is_line_number = previous_key in NUMBERED_NOUNS and get_word_tag(context.preceding_keys[1]) is not Tag.ARTICLE
-        return previous_key != "quantite" and not (is_line_number and get_word_tag(next_key) is not Tag.WORD)
+        return previous_key != "quantite"
     if key != "neuf" or (get_word_tag(next_key) is Tag.WORD and is_plural(next_key)):
         return False
-    if "j'" in context.preceding_keys and "en" in context.preceding_keys:
+    if {"j'", "en"} <= set(context.preceding_keys[:4]) and previous_key != "un":
         return False
     if previous_key == "a":
-        return not RENOVATION_WORDS.isdisjoint(context.preceding_keys)
-    return previous_key in WORDS_BEFORE_ADJECTIVE or _is_singular_noun(previous_key)
+        return not RENOVATION_WORDS.isdisjoint(context.preceding_keys[:4])
+    # The adjective would be "neufs" or "neuves" after a plural such as "douilles DCL".
+    nouns = list(takewhile(lambda word: get_word_tag(word) is Tag.WORD, context.preceding_keys))
+    return previous_key in WORDS_BEFORE_ADJECTIVE or (bool(nouns) and not any(map(is_plural, nouns)))
 
 
 def _list_heads(keys: list[str], number: ParsedNumber) -> list[ParsedNumber]:

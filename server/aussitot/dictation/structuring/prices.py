@@ -191,12 +191,13 @@ def _read_implicit_vat_rate(cursor: Cursor) -> Chunk | None:
         return None
     previous = cursor.find_previous(FUNCTION_TAGS | {Tag.COMMA, Tag.CONJUNCTION, Tag.PERIOD})
     is_scoped = Tag.WHOLE_QUOTE in (previous.tag, cursor.find_next(LINK_TAGS).tag) and previous.tag is not Tag.MEASURE
-    follows_bare_price = (
-        previous.tag is Tag.NUMBER
-        and cursor.first.key == "5,5"
-        and "a" in (cursor.peek_behind(3).key, cursor.peek_behind(4).key)
+    # As a price, this value would be said "5,50".
+    is_reduced_rate = cursor.first.key == "5,5" and (
+        cursor.peek_behind().key == "en"
+        or "ca" in (cursor.peek_behind(3).key, cursor.peek_behind(4).key)
+        or (previous.tag is Tag.NUMBER and "a" in (cursor.peek_behind(3).key, cursor.peek_behind(4).key))
     )
-    return cursor.merge_as(Tag.VAT_RATE) if previous.tag is Tag.PRICE or is_scoped or follows_bare_price else None
+    return cursor.merge_as(Tag.VAT_RATE) if previous.tag is Tag.PRICE or is_scoped or is_reduced_rate else None
 
 
 def _read_price_mention(cursor: Cursor) -> Chunk | None:

@@ -6,6 +6,7 @@ from decimal import Decimal
 
 from aussitot.dictation.structuring.chunks import (
     AMOUNT_TAGS,
+    CONTENT_TAGS,
     FUNCTION_TAGS,
     LINK_TAGS,
     SENTENCE_BOUNDARY_TAGS,
@@ -13,7 +14,8 @@ from aussitot.dictation.structuring.chunks import (
     Cursor,
     Tag,
 )
-from aussitot.dictation.structuring.vocabulary.words import is_trade_term
+from aussitot.dictation.structuring.vocabulary.tables import CALENDAR_DAYS
+from aussitot.dictation.structuring.vocabulary.words import OF_PREPOSITIONS, is_trade_term
 from aussitot.pricing.types import VAT_RATES, Unit
 
 MAX_VALIDITY_DAYS = 365
@@ -103,27 +105,47 @@ def _take_percentage(chunks: list[Chunk], cue_index: int) -> Decimal | None:
 
 def _take_validity_days(chunks: list[Chunk], cue_index: int) -> int | None:
     for index in _list_neighbours(chunks, cue_index):
-        chunk = chunks[index]
-        is_period = chunk.tag is Tag.CALENDAR_PERIOD or (chunk.tag is Tag.MEASURE and chunk.unit is Unit.DAY)
-        day_count = MAX_VALIDITY_DAYS if chunk.key in ("an", "1 an") else int(chunk.value) * is_period
+        day_count = _count_days(chunks[index])
         if 1 <= day_count <= MAX_VALIDITY_DAYS:
             _erase_span(chunks, cue_index, index)
             return day_count
     return None
 
 
+def _count_days(chunk: Chunk) -> int:
+    if chunk.key in ("an", "1 an"):
+        return MAX_VALIDITY_DAYS
+    unit_days = 1 if chunk.unit is Unit.DAY else sum(CALENDAR_DAYS.get(word, 0) for word in chunk.key.split())
+    return int(chunk.value * unit_days) if chunk.tag is Tag.MEASURE else 0
+
+
 def _has_whole_quote_scope(chunks: Sequence[Chunk], index: int) -> bool:
+    cursor = Cursor(chunks, index)
+    if cursor.peek_behind().key == "\n" and cursor.peek().tag is Tag.LINE_BREAK:
+        return True
     return any(chunks[neighbour].tag in (Tag.WHOLE_QUOTE, Tag.TOTAL) for neighbour in _list_neighbours(chunks, index))
 
 
-def _follows_item(chunks: Sequence[Chunk], index: int) -> bool:
-    """Whether the sentence that holds `index` has already named some work."""
-    for chunk in reversed(chunks[:index]):
-        if chunk.tag in SENTENCE_BOUNDARY_TAGS or chunk.key == "donc":
-            return False
-        if chunk.tag is Tag.WORD and is_trade_term(chunk.key):
-            return True
-    return False
+def _is_inside_first_line(chunks: Sequence[Chunk], index: int) -> bool:
+    """Whether a rate stands between the first item and its amounts, as in "isolation, TVA 5,5, 50 m² à 30"."""
+    cursor = Cursor(chunks, index)
+    item = cursor.find_previous(FUNCTION_TAGS | {Tag.COMMA})
+    amount = cursor.accept_tag(*AMOUNT_TAGS, skipping=FUNCTION_TAGS | {Tag.COMMA, Tag.QUANTITY_CUE, Tag.PRICE_CUE})
+    starts_item = cursor.peek().key in OF_PREPOSITIONS or (
+        cursor.peek(-1).tag is Tag.NUMBER and cursor.peek().tag is Tag.WORD
+    )
+    return item.tag in CONTENT_TAGS and amount is not None and not starts_item
+
+
+def _is_closing_sentence(chunks: Sequence[Chunk], index: int) -> bool:
+    """Whether `index` is in a sentence of its own after the last amount, and so may be meant for every line."""
+    cursor = Cursor(chunks, index)
+    is_own_sentence = (
+        cursor.find_previous(FUNCTION_TAGS - {Tag.FILLER}).tag is Tag.PERIOD
+        and cursor.peek().tag in SENTENCE_BOUNDARY_TAGS
+    )
+    is_only_mention = sum(chunk.tag is cursor.first.tag for chunk in chunks) == 1 if is_own_sentence else False
+    return is_only_mention and not any(chunk.tag in AMOUNT_TAGS for chunk in chunks[index:])
 
 
 def _take_quote_vat_rate(chunks: list[Chunk], index: int, first_amount_index: int) -> Decimal | None:
@@ -132,13 +154,14 @@ def _take_quote_vat_rate(chunks: list[Chunk], index: int, first_amount_index: in
     if rate.value not in VAT_RATES:
         chunks[index] = replace(rate, tag=Tag.UNUSED_NUMBER)
         return None
-    precedes_lines = index < first_amount_index and not _follows_item(chunks, index)
+    precedes_lines = index < first_amount_index and not _is_inside_first_line(chunks, index)
     if precedes_lines or rate.is_total or _has_whole_quote_scope(chunks, index):
         _erase_span(chunks, index, index)
         return rate.value
     # "je lui fais 10 %" may be a discount.
-    is_ambiguous = rate.tag is Tag.PERCENTAGE and Cursor(chunks, index).peek_behind().tag is Tag.STOPWORD
-    chunks[index] = replace(rate, tag=Tag.VAT_RATE, is_uncertain=rate.is_uncertain or is_ambiguous)
+    may_be_discount = rate.tag is Tag.PERCENTAGE and Cursor(chunks, index).peek_behind().tag is Tag.STOPWORD
+    is_uncertain = rate.is_uncertain or may_be_discount or _is_closing_sentence(chunks, index)
+    chunks[index] = replace(rate, tag=Tag.VAT_RATE, is_uncertain=is_uncertain)
     return None
 
 
@@ -155,5 +178,8 @@ def _resolve_including_vat(chunks: list[Chunk], index: int, first_amount_index: 
         price_index = next(candidate for candidate in reversed(range(index)) if chunks[candidate].tag in AMOUNT_TAGS)
     if cursor.peek_behind().key == "prix" and price_index < index and cursor.peek_behind(2).tag is not Tag.ARTICLE:
         return True
-    chunks[price_index] = replace(chunks[price_index], includes_vat=True)
+    price = chunks[price_index]
+    chunks[price_index] = replace(
+        price, includes_vat=True, is_uncertain=price.is_uncertain or _is_closing_sentence(chunks, index)
+    )
     return False

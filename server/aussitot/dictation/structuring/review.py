@@ -90,7 +90,9 @@ def _has_uncertain_number(segment: Segment) -> bool:
 
 def _may_be_count(price: Amount) -> bool:
     """Whether a lone number taken as the price could be the quantity, as in "les volets, 12"."""
-    return price.costs.quantity < price.costs.price or is_too_small_for_flat_price(price)
+    return (price.costs.quantity < price.costs.price and price.chunk.value % 5 != 0) or is_too_small_for_flat_price(
+        price
+    )
 
 
 def _is_price_basis_doubtful(quantity: Amount, price: Amount) -> bool:
@@ -106,6 +108,9 @@ def _is_price_basis_doubtful(quantity: Amount, price: Amount) -> bool:
         quantity.chunk.unit is None and Tag.SUBJECT in price.element.cue_tags and lead_keys.isdisjoint({"a", "les"})
     )
     if quantity.chunk.value != 1 and (is_sum or is_detached):
+        return True
+    # "Joint 5 kg 18 €" may be one bag.
+    if quantity.chunk.is_bulk and quantity.described_item and not price.element.lead:
         return True
     is_part_of_unit = quantity.chunk.unit in TIME_UNITS and quantity.chunk.value < 1
     return is_part_of_unit or quantity.chunk.tag is Tag.AREA or is_unit_price_unlikely(quantity, price)

@@ -107,7 +107,7 @@ def _score_bare_number(
         )
     if noun and not element.is_single_item and (previous is None or element.lead or previous.head.tag is Tag.PRICE):
         return RoleCosts(quantity=0, price=1)
-    if noun:
+    if noun and not (element.head.value < 10 and previous and previous.has_plural_noun):
         return RoleCosts(quantity=2.5, price=0.25, specification=1.5 if described_item else inf)
     return _score_unqualified_number(element, previous, following, described_item)
 
@@ -139,18 +139,18 @@ def _score_count(element: Element, previous: Element | None, following: Sequence
 def _score_unqualified_number(
     element: Element, previous: Element | None, following: Sequence[Element], described_item: Element | None
 ) -> RoleCosts:
-    follows_plural = (
-        previous is not None
-        and previous.is_description
-        and any(is_plural(chunk.key) for chunk in previous.chunks if chunk.tag is Tag.WORD)
+    follows_plural = previous is not None and previous.has_plural_noun
+    precedes_unit_price = any(
+        other.link_keys in (("a",), ("x",)) or (other.head.tag is Tag.PRICE and element.head.value < 10)
+        for other in following[:1]
     )
-    precedes_unit_price = any(other.link_keys in (("a",), ("x",)) for other in following[:1])
     is_small = element.head.value <= MAX_LIKELY_BARE_COUNT and element.head.value % 1 == 0
     costs = RoleCosts(quantity=0.8 if precedes_unit_price else 2, price=0.5)
     if follows_plural + is_small + precedes_unit_price >= 2:
         costs = costs._replace(quantity=0.25)
     if described_item:
-        return costs._replace(specification=1 if described_item.names_work else 3)
+        ends_phrase = element.following.tag in (Tag.CONJUNCTION, Tag.PERIOD, Tag.TRANSITION)
+        return costs._replace(specification=1 if described_item.names_work and not ends_phrase else 3)
     # The second half of a spoken code, as in "cloison 72 48, 11 m²".
     is_code_suffix = not element.lead and any(other.head.tag is Tag.MEASURE for other in following[:1])
     return costs._replace(specification=1) if is_code_suffix and previous and previous.head.tag is Tag.NUMBER else costs

@@ -2,26 +2,27 @@
 
 from collections.abc import Iterator, Sequence
 from dataclasses import replace
-from itertools import pairwise
 from math import inf
 from typing import NamedTuple
 
-from aussitot.dictation.structuring.boundaries import TextStyle, score_boundary
+from aussitot.dictation.structuring.boundaries import TextStyle, score_boundaries
 from aussitot.dictation.structuring.chunks import AMOUNT_TAGS, Tag
 from aussitot.dictation.structuring.elements import Element
 from aussitot.dictation.structuring.interpretation import (
     DEFAULT_LABOUR_LABEL,
+    EXACT_MATCH_COST,
     MIN_DECISIVE_MARGIN,
     Segment,
     interpret_elements,
 )
 from aussitot.dictation.structuring.library import LibraryIndex, LibraryMatch, extract_search_terms
 from aussitot.dictation.structuring.roles import LIKELY_SPECIFICATION_COST, TIME_UNITS, Amount, build_amount
+from aussitot.dictation.structuring.vocabulary.tables import ACTION_NOUNS_BY_VERB
+from aussitot.dictation.structuring.vocabulary.words import is_action
 
 # These bound the search, which makes it linear in the length of the transcript.
 MAX_ELEMENT_COUNT = 10
 MAX_AMOUNT_COUNT = 5
-MAX_BOUNDARY_COST = 12
 
 
 class Candidate(NamedTuple):
@@ -32,11 +33,7 @@ class Candidate(NamedTuple):
 
 
 def segment_elements(elements: Sequence[Element], library: LibraryIndex, style: TextStyle) -> list[Segment]:
-    candidates = _list_candidates(elements, library, style)
-    prefix_costs = [0.0] + [inf] * len(elements)
-    for candidate in candidates:
-        cost = prefix_costs[candidate.start_index] + candidate.cost
-        prefix_costs[candidate.end_index] = min(prefix_costs[candidate.end_index], cost)
+    candidates, prefix_costs = _search_forward(elements, library, style)
     suffix_costs = [inf] * len(elements) + [0.0]
     best_candidates: dict[int, Candidate] = {}
     for candidate in reversed(candidates):
@@ -67,44 +64,49 @@ def _mark_ambiguous_segments(segments: Sequence[Segment], rivals: Sequence[Segme
     ]
 
 
-def _list_candidates(elements: Sequence[Element], library: LibraryIndex, style: TextStyle) -> list[Candidate]:
-    """List every run of elements that could be a line, by start index."""
+def _search_forward(
+    elements: Sequence[Element], library: LibraryIndex, style: TextStyle
+) -> tuple[list[Candidate], list[float]]:
+    """Return the runs of elements that could be a line, by end index, and the lowest cost of each prefix."""
     amounts = {
         element: build_amount(elements, index)
         for index, element in enumerate(elements)
         if element.head.tag in AMOUNT_TAGS
     }
-    boundary_costs = [0.0, *(score_boundary(*pair, style) for pair in pairwise(elements))]
+    boundary_costs = score_boundaries(elements, style)
     candidates = []
-    for start_index in range(len(elements)):
-        for end_index, boundary_cost in _iterate_segment_ends(elements, boundary_costs, start_index):
+    prefix_costs = [0.0] + [inf] * len(elements)
+    for end_index in range(1, len(elements) + 1):
+        for start_index in _iterate_start_indexes(elements, end_index):
             members = elements[start_index:end_index]
+            boundary_cost = sum(boundary_costs[start_index : end_index - 1])
+            has_price = any(element.head.tag is Tag.PRICE for element in members)
+            lower_bound = prefix_costs[start_index] + boundary_cost + (0 if has_price else EXACT_MATCH_COST)
+            if lower_bound >= prefix_costs[end_index] + MIN_DECISIVE_MARGIN:
+                continue
             member_amounts = [amounts[element] for element in members if element in amounts]
-            match = _match_library(members, member_amounts, library)
+            match = None if has_price else _match_library(members, member_amounts, library)
             segment = interpret_elements(
                 members, [amount for amount in member_amounts if not _is_in_label(amount, match)], match
             )
             candidates.append(Candidate(start_index, end_index, segment, boundary_cost + segment.cost))
-    return candidates
+            prefix_costs[end_index] = min(prefix_costs[end_index], prefix_costs[start_index] + candidates[-1].cost)
+    return candidates, prefix_costs
 
 
-def _iterate_segment_ends(
-    elements: Sequence[Element], boundary_costs: Sequence[float], start_index: int
-) -> Iterator[tuple[int, float]]:
-    """Yield each possible end of a line that starts at `start_index`, with the cost of the gaps that it spans."""
-    boundary_cost = 0.0
+def _iterate_start_indexes(elements: Sequence[Element], end_index: int) -> Iterator[int]:
+    """Yield each possible start of a line, nearest first. No line has a description between two prices."""
     amount_count = 0
-    has_price = has_item_after_price = False
-    for index in range(start_index, min(start_index + MAX_ELEMENT_COUNT, len(elements))):
+    has_price = has_item_before_price = False
+    for index in reversed(range(max(end_index - MAX_ELEMENT_COUNT, 0), end_index)):
         element = elements[index]
-        boundary_cost += boundary_costs[index] if index > start_index else 0
         amount_count += element.head.tag in AMOUNT_TAGS
         is_price = element.head.tag is Tag.PRICE
-        if amount_count > MAX_AMOUNT_COUNT or boundary_cost > MAX_BOUNDARY_COST or (is_price and has_item_after_price):
+        if amount_count > MAX_AMOUNT_COUNT or (is_price and has_item_before_price):
             return
-        has_item_after_price = has_item_after_price or (has_price and element.is_description)
+        has_item_before_price = has_item_before_price or (has_price and element.is_description)
         has_price = has_price or is_price
-        yield index + 1, boundary_cost
+        yield index
 
 
 def _is_in_label(amount: Amount, match: LibraryMatch | None) -> bool:
@@ -116,8 +118,6 @@ def _is_in_label(amount: Amount, match: LibraryMatch | None) -> bool:
 def _match_library(
     elements: Sequence[Element], amounts: Sequence[Amount], library: LibraryIndex
 ) -> LibraryMatch | None:
-    if any(amount.chunk.tag is Tag.PRICE for amount in amounts):
-        return None
     sizes = [amount for amount in amounts if amount.costs.specification <= LIKELY_SPECIFICATION_COST]
     others = [amount for amount in amounts if amount not in sizes]
     unit = next((amount.element.head.unit for amount in others if amount.element.head.unit), None)
@@ -126,8 +126,10 @@ def _match_library(
     ]
     if not named:
         return library.find_match(DEFAULT_LABOUR_LABEL, unit) if unit in TIME_UNITS else None
-    chunks = [chunk for element in named for chunk in element.chunks]
-    text = " ".join(chunk.key for chunk in (*chunks, *(size.chunk for size in sizes if size.chunk.tag is not Tag.AREA)))
+    words = [chunk.key for element in named for chunk in element.chunks]
+    if not any(map(is_action, words)):
+        words[:0] = [ACTION_NOUNS_BY_VERB[verb.key] for element in elements for verb in element.action_verbs]
+    text = " ".join(words + [size.chunk.key for size in sizes if size.chunk.tag is not Tag.AREA])
     # The 32 of "prise 32" is a specification if an item has it in its label.
     for amount in others:
         match = library.find_match(f"{text} {amount.chunk.key}", unit) if amount.described_item else None

@@ -56,7 +56,9 @@ def _read_phrase(tokens: Sequence[Token], start_index: int) -> tuple[Chunk, int]
         ):
             tag, end_index = PHRASE_TAGS[phrase], index + 1
     chunk = _build_chunk(tag, tokens[start_index:end_index])
-    is_abbreviation = len(SPELLINGS.get(chunk.key, "")) > len(chunk.key) + 1 or tag in (Tag.TITLE, Tag.QUANTITY_CUE)
+    is_abbreviation = len(SPELLINGS.get(chunk.key, "")) > len(chunk.key) + 1 or (
+        tag in (Tag.TITLE, Tag.QUANTITY_CUE) and len(chunk.key) <= 4
+    )
     if is_abbreviation and end_index < len(tokens) and tokens[end_index].key == ".":
         end_index += 1
     if spelling := SPELLINGS.get(chunk.key):

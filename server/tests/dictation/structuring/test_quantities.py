@@ -1,0 +1,134 @@
+import pytest
+
+from tests.dictation.structuring.helpers import (
+    list_amounts,
+    list_labels,
+    structure_text,
+)
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "pose de 12 m² de carrelage à 45 euros, fourniture 300 euros",
+        "pose de douze mètres carrés de carrelage à quarante cinq euros fourniture trois cents euros",
+        "pose de carrelage 12m2 x 45\nfourniture 300e",
+    ],
+)
+def test_measured_line_and_flat_line_get_their_units(text):
+    quote = structure_text(text)
+
+    assert list_amounts(quote) == [("12", "m²", 4500), ("1", "forfait", 30000)]
+    assert list_labels(quote) == ["Pose de carrelage", "Fourniture"]
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("3 prises à 40 euros", ("3", "u", 4000)),
+        ("un ballon à 40 euros", ("1", "u", 4000)),
+        ("plinthes 8 mètres à 40 euros", ("8", "ml", 4000)),
+        ("2 mètres cubes de sable à 40 euros", ("2", "m³", 4000)),
+        ("bétonnière 2 jours à 40 euros", ("2", "j", 4000)),
+        ("la benne 40 euros", ("1", "forfait", 4000)),
+    ],
+)
+def test_unit_follows_the_dictated_word(text, expected):
+    quote = structure_text(text)
+
+    assert list_amounts(quote)[0] == expected
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("une heure et demie de pose", ("1.5", "h", 0)),
+        ("pose 1h30", ("1.5", "h", 0)),
+        ("trois quarts d'heure de pose", ("0.75", "h", 0)),
+        ("pose 20 min", ("0.333", "h", 0)),
+        ("une demi-journée de pose", ("0.5", "j", 0)),
+    ],
+)
+def test_duration_becomes_a_decimal_quantity(text, expected):
+    quote = structure_text(text)
+
+    assert list_amounts(quote)[0] == expected
+
+
+def test_spoken_decimal_is_a_quantity():
+    quote = structure_text("zéro virgule cinq heure à soixante euros")
+
+    assert list_amounts(quote) == [("0.5", "h", 6000)]
+
+
+def test_centimetres_after_the_unit_are_decimals():
+    quote = structure_text("deux mètres cinquante de solin à soixante dix euros")
+
+    assert list_amounts(quote) == [("2.5", "ml", 7000)]
+
+
+def test_collective_noun_is_a_quantity():
+    quote = structure_text("une dizaine de spots à 40 euros")
+
+    assert list_amounts(quote) == [("10", "u", 4000)]
+
+
+def test_bulk_unit_is_counted_and_named_in_the_label():
+    quote = structure_text("3 tonnes de gravier à 42 euros la tonne")
+
+    assert list_amounts(quote) == [("3", "u", 4200)]
+    assert list_labels(quote) == ["Gravier (tonnes)"]
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("un ballon de 200 litres à 600 euros", ["Ballon de 200 litres"]),
+        ("carrelage 60 par 60, 12 m² à 45 euros", ["Carrelage 60 par 60"]),
+        ("placo BA13 24m2 38e", ["Placo BA13"]),
+        ("3 disjoncteurs 20 ampères à 15 euros", ["Disjoncteurs 20 ampères"]),
+        ("8 mètres de tube de 16 à 9 euros", ["Tube de 16"]),
+        ("serrure 5 points 280 euros", ["Serrure 5 points"]),
+    ],
+)
+def test_specification_stays_in_the_label(text, expected):
+    quote = structure_text(text)
+
+    assert list_labels(quote) == expected
+
+
+def test_size_of_an_item_is_not_its_quantity():
+    quote = structure_text("abattage d'un chêne de 15 mètres 900 euros")
+
+    assert list_amounts(quote) == [("1", "u", 90000)]
+
+
+def test_dimensions_priced_per_square_metre_are_multiplied():
+    quote = structure_text("dalle de 4 mètres sur 3 à 80 euros le mètre carré")
+
+    assert list_amounts(quote) == [("12", "m²", 8000)]
+
+
+def test_dimensions_of_an_item_priced_whole_are_not_multiplied():
+    quote = structure_text("une coque de 8 mètres sur 4 à 13 900 euros")
+
+    assert list_amounts(quote) == [("1", "u", 1390000)]
+
+
+def test_omitted_unit_is_that_of_the_previous_line():
+    quote = structure_text("doublage 42 m² à 40, plafond 18 à 45")
+
+    assert list_amounts(quote)[1] == ("18", "m²", 4500)
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "enduit 30 m² à 12 euros, peinture même surface à 22 euros",
+        "enduit 30 m² à 12 euros, peinture, pareil, 22 euros le mètre",
+    ],
+)
+def test_repeated_surface_is_that_of_the_previous_line(text):
+    quote = structure_text(text)
+
+    assert list_amounts(quote)[1] == ("30", "m²", 2200)

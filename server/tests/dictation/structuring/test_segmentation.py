@@ -1,0 +1,78 @@
+import pytest
+
+from tests.dictation.structuring.helpers import (
+    list_amounts,
+    list_labels,
+    structure_text,
+)
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "5 volets à 90 euros",
+        "à 90 euros pièce, 5 volets",
+        "les volets, j'en ai compté cinq, je les fais à 90",
+        "Les volets. Il y en a 5. Je les fais à 90 euros.",
+        "volets prix unitaire quatre vingt dix euros quantité cinq",
+        "Volets, 5, 90.",
+    ],
+)
+def test_quantity_and_price_come_in_any_order(text):
+    quote = structure_text(text)
+
+    assert list_amounts(quote) == [("5", "u", 9000)]
+    assert list_labels(quote) == ["Volets"]
+
+
+def test_prices_said_first_go_with_the_following_items():
+    quote = structure_text("150 euros la recherche de fuite 70 euros la remise en eau")
+
+    assert list_labels(quote) == ["Recherche de fuite", "Remise en eau"]
+    assert list_amounts(quote) == [("1", "forfait", 15000), ("1", "forfait", 7000)]
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "premier poste dépose cent euros ligne suivante pose deux cents euros",
+        "Poste 1 : dépose, 100 euros. À la ligne. Poste numéro 2 : pose, 200 euros.",
+        "1) dépose 100\n2) pose 200",
+    ],
+)
+def test_spoken_separators_stay_out_of_labels(text):
+    quote = structure_text(text)
+
+    assert list_labels(quote) == ["Dépose", "Pose"]
+    assert list_amounts(quote) == [("1", "forfait", 10000), ("1", "forfait", 20000)]
+
+
+def test_lines_need_neither_punctuation_nor_currency():
+    quote = structure_text("prises huit à cinquante cinq tableau six cents déplacement trente")
+
+    assert list_amounts(quote) == [("8", "u", 5500), ("1", "forfait", 60000), ("1", "forfait", 3000)]
+
+
+def test_fillers_and_small_talk_stay_out_of_labels():
+    quote = structure_text(
+        "bon je sors de la cave il y a de l'eau partout alors euh tu me mets un siphon à trente euros voilà"
+    )
+
+    assert list_labels(quote) == ["Siphon"]
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "",
+        "euh alors bon",
+        "Allô, j'arrive dans 20 minutes, tu peux sortir le chien ?",
+        "Je le rappelle demain à 9 heures.",
+        "il fait beau aujourd’hui",
+        "18 rue des Tanneurs, 29600 Morlaix, 06 39 98 12 34",
+    ],
+)
+def test_talk_with_no_work_makes_no_line(text):
+    quote = structure_text(text)
+
+    assert quote.lines == ()
