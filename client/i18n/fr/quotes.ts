@@ -37,10 +37,11 @@ export const quotes = {
   empty: {
     title: 'Dictez votre premier devis',
     message: 'Décrivez les travaux, les quantités et les prix : le devis s’écrit pendant que vous parlez.',
+    action: 'Commencer',
   },
   pendingDictation: {
-    title: 'Dictée',
-    analyzing: 'Analyse…',
-    failed: 'À reprendre',
+    waiting: 'Dictée enregistrée',
+    analyzing: 'Analyse de la dictée…',
+    failed: 'Dictée à reprendre',
   },
 } as const;

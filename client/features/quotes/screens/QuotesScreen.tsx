@@ -1,9 +1,83 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { QuoteStatus } from '@/api/types';
+import { EmptyState } from '@/components/EmptyState';
 import { TabPage } from '@/components/TabPage';
+import { TrialBanner } from '@/features/billing/components/TrialBanner';
+import { useEntitledAction } from '@/features/billing/useEntitledAction';
+import { usePendingDictations } from '@/features/dictation/queries';
+import { DocumentList } from '@/features/documents/components/DocumentList';
+import { SetupChecklist } from '@/features/settings/components/SetupChecklist';
+import { useDebouncedValue } from '@/hooks/useDebouncedValue';
+
+import { PendingDictationList } from '../components/PendingDictationList';
+import { QuoteListRow } from '../components/QuoteListRow';
+import { QuoteSummaryCard } from '../components/QuoteSummaryCard';
+import { useQuoteList, useQuoteSummary } from '../queries';
+
+const FILTER_STATUSES = ['draft', 'sent', 'viewed', 'signed', 'invoiced', 'refused', 'expired'] as const;
 
 export function QuotesScreen() {
   const { t } = useTranslation('quotes');
+  const navigation = useNavigation();
+  const runEntitledAction = useEntitledAction();
+  const [status, setStatus] = useState<QuoteStatus>();
+  const [searchText, setSearchText] = useState('');
+  const search = useDebouncedValue(searchText);
+  const list = useQuoteList({ status, search });
+  const summary = useQuoteSummary();
+  const pendingDictations = usePendingDictations();
 
-  return <TabPage title={t('title')} />;
+  const openDictation = () => runEntitledAction(() => navigation.navigate('Dictation'));
+  const filterOptions = [
+    { value: undefined, label: t('filters.all'), count: summary.data?.totalCount },
+    ...FILTER_STATUSES.map((value) => ({
+      value,
+      label: t(`filters.${value}`),
+      count: summary.data?.statusCounts[value],
+    })),
+  ];
+
+  return (
+    <TabPage
+      title={t('title')}
+      scrollable={false}
+      search={{ value: searchText, onChangeText: setSearchText, placeholder: t('search') }}
+      floatingButton={{
+        icon: 'mic',
+        label: t('dictate'),
+        accessibilityLabel: t('dictateLabel'),
+        onPress: openDictation,
+      }}
+    >
+      <DocumentList
+        hasFloatingButton
+        list={list}
+        renderRow={(quote) => <QuoteListRow quote={quote} />}
+        filters={{ options: filterOptions, value: status, onChange: setStatus }}
+        search={search}
+        onRefresh={summary.refetch}
+        header={
+          <>
+            <TrialBanner />
+            <QuoteSummaryCard summary={summary} />
+            <SetupChecklist />
+            <PendingDictationList dictations={pendingDictations} />
+          </>
+        }
+        emptyState={
+          pendingDictations.length > 0 ? null : (
+            <EmptyState
+              icon="mic"
+              title={t('empty.title')}
+              message={t('empty.message')}
+              action={{ icon: 'mic', label: t('empty.action'), onPress: openDictation }}
+            />
+          )
+        }
+      />
+    </TabPage>
+  );
 }

@@ -1,0 +1,75 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { getErrorMessage } from '@/api/errorMessages';
+import type { ApiErrorCode } from '@/api/errors';
+import { Banner } from '@/components/Banner';
+import type { ButtonAction } from '@/components/Button';
+import { PendingConnectionChip } from '@/components/PendingConnectionChip';
+import { useToast } from '@/components/Toast';
+
+import { useQuoteCommands, type QuoteView } from '../queries';
+
+const CLIENT_ERROR_CODES: ApiErrorCode[] = [
+  'client_phone_required',
+  'client_email_required',
+  'client_vat_number_required',
+  'business_client_required',
+];
+
+interface DraftSyncBannerProps {
+  quote: QuoteView;
+}
+
+/** Reports a rejection with a shortcut to its fix, a queued send, or edits that wait for the network. */
+export function DraftSyncBanner({ quote }: DraftSyncBannerProps) {
+  const { t } = useTranslation(['editor', 'billing']);
+  const navigation = useNavigation();
+  const showToast = useToast();
+  const { cancelSend } = useQuoteCommands();
+  const { client, syncState, queuedSendChannel } = quote;
+
+  function getFixAction(code: ApiErrorCode, rejectedRecordId: string): ButtonAction | undefined {
+    if (code === 'subscription_required') {
+      return { label: t('billing:upgrade'), onPress: () => navigation.navigate('Paywall') };
+    }
+    if (code === 'identity_required') {
+      return { label: t('rejection.editIdentity'), onPress: () => navigation.navigate('CompanyIdentity') };
+    }
+    if (client && (rejectedRecordId === client.id || CLIENT_ERROR_CODES.includes(code))) {
+      return {
+        label: t('rejection.editClient'),
+        onPress: () => navigation.navigate('ClientForm', { clientId: client.id }),
+      };
+    }
+    return undefined;
+  }
+
+  function cancelQueuedSend() {
+    const { mayHaveBeenSent } = cancelSend(quote.id);
+    showToast({ message: t(mayHaveBeenSent ? 'queuedSend.mayHaveBeenSent' : 'queuedSend.cancelled') });
+  }
+
+  return (
+    <>
+      {syncState.status === 'waiting' && <PendingConnectionChip />}
+      {syncState.status === 'rejected' && (
+        <Banner
+          tone="danger"
+          title={t(queuedSendChannel ? 'rejection.sendTitle' : 'rejection.saveTitle')}
+          message={getErrorMessage(syncState.failure)}
+          action={getFixAction(syncState.failure.code, syncState.rejectedRecordId)}
+          onDismiss={queuedSendChannel && quote.isEditable ? cancelQueuedSend : undefined}
+        />
+      )}
+      {queuedSendChannel && !quote.isEditable && (
+        <Banner
+          icon="clock"
+          title={t(`queuedSend.${queuedSendChannel}`)}
+          message={t('queuedSend.message')}
+          action={{ icon: 'x', label: t('queuedSend.cancel'), onPress: cancelQueuedSend }}
+        />
+      )}
+    </>
+  );
+}
