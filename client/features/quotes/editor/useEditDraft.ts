@@ -1,27 +1,26 @@
 import { useCallback } from 'react';
 
-import type { Company } from '@/api/types';
 import { useToast } from '@/components/Toast';
 import { i18n } from '@/i18n';
-import { useCompany } from '@/session';
-import { computeDraftTotals, MAX_LINE_COUNT, type Draft } from '@/sync/draft';
+import { computeTotals } from '@/lib/totals';
+import { MAX_LINE_COUNT, type Draft } from '@/sync/draft';
 
 import { useQuoteCommands } from '../queries';
 
 const MAX_TOTAL_CENTS = 99_999_999_999;
 
-function computeLargestTotal(draft: Draft, company: Company): number {
-  const { totalTTC, totalHT, discountHT } = computeDraftTotals(draft, company);
-  return Math.max(totalTTC, totalHT + discountHT);
+/** The server applies the limit to the total with VAT, whatever the draft's regime. */
+function computeTotalWithVat(draft: Draft): number {
+  return computeTotals({ ...draft, vatRegime: 'standard' }).totalTTC;
 }
 
 /** A dictation can leave the total above the limit, so an edit that does not raise it is accepted. */
-function findLimitError(draft: Draft, editedDraft: Draft, company: Company): string | null {
+function findLimitError(draft: Draft, editedDraft: Draft): string | null {
   if (editedDraft.lines.length > MAX_LINE_COUNT) {
     return i18n.t('editor:errors.tooManyLines', { maximum: MAX_LINE_COUNT });
   }
-  const maxTotal = Math.max(MAX_TOTAL_CENTS, computeLargestTotal(draft, company));
-  return computeLargestTotal(editedDraft, company) > maxTotal ? i18n.t('errors:codes.total_too_large') : null;
+  const maxTotal = Math.max(MAX_TOTAL_CENTS, computeTotalWithVat(draft));
+  return computeTotalWithVat(editedDraft) > maxTotal ? i18n.t('errors:codes.total_too_large') : null;
 }
 
 /**
@@ -29,7 +28,6 @@ function findLimitError(draft: Draft, editedDraft: Draft, company: Company): str
  * edit exceeds a limit, it shows the reason in a toast and returns `false`.
  */
 export function useEditDraft(quoteId: string): (getChanges: (draft: Draft) => Partial<Draft>) => boolean {
-  const company = useCompany();
   const showToast = useToast();
   const { updateDraft, isDraftEditable } = useQuoteCommands();
 
@@ -39,7 +37,7 @@ export function useEditDraft(quoteId: string): (getChanges: (draft: Draft) => Pa
       if (isDraftEditable(quoteId)) {
         updateDraft(quoteId, (draft) => {
           const changes = getChanges(draft);
-          errorMessage = findLimitError(draft, { ...draft, ...changes }, company);
+          errorMessage = findLimitError(draft, { ...draft, ...changes });
           return errorMessage ? {} : changes;
         });
       }
@@ -48,6 +46,6 @@ export function useEditDraft(quoteId: string): (getChanges: (draft: Draft) => Pa
       }
       return !errorMessage;
     },
-    [quoteId, company, showToast, updateDraft, isDraftEditable],
+    [quoteId, showToast, updateDraft, isDraftEditable],
   );
 }
