@@ -3,11 +3,18 @@ import { useCallback } from 'react';
 import { useToast } from '@/components/Toast';
 import { i18n } from '@/i18n';
 import { computeTotals } from '@/lib/totals';
+import { useAccount } from '@/session';
+import { getCachedQuote, getLocalQuote } from '@/sync/changes';
 import { MAX_LINE_COUNT, type Draft } from '@/sync/draft';
+import type { Outbox } from '@/sync/types';
 
 import { useQuoteCommands } from '../queries';
 
 const MAX_TOTAL_CENTS = 99_999_999_999;
+
+function isDraftEditable(outbox: Outbox, quoteId: string): boolean {
+  return !getCachedQuote(outbox, quoteId)?.number && getLocalQuote(outbox, quoteId)?.isLockedBySend === false;
+}
 
 /** The server applies the limit to the total with VAT, whatever the draft's regime. */
 function computeTotalWithVat(draft: Draft): number {
@@ -29,12 +36,13 @@ function findLimitError(draft: Draft, editedDraft: Draft): string | null {
  */
 export function useEditDraft(quoteId: string): (getChanges: (draft: Draft) => Partial<Draft>) => boolean {
   const showToast = useToast();
-  const { updateDraft, isDraftEditable } = useQuoteCommands();
+  const { outbox } = useAccount();
+  const { updateDraft } = useQuoteCommands();
 
   return useCallback(
     (getChanges) => {
       let errorMessage: string | null = i18n.t('editor:errors.notEditable');
-      if (isDraftEditable(quoteId)) {
+      if (isDraftEditable(outbox, quoteId)) {
         updateDraft(quoteId, (draft) => {
           const changes = getChanges(draft);
           errorMessage = findLimitError(draft, { ...draft, ...changes });
@@ -46,6 +54,6 @@ export function useEditDraft(quoteId: string): (getChanges: (draft: Draft) => Pa
       }
       return !errorMessage;
     },
-    [quoteId, showToast, updateDraft, isDraftEditable],
+    [quoteId, showToast, updateDraft, outbox],
   );
 }
