@@ -4,7 +4,7 @@ from decimal import Decimal
 
 from aussitot.clients.models import Client
 from aussitot.companies.context import CompanyContext
-from aussitot.invoices.documents import list_invoice_lines
+from aussitot.invoices.documents import InvoiceContent, list_invoice_lines
 from aussitot.invoices.models import Invoice, InvoiceKind
 from aussitot.invoices.reminders import is_retryable, list_reminders
 from aussitot.invoices.schemas import InvoiceLineRead, InvoiceRead, ReminderRead
@@ -21,7 +21,8 @@ def build_invoice_read(context: CompanyContext, invoice: Invoice) -> InvoiceRead
     quote_invoices = deposits.list_quote_invoices(session, quote)
     is_final = invoice.kind is InvoiceKind.FINAL
     line_totals = quote.totals if is_final else invoice.totals
-    credited_id = invoice.credited_invoice_id
+    credited_invoice = context.get_record(Invoice, invoice.credited_invoice_id) if invoice.credited_invoice_id else None
+    content = InvoiceContent(invoice.kind, invoice.totals, credited_invoice=credited_invoice)
     return InvoiceRead(
         **invoice.model_dump(exclude={"total_ttc"}),
         **dict(TotalsRead.model_validate(invoice.totals)),
@@ -34,13 +35,13 @@ def build_invoice_read(context: CompanyContext, invoice: Invoice) -> InvoiceRead
         bic=invoice.issuer.bic,
         lines=[
             InvoiceLineRead(**vars(line), line_ht=compute_line_total(line))
-            for line in list_invoice_lines(session, invoice, quote)
+            for line in list_invoice_lines(session, quote, content)
         ],
         discount_percent=quote.discount_percent if is_final else Decimal(0),
         line_totals=line_totals,
         deducted_deposit_ttc=line_totals.total_ttc - invoice.total_ttc,
         deposit_invoice=deposits.find_invoice(quote_invoices, InvoiceKind.DEPOSIT) if is_final else None,
-        credited_invoice=context.get_record(Invoice, credited_id) if credited_id else None,
+        credited_invoice=credited_invoice,
         credit_notes=deposits.list_credit_notes(quote_invoices, invoice),
         deliveries=list_deliveries(session, invoice),
         reminders=[

@@ -3,15 +3,15 @@
 Each function first locks the quote, which orders all the documents that derive from it.
 """
 
-from datetime import timedelta
 from uuid import UUID
 
+from aussitot.clients.models import Client
 from aussitot.companies.context import CompanyContext
 from aussitot.companies.documents import list_current_documents
-from aussitot.companies.models import ComplianceDocumentType
+from aussitot.companies.models import Company, ComplianceDocumentType
 from aussitot.companies.service import lock_company
 from aussitot.errors import ConflictError, ErrorCode, InvalidInputError
-from aussitot.invoices.documents import build_invoice_document
+from aussitot.invoices.documents import InvoiceContent, build_invoice_document
 from aussitot.invoices.models import Invoice, InvoiceKind, InvoiceStatus
 from aussitot.invoices.reminders import cancel_reminders, schedule_reminders
 from aussitot.invoices.schemas import CreditNoteCreate, InvoiceCreate
@@ -19,14 +19,14 @@ from aussitot.invoices.service import resolve_past_date
 from aussitot.invoices.status import derive_status
 from aussitot.numbering.models import NumberSeries
 from aussitot.numbering.service import allocate_number
+from aussitot.pdf.types import InvoiceDocument
 from aussitot.pricing.adjustments import negate_totals, split_amount
-from aussitot.pricing.totals import Totals
 from aussitot.pricing.types import VatRegime
 from aussitot.quotes import deposits
 from aussitot.quotes.documents import store_pdf
 from aussitot.quotes.issuing import check_reverse_charge_client, get_quote_client
 from aussitot.quotes.models import Quote, QuoteStatus
-from aussitot.quotes.parties import build_issuer, build_recipient, check_company_identity
+from aussitot.quotes.parties import check_company_identity
 from aussitot.quotes.search import build_search_text
 from aussitot.quotes.transitions import change_status, check_transition
 from aussitot.records import insert_record
@@ -39,44 +39,44 @@ def allocate_invoice_number(context: CompanyContext, kind: InvoiceKind) -> str:
     return allocate_number(session, company.id, NumberSeries.INVOICE, year, company.first_invoice_sequence)
 
 
-def prepare_invoice(context: CompanyContext, quote: Quote, kind: InvoiceKind, totals: Totals) -> Invoice:
-    """Return a numbered invoice between the current company and client, for `store_invoice` to complete."""
-    company = context.company
-    lock_company(context.session, company)
+def check_parties(company: Company, client: Client, quote: Quote, kind: InvoiceKind) -> None:
     check_company_identity(company)
-    is_payable = kind is not InvoiceKind.CREDIT_NOTE
-    if is_payable and company.iban is None:
+    if kind is not InvoiceKind.CREDIT_NOTE and company.iban is None:
         raise InvalidInputError(ErrorCode.IBAN_REQUIRED, f"company_id={company.id} has no iban")
-    client = get_quote_client(context, quote)
     if quote.vat_regime is VatRegime.REVERSE_CHARGE:
         check_reverse_charge_client(client)
 
-    documents = list_current_documents(context.session, company.id)
-    number = allocate_invoice_number(context, kind)
-    return Invoice(
-        company_id=company.id,
+
+def issue_invoice(context: CompanyContext, quote: Quote, content: InvoiceContent) -> Invoice:
+    lock_company(context.session, context.company)
+    client = get_quote_client(context, quote)
+    check_parties(context.company, client, quote, content.kind)
+
+    document = build_invoice_document(context, quote, client, content, allocate_invoice_number(context, content.kind))
+    stored_pdf = store_pdf(context, document)
+    certificates = list_current_documents(context.session, context.company.id)
+    invoice = Invoice(
+        company_id=context.company.id,
         created_at=context.now,
-        kind=kind,
+        kind=content.kind,
         quote_id=quote.id,
         client_id=client.id,
-        number=number,
-        issue_date=context.today,
-        due_date=context.today + timedelta(days=company.payment_terms_days) if is_payable else None,
-        completed_on=None,
-        vat_regime=quote.get_vat_regime(company),
-        totals=totals,
-        total_ttc=totals.total_ttc,
-        search_text=build_search_text(number, quote.search_text),
-        issuer=build_issuer(company, documents),
-        recipient=build_recipient(client),
-        attachment_ids=[document.id for document in documents if document.type is ComplianceDocumentType.DECENNALE],
+        credited_invoice_id=content.credited_invoice.id if content.credited_invoice else None,
+        credit_reason=content.credit_reason,
+        number=document.number,
+        issue_date=document.issue_date,
+        due_date=document.due_date if isinstance(document, InvoiceDocument) else None,
+        completed_on=content.completed_on,
+        vat_regime=document.vat_regime,
+        totals=content.totals,
+        total_ttc=content.totals.total_ttc,
+        search_text=build_search_text(document.number, quote.search_text),
+        issuer=document.issuer,
+        recipient=document.recipient,
+        attachment_ids=[item.id for item in certificates if item.type is ComplianceDocumentType.DECENNALE],
+        pdf_file_id=stored_pdf.file_id,
+        page_count=stored_pdf.page_count,
     )
-
-
-def store_invoice(context: CompanyContext, invoice: Invoice, quote: Quote) -> Invoice:
-    stored_pdf = store_pdf(context, build_invoice_document(context, invoice, quote))
-    invoice.pdf_file_id = stored_pdf.file_id
-    invoice.page_count = stored_pdf.page_count
     # A deposit of 100 % leaves a final invoice with nothing to collect.
     if invoice.total_ttc == 0:
         invoice.paid_at = context.today
@@ -91,9 +91,8 @@ def create_final_invoice(context: CompanyContext, quote_id: UUID, body: InvoiceC
     quote = context.get_record(Quote, quote_id, lock=True)
     change_status(quote, QuoteStatus.INVOICED)
     balance = deposits.compute_balance(deposits.list_quote_invoices(context.session, quote), quote.totals)
-    invoice = prepare_invoice(context, quote, InvoiceKind.FINAL, balance)
-    invoice.completed_on = resolve_past_date(body.completed_on, context.today)
-    return store_invoice(context, invoice, quote)
+    completed_on = resolve_past_date(body.completed_on, context.today)
+    return issue_invoice(context, quote, InvoiceContent(InvoiceKind.FINAL, balance, completed_on))
 
 
 def create_deposit_invoice(context: CompanyContext, quote_id: UUID) -> Invoice:
@@ -108,7 +107,7 @@ def create_deposit_invoice(context: CompanyContext, quote_id: UUID) -> Invoice:
     first_date = deposits.get_first_deposit_date(quote)
     if context.today < first_date:
         raise ConflictError(ErrorCode.DEPOSIT_TOO_EARLY, f"deposit cannot be invoiced before first_date={first_date}")
-    return store_invoice(context, prepare_invoice(context, quote, InvoiceKind.DEPOSIT, deposit), quote)
+    return issue_invoice(context, quote, InvoiceContent(InvoiceKind.DEPOSIT, deposit))
 
 
 def create_credit_note(context: CompanyContext, invoice_id: UUID, body: CreditNoteCreate) -> Invoice:
@@ -122,12 +121,10 @@ def create_credit_note(context: CompanyContext, invoice_id: UUID, body: CreditNo
         detail = f"amount_ttc={amount_ttc} exceeds the uncredited total_ttc={net_totals.total_ttc}"
         raise InvalidInputError(ErrorCode.CREDIT_EXCEEDS_INVOICE, detail)
 
-    credit_totals = negate_totals(split_amount(net_totals, amount_ttc))
-    credit_note = prepare_invoice(context, quote, InvoiceKind.CREDIT_NOTE, credit_totals)
-    credit_note.credited_invoice_id = invoice.id
-    credit_note.credit_reason = body.reason
     invoice.credited_ttc += amount_ttc
     invoice.status = derive_status(invoice, context.today)
     if invoice.status is InvoiceStatus.CANCELLED:
         cancel_reminders(context.session, invoice)
-    return store_invoice(context, credit_note, quote)
+    totals = negate_totals(split_amount(net_totals, amount_ttc))
+    content = InvoiceContent(InvoiceKind.CREDIT_NOTE, totals, credited_invoice=invoice, credit_reason=body.reason)
+    return issue_invoice(context, quote, content)

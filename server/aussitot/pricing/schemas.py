@@ -13,7 +13,12 @@ from aussitot.pricing.types import MAX_LABEL_LENGTH, MAX_QUANTITY, MAX_UNIT_PRIC
 def validate_vat_rate(rate: Decimal) -> Decimal:
     if rate not in VAT_RATES:
         raise PydanticCustomError("invalid_vat_rate", "VAT rate must be 5.5, 10 or 20")
-    return rate
+    return VAT_RATES[VAT_RATES.index(rate)]
+
+
+def fix_decimal_scale(decimal_place_count: int) -> AfterValidator:
+    """`decimal_places` ignores trailing zeros, of which PostgreSQL accepts a limited number."""
+    return AfterValidator(lambda value: round(value, decimal_place_count))
 
 
 def format_decimal(value: Decimal) -> str:
@@ -28,12 +33,14 @@ UnitPrice = Annotated[int, Field(ge=0, le=MAX_UNIT_PRICE_CENTS, strict=True)]
 Quantity = Annotated[
     Decimal,
     Field(gt=0, le=MAX_QUANTITY, decimal_places=3),
+    fix_decimal_scale(3),
     DECIMAL_STRING_SERIALIZER,
     WithJsonSchema({"type": "string", "pattern": r"^[0-9]{1,5}(\.[0-9]{1,3})?$"}),
 ]
 Percent = Annotated[
     Decimal,
     Field(ge=0, le=100, decimal_places=2),
+    fix_decimal_scale(2),
     DECIMAL_STRING_SERIALIZER,
     WithJsonSchema({"type": "string", "pattern": r"^[0-9]{1,3}(\.[0-9]{1,2})?$"}),
 ]

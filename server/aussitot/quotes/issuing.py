@@ -8,7 +8,7 @@ from aussitot.clients.models import Client, ClientKind
 from aussitot.companies.context import CompanyContext
 from aussitot.companies.documents import list_current_documents
 from aussitot.companies.service import lock_company
-from aussitot.errors import ConflictError, ErrorCode, InvalidInputError
+from aussitot.errors import ErrorCode, InvalidInputError
 from aussitot.library.service import increment_usage_counts
 from aussitot.numbering.models import NumberSeries
 from aussitot.numbering.service import allocate_number
@@ -20,7 +20,13 @@ from aussitot.quotes.models import Quote, QuoteStatus
 from aussitot.quotes.parties import check_company_identity
 from aussitot.quotes.schemas import QuoteSend
 from aussitot.quotes.search import build_search_text
-from aussitot.quotes.transitions import AWAITING_STATUSES, change_status, check_active, create_status_error, is_expired
+from aussitot.quotes.transitions import (
+    AWAITING_STATUSES,
+    change_status,
+    check_active,
+    check_not_expired,
+    create_status_error,
+)
 
 SIGN_LINK_TOKEN_BYTES = 32
 
@@ -88,8 +94,7 @@ def send_quote(context: CompanyContext, quote_id: UUID, body: QuoteSend) -> Quot
     check_active(quote)
     if quote.status not in AWAITING_STATUSES:
         raise create_status_error(quote)
-    if is_expired(quote, context.today):
-        raise ConflictError(ErrorCode.QUOTE_EXPIRED, f"quote_id={quote.id} has valid_until={quote.valid_until}")
+    check_not_expired(quote, context.today)
     create_delivery(context, quote, get_quote_client(context, quote), body.channel)
     quote.sent_at = quote.sent_at or context.now
     return quote

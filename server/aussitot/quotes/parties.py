@@ -19,7 +19,7 @@ def check_company_identity(company: Company) -> None:
 
 def find_insurance(documents: Iterable[ComplianceDocument]) -> Insurance | None:
     for document in documents:
-        if document.type is ComplianceDocumentType.DECENNALE and document.insurer_name:
+        if document.type is ComplianceDocumentType.DECENNALE:
             return Insurance(
                 insurer_name=document.insurer_name,
                 policy_number=document.policy_number,

@@ -62,6 +62,11 @@ def is_expired(quote: Quote, today: date) -> bool:
     return quote.status is QuoteStatus.EXPIRED
 
 
+def check_not_expired(quote: Quote, today: date) -> None:
+    if is_expired(quote, today):
+        raise ConflictError(ErrorCode.QUOTE_EXPIRED, f"quote_id={quote.id} has valid_until={quote.valid_until}")
+
+
 def revoke_quote(quote: Quote, revoked_at: datetime) -> None:
     """Revoke an issued, unsigned quote. One whose replacement draft was deleted can be replaced again."""
     if quote.status is QuoteStatus.DRAFT or quote.status in SIGNED_STATUSES:

@@ -10,11 +10,18 @@ from aussitot.api.dependencies import RequestContext
 from aussitot.errors import ConflictError, ErrorCode, NotFoundError
 from aussitot.jobs.queue import enqueue_job
 from aussitot.quotes.models import Quote, QuoteStatus, SignatureMode
-from aussitot.quotes.transitions import SIGNED_STATUSES, change_status, is_expired, record_refusal, record_withdrawal
+from aussitot.quotes.transitions import (
+    SIGNED_STATUSES,
+    change_status,
+    check_not_expired,
+    is_expired,
+    record_refusal,
+    record_withdrawal,
+)
 from aussitot.signing.jobs import EMAIL_WITHDRAWAL_RECEIPT_JOB, NOTIFY_OWNER_JOBS
 from aussitot.signing.messages import OwnerEvent
 from aussitot.signing.schemas import RemoteSignatureCreate
-from aussitot.signing.service import check_not_expired, record_drawn_signature
+from aussitot.signing.service import record_drawn_signature
 from aussitot.signing.withdrawal import find_withdrawal_deadline
 
 TOKEN_PATTERN = re.compile(r"[A-Za-z0-9_-]+")
@@ -77,7 +84,7 @@ def sign_remotely(context: RequestContext, token: str, body: RemoteSignatureCrea
 
 def refuse_remotely(context: RequestContext, token: str, reason: str) -> None:
     quote = get_linked_quote(context.session, token, lock=True)
-    check_not_expired(context, quote)
+    check_not_expired(quote, context.today)
     record_refusal(quote, context.now, reason)
     notify_owner(context.session, quote, OwnerEvent.REFUSED)
 

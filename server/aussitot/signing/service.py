@@ -9,7 +9,7 @@ from aussitot.clock import get_day_start
 from aussitot.companies.context import CompanyContext
 from aussitot.companies.documents import MAX_DOCUMENT_BYTES, MAX_DOCUMENT_SIDE_PIXELS
 from aussitot.companies.images import JPEG_MEDIA_TYPE, convert_to_jpeg
-from aussitot.errors import ConflictError, ErrorCode, InvalidInputError
+from aussitot.errors import ErrorCode, InvalidInputError
 from aussitot.files.models import StoredFile
 from aussitot.files.service import store_file
 from aussitot.files.uploads import read_upload
@@ -21,7 +21,7 @@ from aussitot.pdf.types import PDF_MEDIA_TYPE
 from aussitot.quotes.documents import build_draft_document, build_quote_document
 from aussitot.quotes.issuing import issue_quote
 from aussitot.quotes.models import Quote, QuoteStatus, SignatureMode
-from aussitot.quotes.transitions import change_status, create_status_error, is_expired
+from aussitot.quotes.transitions import change_status, check_not_expired, create_status_error
 from aussitot.signing.drawing import DRAWING_MEDIA_TYPE, normalize_drawing
 from aussitot.signing.evidence import build_evidence
 from aussitot.signing.jobs import EMAIL_SIGNED_COPY_JOB
@@ -66,15 +66,10 @@ def record_signature(context: RequestContext, quote: Quote, signature_input: Sig
     quote.signature_mode = signature.mode
 
 
-def check_not_expired(context: RequestContext, quote: Quote) -> None:
-    if is_expired(quote, context.today):
-        raise ConflictError(ErrorCode.QUOTE_EXPIRED, f"quote_id={quote.id} has valid_until={quote.valid_until}")
-
-
 def record_drawn_signature(
     context: RequestContext, quote: Quote, body: RemoteSignatureCreate, mode: SignatureMode, ip_address: str | None
 ) -> None:
-    check_not_expired(context, quote)
+    check_not_expired(quote, context.today)
     drawing = store_file(context.session, quote.company_id, normalize_drawing(body.image_base64), DRAWING_MEDIA_TYPE)
     signer_name = " ".join(body.signer_name.split())
     record_signature(context, quote, SignatureInput(mode, signer_name, drawing, context.now, ip_address))

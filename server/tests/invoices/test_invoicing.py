@@ -95,6 +95,15 @@ def test_invoice_keeps_the_vat_regime_of_its_quote(api_client, is_vat_exempt, ex
     assert (invoice["vatRegime"], invoice["totalTTC"]) == expected
 
 
+def test_invoice_with_vat_keeps_the_vat_number_of_a_company_that_became_exempt(api_client):
+    quote = create_signed_quote(api_client)
+    complete_company_identity(api_client, vatExempt=True, vatNumber=None)
+
+    invoice = post_json(api_client, f"/quotes/{quote['id']}/invoice")
+
+    assert "FR11123456782" in read_text(api_client.get(f"/invoices/{invoice['id']}/pdf").content)
+
+
 def test_reverse_charge_is_carried_to_the_invoice(api_client):
     invoice = create_invoice(api_client, clientId=create_business_client(api_client)["id"], reverseCharge=True)
 

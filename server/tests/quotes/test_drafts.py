@@ -173,6 +173,15 @@ def test_invalid_lines_are_named(api_client, lines, expected_field):
     assert [error["field"] for error in response.json()["fieldErrors"]] == [expected_field]
 
 
+def test_trailing_zeros_do_not_change_a_number(api_client):
+    zeros = "0" * 20_000
+    line = build_line(qty=f"12.{zeros}", vatRate=f"10.{zeros}")
+
+    draft = create_draft(api_client, lines=[line], discountPercent=f"0.{zeros}")
+
+    assert draft["totalTTC"] == 59_400
+
+
 def test_total_over_the_limit_returns_422_and_keeps_the_draft(api_client):
     draft = create_draft(api_client)
 
