@@ -4,11 +4,14 @@ import {
   type NavigationContainerRef,
   type ParamListBase,
 } from '@react-navigation/native';
-import { act, render, waitFor } from '@testing-library/react-native';
+import { useQuery } from '@tanstack/react-query';
+import { act, render, renderHook, waitFor } from '@testing-library/react-native';
 import { createRef, use, useImperativeHandle, type PropsWithChildren, type ReactElement, type Ref } from 'react';
 
+import { getCompanyQuery } from '@/api/queries';
 import { AppContent, AppProviders } from '@/App';
 import type { RootStackParamList } from '@/navigation/routes';
+import { useApi, useSession } from '@/session';
 
 import { createTestServices, type TestServices } from './services';
 
@@ -40,4 +43,27 @@ export async function renderScreen<Name extends keyof RootStackParamList>(
   await waitFor(() => expect(navigationRef.current?.isReady()).toBe(true));
   await act(() => navigationRef.current?.dispatch(CommonActions.navigate(name, params)));
   return { getCurrentRoute: () => navigationRef.current?.getCurrentRoute() };
+}
+
+function CompanyGuard({ children }: PropsWithChildren) {
+  return useQuery(getCompanyQuery(useApi())).data ? children : null;
+}
+
+function AccountGuard({ children }: PropsWithChildren) {
+  return useSession().account ? <CompanyGuard>{children}</CompanyGuard> : null;
+}
+
+/** Renders a hook that needs a signed-in account, without any screen. */
+export async function renderAccountHook<Result>(services: TestServices, useResult: () => Result) {
+  function Providers({ children }: PropsWithChildren) {
+    return (
+      <AppProviders services={services}>
+        <AccountGuard>{children}</AccountGuard>
+      </AppProviders>
+    );
+  }
+
+  const view = await renderHook(useResult, { wrapper: Providers });
+  await waitFor(() => expect(view.result.current).not.toBeNull());
+  return view;
 }

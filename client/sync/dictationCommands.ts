@@ -85,7 +85,8 @@ export function createDictationCommands(outbox: Outbox) {
 
   /** Analyses a corrected transcript of `result`, and replaces only its lines in the quote. The id is `result.id`. */
   function reanalyzeDictation(result: Dictation, quoteId: string, transcript: string): void {
-    addDictation(result.id, { quoteId }, { transcript, isCorrection: true, previousResult: result });
+    const previousResult = findDictation(outbox, result.id)?.previousResult ?? result;
+    addDictation(result.id, { quoteId }, { transcript, isCorrection: true, previousResult });
     outbox.resetBackoff();
   }
 

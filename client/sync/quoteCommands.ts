@@ -46,7 +46,7 @@ export function createQuoteCommands(outbox: Outbox) {
     }
   }
 
-  /** Resolves with the server's quote once it has every edit. Rejects with an `ApiError`, at once when offline. */
+  /** Resolves with the server's quote once it has every edit. Rejects with an `ApiError` when one cannot be sent. */
   async function syncQuote(quoteId: string): Promise<Quote> {
     // A refused SMS or e-mail must not prevent the user from sharing or signing the quote instead.
     const send = findLastOperation(store.getState().operations, quoteId, 'sendQuote');

@@ -22,7 +22,7 @@ interface TaskRunnerOptions<RunnableTask> {
 /** Runs tasks in order. Each has its own backoff, so one that keeps failing does not hold back the others. */
 export function createTaskRunner<RunnableTask extends Task>(options: TaskRunnerOptions<RunnableTask>) {
   const runningIds = new Set<string>();
-  const retries = new Map<string, { count: number; startTime: number }>();
+  const retries = new Map<string, { outcome: TaskOutcome; count: number; startTime: number }>();
   let timer: ReturnType<typeof setTimeout> | undefined;
 
   function getStartTime(task: Task): number {
@@ -34,9 +34,11 @@ export function createTaskRunner<RunnableTask extends Task>(options: TaskRunnerO
       retries.delete(taskId);
       return;
     }
-    const count = retries.get(taskId)?.count ?? 0;
+    const lastRetry = retries.get(taskId);
+    const count = lastRetry?.outcome === outcome ? lastRetry.count : 0;
     const { initialMs, factor, maxMs } = RETRY_DELAYS[outcome];
-    retries.set(taskId, { count: count + 1, startTime: Date.now() + Math.min(initialMs * factor ** count, maxMs) });
+    const startTime = Date.now() + Math.min(initialMs * factor ** count, maxMs);
+    retries.set(taskId, { outcome, count: count + 1, startTime });
   }
 
   async function startTask(task: RunnableTask) {

@@ -36,3 +36,9 @@ export function createRequestInterceptor(sendRequest: Services['fetch']) {
     },
   };
 }
+
+/** A stub for a request that the server applies, but whose response never arrives. */
+export async function loseResponse(forwardRequest: () => Promise<Response>): Promise<never> {
+  await (await forwardRequest()).arrayBuffer();
+  throw new Error('fetch failed: the response was lost');
+}
