@@ -4,7 +4,11 @@ import { getErrorMessage, setServerErrors } from './errorMessages';
 import { createResponseError } from './errors';
 
 function createFieldError(field: string, code: string) {
-  return createResponseError(422, { code: 'validation_failed', detail: '', fieldErrors: [{ field, code, detail: '' }] });
+  return createResponseError(422, {
+    code: 'validation_failed',
+    detail: '',
+    fieldErrors: [{ field, code, detail: '' }],
+  });
 }
 
 function createForm() {
@@ -43,5 +47,7 @@ test('an error on a field that the form lacks becomes the root error', () => {
 
   setServerErrors(form, createFieldError('email', 'invalid_email'));
 
-  expect(form.setError.mock.calls).toEqual([['root', { type: 'server', message: 'Cette adresse e-mail n’est pas valide.' }]]);
+  expect(form.setError.mock.calls).toEqual([
+    ['root', { type: 'server', message: 'Cette adresse e-mail n’est pas valide.' }],
+  ]);
 });

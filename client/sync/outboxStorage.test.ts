@@ -26,7 +26,8 @@ test('a write interrupted before its manifest leaves the previous state', async 
   const previousOutbox = buildOutbox(2);
   await writeOutbox(previousOutbox);
   const { setItem } = storage;
-  storage.setItem = (key, value) => (key.endsWith('manifest') ? Promise.reject(new Error('killed')) : setItem(key, value));
+  storage.setItem = (key, value) =>
+    key.endsWith('manifest') ? Promise.reject(new Error('killed')) : setItem(key, value);
 
   await expect(writeOutbox(buildOutbox(3))).rejects.toThrow('killed');
 
@@ -38,7 +39,12 @@ test('a large outbox is stored in small values', async () => {
   const { storage, writeOutbox } = setUpStorage();
   const setItem = jest.spyOn(storage, 'setItem');
 
-  await writeOutbox(buildOutbox(100, Array.from({ length: 200 }, () => buildLine())));
+  await writeOutbox(
+    buildOutbox(
+      100,
+      Array.from({ length: 200 }, () => buildLine()),
+    ),
+  );
 
   expect(Math.max(...setItem.mock.calls.map(([, value]) => value.length))).toBeLessThan(100_000);
 });

@@ -5,7 +5,8 @@ async function runTasks(outcomesById: Record<string, TaskOutcome[]>, notBefore?:
   const startTimesById: Record<string, number[]> = {};
   const runner = createTaskRunner({
     concurrency: 1,
-    listTasks: () => Object.entries(outcomesById).flatMap(([id, outcomes]) => (outcomes.length ? [{ id, notBefore }] : [])),
+    listTasks: () =>
+      Object.entries(outcomesById).flatMap(([id, outcomes]) => (outcomes.length ? [{ id, notBefore }] : [])),
     async runTask({ id }) {
       (startTimesById[id] ??= []).push(Date.now());
       return outcomesById[id]?.shift() ?? 'finished';

@@ -30,7 +30,8 @@ test('work done offline survives a restart and arrives once', async () => {
   const quoteId = phone.addDraft({ clientId: client.id, title: 'Salon', lines: [buildLine({ libraryItemId })] });
   phone.submitRecording(await phone.recordAudio(readSpeechSamples()));
   await phone.sendQuote(quoteId, 'sms');
-  const listMessages = async () => (await server.listMessages()).filter(({ recipient }) => recipient === '+33639980042');
+  const listMessages = async () =>
+    (await server.listMessages()).filter(({ recipient }) => recipient === '+33639980042');
 
   const restartedPhone = await restartPhone(phone);
   restartedPhone.setOnline(true);

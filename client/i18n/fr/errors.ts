@@ -47,6 +47,9 @@ const codes = {
   quote_expired: 'Ce devis a expiré. Modifiez-le pour en envoyer une nouvelle version.',
   quote_superseded: 'Ce devis a été remplacé par une nouvelle version.',
   quote_withdrawn: 'Le client s’est rétracté.',
+  empty_signature: 'La signature est vide. Signez dans le cadre.',
+  date_before_issue: 'Cette date ne peut pas précéder celle du devis.',
+  withdrawal_not_allowed: 'La rétractation n’est pas possible pour ce devis.',
   iban_required: 'Ajoutez votre IBAN : il doit figurer sur la facture.',
   date_in_future: 'Cette date ne peut pas être dans le futur.',
   deposit_not_requested: 'Ce devis ne prévoit pas d’acompte.',
@@ -56,7 +59,7 @@ const codes = {
   invoice_not_creditable: 'Ce document ne peut pas faire l’objet d’un avoir.',
   invoice_not_payable: 'Ce document n’attend aucun paiement.',
   reminder_not_retryable: 'Cette relance ne peut plus être renvoyée.',
-} as const satisfies Partial<Record<ApiErrorCode, string>>;
+} as const satisfies Record<ApiErrorCode, string>;
 
 /** Keyed by Pydantic's error types and the server's own. */
 const fields = {
