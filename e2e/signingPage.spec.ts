@@ -2,7 +2,13 @@ import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
 import { expect, test } from './support/fixtures';
-import { fillSignatureForm, sendSampleQuote, submitSignature } from './support/signingPage';
+import {
+  drawWithFinger,
+  fillApprovalFields,
+  fillSignatureForm,
+  sendSampleQuote,
+  submitSignature,
+} from './support/signingPage';
 
 async function expectAccessiblePage(page: Page, heading: string | RegExp): Promise<void> {
   await expect(page.getByRole('heading', { name: heading })).toBeVisible();
@@ -74,6 +80,16 @@ test('"Effacer" empties the pad', async ({ page, server }) => {
   await submitSignature(page);
 
   await expect(page.getByText('Dessinez votre signature')).toBeVisible();
+});
+
+test('the first tap after a fast finger stroke signs the quote', async ({ page, server }) => {
+  await page.goto((await sendSampleQuote(server)).signUrl);
+  await fillApprovalFields(page);
+  await drawWithFinger(page);
+
+  await page.getByRole('button', { name: /^Signer/ }).tap();
+
+  await expect(page.getByRole('heading', { name: 'Devis signé' })).toBeVisible();
 });
 
 test('a drawn signature survives a failed request', async ({ page, context, server }) => {

@@ -57,12 +57,31 @@ export async function sendSampleQuote(server: TestServer) {
   };
 }
 
-export async function fillSignatureForm(page: Page): Promise<void> {
+export async function fillApprovalFields(page: Page): Promise<void> {
   await page.getByRole('checkbox', { name: 'Bon pour accord' }).check();
   await page.getByRole('textbox', { name: 'Prénom et nom' }).fill('Claire Lefèvre');
+}
+
+async function hoverPad(page: Page): Promise<{ x: number; y: number }> {
   const pad = page.getByRole('img', { name: 'Zone de signature' });
   await pad.hover({ position: { x: 70, y: 90 } });
-  const { x, y } = await pad.evaluate((canvas) => canvas.getBoundingClientRect());
+  return pad.evaluate((canvas) => canvas.getBoundingClientRect());
+}
+
+/** Playwright's touchscreen only taps, so the stroke goes through the DevTools protocol. */
+export async function drawWithFinger(page: Page): Promise<void> {
+  const { x, y } = await hoverPad(page);
+  const session = await page.context().newCDPSession(page);
+  for (let step = 0; step < 10; step += 1) {
+    const touchPoints = [{ x: x + 30 + step * 28, y: y + 80 + 40 * Math.sin(step) }];
+    await session.send('Input.dispatchTouchEvent', { type: step === 0 ? 'touchStart' : 'touchMove', touchPoints });
+  }
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+}
+
+export async function fillSignatureForm(page: Page): Promise<void> {
+  await fillApprovalFields(page);
+  const { x, y } = await hoverPad(page);
   await page.mouse.down();
   for (let angle = 0.5; angle < 20; angle += 0.5) {
     await page.mouse.move(x + 45 + angle * 10 + 25 * Math.cos(angle), y + 90 - (50 - 2 * angle) * Math.sin(angle));

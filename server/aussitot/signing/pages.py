@@ -33,7 +33,7 @@ PAGE_HEADERS = PRIVACY_HEADERS | {
 }
 ATTACHMENT_LABELS = {
     ComplianceDocumentType.DECENNALE: "Assurance décennale",
-    ComplianceDocumentType.RCPRO: "Responsabilité civile professionnelle",
+    ComplianceDocumentType.RCPRO: "Responsabilité civile",
     ComplianceDocumentType.RGE: "Certificat RGE",
     ComplianceDocumentType.KBIS: "Kbis ou extrait RNE",
 }

@@ -38,6 +38,8 @@ export function createSignaturePad(canvas, onDraw) {
 
   canvas.addEventListener('pointerdown', startStroke);
   canvas.addEventListener('pointermove', extendStroke);
+  // Chrome treats a fast stroke as a fling despite `touch-action: none`, and then ignores the next tap.
+  canvas.addEventListener('touchmove', (event) => event.preventDefault(), { passive: false });
 
   return {
     hasInk: () => hasInk,
