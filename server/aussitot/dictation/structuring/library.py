@@ -38,6 +38,7 @@ MAX_QUERY_STEM_COUNT = 8
 MAX_LONGER_ITEM_COUNT = 30
 # An item named with one of these is still that item; "dépose de X" is other work than "X".
 SUPPLY_ACTIONS = frozenset({"pos", "remplacement", "location", "passag", "application", "creation", "realisation"})
+DEFAULT_LABOUR_LABEL = "Main d’œuvre"
 LABOUR_STEM = "oeuvr"
 NEUTRAL_STEMS = PLACE_STEMS | PACKAGE_STEMS
 
@@ -127,7 +128,8 @@ class LibraryIndex:
         is_vague = len(differing_stems) > 2 or (len(ranked) > 1 and bool(entry_stems - query_stems))
         has_other_subject = next(stem for stem in query.stems if stem in required_stems) not in entry_stems
         is_certain = not (has_other_unit or is_tied or is_vague or has_other_subject)
-        return LibraryMatch(entry, is_exact=not differing_stems and not has_other_unit, is_certain=is_certain)
+        has_other_number = not query.numbers <= extract_search_terms(entry.label).numbers
+        return LibraryMatch(entry, not (differing_stems or has_other_unit or has_other_number), is_certain)
 
 
 @lru_cache(maxsize=5_000)

@@ -2,17 +2,18 @@
 
 from weakref import WeakKeyDictionary
 
-from aussitot.dictation.structuring.client import extract_client_name
-from aussitot.dictation.structuring.corrections import apply_corrections
-from aussitot.dictation.structuring.disambiguation import disambiguate_chunks
-from aussitot.dictation.structuring.edits import build_segments
+from aussitot.dictation.structuring.lexing.disambiguation import disambiguate_chunks
+from aussitot.dictation.structuring.lexing.normalization import normalize_transcript
+from aussitot.dictation.structuring.lexing.tagger import tag_tokens
 from aussitot.dictation.structuring.library import LibraryIndex
-from aussitot.dictation.structuring.lines import build_lines
-from aussitot.dictation.structuring.measures import merge_measures
-from aussitot.dictation.structuring.normalization import normalize_transcript
-from aussitot.dictation.structuring.prices import merge_prices
-from aussitot.dictation.structuring.quote_fields import extract_quote_fields
-from aussitot.dictation.structuring.tagger import tag_tokens
+from aussitot.dictation.structuring.output.lines import build_lines
+from aussitot.dictation.structuring.parsing.client import extract_client_name
+from aussitot.dictation.structuring.parsing.corrections import apply_corrections
+from aussitot.dictation.structuring.parsing.measures import merge_measures
+from aussitot.dictation.structuring.parsing.prices import merge_prices
+from aussitot.dictation.structuring.parsing.quote_fields import extract_quote_fields
+from aussitot.dictation.structuring.segmentation.amendments import apply_amendments
+from aussitot.dictation.structuring.segmentation.removals import build_segments
 from aussitot.dictation.structuring.tokenizer import tokenize_text
 from aussitot.dictation.structuring.types import StructuredQuote, StructuringContext
 from aussitot.dictation.transcript import Transcript
@@ -30,7 +31,7 @@ class RuleBasedStructurer:
         chunks = merge_prices(merge_measures(chunks))
         chunks = apply_corrections(chunks)
         chunks, fields = extract_quote_fields(chunks)
-        segments = build_segments(chunks, self._get_library_index(context))
+        segments = apply_amendments(build_segments(chunks, self._get_library_index(context)))
         return StructuredQuote(
             lines=build_lines(segments, fields, context, display_text.text),
             display_text=display_text.text,

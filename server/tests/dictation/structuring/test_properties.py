@@ -4,7 +4,7 @@ from hypothesis import given, settings
 from hypothesis import strategies as st
 
 from aussitot.dictation.schemas import DictationResult
-from aussitot.dictation.structuring.number_words import NUMBER_WORDS
+from aussitot.dictation.structuring.lexing.number_words import NUMBER_WORDS
 from aussitot.dictation.structuring.vocabulary.tables import PHRASE_TAGS
 from tests.dictation.structuring.helpers import build_library_entry, list_amounts, structure_text
 

@@ -146,6 +146,16 @@ def _read_approximation(cursor: Cursor) -> Chunk | None:
     return cursor.merge_as(Tag.FILLER) if is_match and cursor.peek(1).tag is not Tag.WORD else None
 
 
+def _read_crew_size(cursor: Cursor) -> Chunk | None:
+    """Match the "à 2" of "la pose, à 2, on en a pour 3 jours"."""
+    number = cursor.accept_tag(Tag.NUMBER) if cursor.first.key == "a" else None
+    if number is None or number.value not in range(2, MAX_CREW_SIZE + 1):
+        return None
+    follows_quantity = any(cursor.peek_behind(distance).tag is Tag.NUMBER for distance in range(1, 6))
+    is_crew = cursor.find_next({Tag.COMMA}).key in ("on", "nous") and not follows_quantity
+    return cursor.merge_as(Tag.FILLER) if is_crew else None
+
+
 def _read_abbreviated_title(cursor: Cursor) -> Chunk | None:
     """Tell "M. Thibault" from the unit."""
     if (
@@ -198,7 +208,7 @@ RULES: RuleTable = {
     Tag.WORD: (_read_ordinal_heading, _read_numbered_heading, _read_spoken_period),
     Tag.NUMBER: (_read_list_marker, _read_spoken_list_marker, _read_spoken_colon, _read_approximate_number),
     Tag.ARTICLE: (_read_collective_number, _read_approximate_number),
-    Tag.PREPOSITION: (_read_approximation, _read_participle),
+    Tag.PREPOSITION: (_read_approximation, _read_crew_size, _read_participle),
     Tag.STOPWORD: (_read_predicate, _read_participle),
     Tag.WHOLE_QUOTE: (_read_participle,),
     Tag.REMOVAL: (_read_removal_homonym,),

@@ -5,18 +5,18 @@ from dataclasses import replace
 from math import inf
 from typing import NamedTuple
 
-from aussitot.dictation.structuring.boundaries import TextStyle, score_boundaries
 from aussitot.dictation.structuring.chunks import AMOUNT_TAGS, Tag
-from aussitot.dictation.structuring.elements import Element
-from aussitot.dictation.structuring.interpretation import (
+from aussitot.dictation.structuring.library import (
     DEFAULT_LABOUR_LABEL,
-    EXACT_MATCH_COST,
-    MIN_DECISIVE_MARGIN,
-    Segment,
-    interpret_elements,
+    LibraryIndex,
+    LibraryMatch,
+    extract_search_terms,
 )
-from aussitot.dictation.structuring.library import LibraryIndex, LibraryMatch, extract_search_terms
-from aussitot.dictation.structuring.roles import LIKELY_SPECIFICATION_COST, TIME_UNITS, Amount, build_amount
+from aussitot.dictation.structuring.segmentation import costs
+from aussitot.dictation.structuring.segmentation.boundaries import TextStyle, score_boundaries
+from aussitot.dictation.structuring.segmentation.elements import Element
+from aussitot.dictation.structuring.segmentation.interpretation import Segment, interpret_elements
+from aussitot.dictation.structuring.segmentation.roles import TIME_UNITS, Amount, build_amount
 from aussitot.dictation.structuring.vocabulary.tables import ACTION_NOUNS_BY_VERB
 from aussitot.dictation.structuring.vocabulary.words import is_action
 
@@ -48,7 +48,7 @@ def segment_elements(elements: Sequence[Element], library: LibraryIndex, style: 
     rivals = [
         segment
         for start_index, end_index, segment, cost in candidates
-        if prefix_costs[start_index] + cost + suffix_costs[end_index] < suffix_costs[0] + MIN_DECISIVE_MARGIN
+        if prefix_costs[start_index] + cost + suffix_costs[end_index] < suffix_costs[0] + costs.DECISIVE_MARGIN
     ]
     return _mark_ambiguous_segments(segments, rivals)
 
@@ -81,8 +81,8 @@ def _search_forward(
             members = elements[start_index:end_index]
             boundary_cost = sum(boundary_costs[start_index : end_index - 1])
             has_price = any(element.head.tag is Tag.PRICE for element in members)
-            lower_bound = prefix_costs[start_index] + boundary_cost + (0 if has_price else EXACT_MATCH_COST)
-            if lower_bound >= prefix_costs[end_index] + MIN_DECISIVE_MARGIN:
+            lower_bound = prefix_costs[start_index] + boundary_cost + (0 if has_price else costs.EXACT_LIBRARY_MATCH)
+            if lower_bound >= prefix_costs[end_index] + costs.DECISIVE_MARGIN:
                 continue
             member_amounts = [amounts[element] for element in members if element in amounts]
             match = None if has_price else _match_library(members, member_amounts, library)
@@ -118,12 +118,10 @@ def _is_in_label(amount: Amount, match: LibraryMatch | None) -> bool:
 def _match_library(
     elements: Sequence[Element], amounts: Sequence[Amount], library: LibraryIndex
 ) -> LibraryMatch | None:
-    sizes = [amount for amount in amounts if amount.costs.specification <= LIKELY_SPECIFICATION_COST]
+    sizes = [amount for amount in amounts if amount.costs.specification <= costs.NEGLIGIBLE]
     others = [amount for amount in amounts if amount not in sizes]
     unit = next((amount.element.head.unit for amount in others if amount.element.head.unit), None)
-    named = [
-        element for element in elements if element.is_description and (element.names_work or not element.is_incidental)
-    ]
+    named = [element for element in elements if element.is_description and element.is_deliberate]
     if not named:
         return library.find_match(DEFAULT_LABOUR_LABEL, unit) if unit in TIME_UNITS else None
     words = [chunk.key for element in named for chunk in element.chunks]

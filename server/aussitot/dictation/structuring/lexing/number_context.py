@@ -5,7 +5,7 @@ from itertools import takewhile
 from typing import NamedTuple
 
 from aussitot.dictation.structuring.chunks import Tag
-from aussitot.dictation.structuring.number_words import (
+from aussitot.dictation.structuring.lexing.number_words import (
     HUNDRED_WORDS,
     NUMBER_WORDS,
     SMALL_NUMBERS,

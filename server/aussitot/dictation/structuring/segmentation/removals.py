@@ -1,19 +1,16 @@
-"""Applies the instructions that act on lines already dictated: "annule ça", "enlève X" and late corrections."""
+"""Applies "annule ça" and "enlève X" to the lines dictated before them."""
 
 from collections.abc import Sequence
-from dataclasses import replace
 
-from aussitot.dictation.structuring.boundaries import detect_text_style
 from aussitot.dictation.structuring.chunks import AMOUNT_TAGS, CONTENT_TAGS, LINK_TAGS, Chunk, Cursor, Tag
-from aussitot.dictation.structuring.elements import build_elements
-from aussitot.dictation.structuring.interpretation import Segment
 from aussitot.dictation.structuring.library import LibraryIndex, extract_search_terms
-from aussitot.dictation.structuring.roles import SIZE_UNITS
-from aussitot.dictation.structuring.segmenter import segment_elements
+from aussitot.dictation.structuring.segmentation.amendments import collect_stems, find_line_index
+from aussitot.dictation.structuring.segmentation.boundaries import detect_text_style
+from aussitot.dictation.structuring.segmentation.elements import build_elements
+from aussitot.dictation.structuring.segmentation.interpretation import Segment
+from aussitot.dictation.structuring.segmentation.segmenter import segment_elements
 from aussitot.dictation.structuring.vocabulary.tables import ACTION_NOUNS_BY_VERB, LINE_NOUNS
 from aussitot.dictation.structuring.vocabulary.words import DEFINITE_ARTICLES
-
-DITTO_WORDS = frozenset({"pareil", "pareille", "idem", "autant"})
 
 
 def build_segments(chunks: Sequence[Chunk], library: LibraryIndex) -> list[Segment]:
@@ -41,7 +38,7 @@ def build_segments(chunks: Sequence[Chunk], library: LibraryIndex) -> list[Segme
             _remove_segment(segments, target_stems)
         start_index = cursor.index
     segments += segment_elements(build_elements(chunks[start_index:]), library, style)
-    return _apply_amendments(segments)
+    return segments
 
 
 def _accept_line_number(cursor: Cursor) -> int:
@@ -74,77 +71,23 @@ def _accept_removal_target(cursor: Cursor, dictated_stems: set[str]) -> frozense
         stems.update(dictated_stems.intersection(word_stems))
     following = cursor.find_next(LINK_TAGS)
     has_unknown_object = not stems and following.tag is Tag.WORD and (may_be_work or cursor.peek().tag is Tag.ARTICLE)
-    return (
-        None
-        if has_unknown_object or (may_be_work and following.tag is Tag.PRICE and cursor.peek().key != "a")
-        else frozenset(stems)
-    )
-
-
-def _collect_stems(segment: Segment) -> frozenset[str]:
-    text = " ".join(chunk.key for description in segment.descriptions for chunk in description.chunks)
-    return frozenset(extract_search_terms(text).stems)
-
-
-def _find_line_index(segments: Sequence[Segment], stems: frozenset[str]) -> int | None:
-    """Return the line that has all of `stems` and the fewest other words; the latest one if several do."""
-    candidates = [
-        (len(line_stems), -index)
-        for index, segment in enumerate(segments)
-        if segment.is_line and stems <= (line_stems := _collect_stems(segment))
-    ]
-    return -min(candidates)[1] if candidates and stems else None
+    has_own_price = may_be_work and following.tag is Tag.PRICE and cursor.peek().key != "a"
+    return None if has_unknown_object or has_own_price else frozenset(stems)
 
 
 def _remove_segment(segments: list[Segment], target_stems: frozenset[str]) -> None:
     if target_stems:
-        index = _find_line_index(segments, target_stems)
-    elif not (segments[-1].price or segments[-1].quantity) and any(
-        item.names_work for item in segments[-1].descriptions
-    ):
+        index = find_line_index(segments, target_stems)
+    elif _is_bare_mention(segments[-1]):
         # In "la fontaine, tu l'enlèves", the words before the instruction name its target.
-        topic = segments.pop()
-        index = _find_line_index(segments, _collect_stems(topic))
+        index = find_line_index(segments, collect_stems(segments.pop()))
     else:
         index = next((index for index in reversed(range(len(segments))) if segments[index].is_line), None)
     if index is not None:
         del segments[index]
 
 
-def _inherit_quantity(segment: Segment, previous_segments: Sequence[Segment]) -> Segment:
-    """Give "la peinture, pareil, à 22 euros" the measure of the line before it."""
-    quantity = next((previous.quantity for previous in reversed(previous_segments) if previous.is_line), None)
-    if segment.quantity or quantity is None or quantity.chunk.unit not in SIZE_UNITS or not segment.is_line:
-        return segment
-    if not any(
-        chunk.key in DITTO_WORDS for element in segment.elements for chunk in (*element.lead, element.following)
-    ):
-        return segment
-    return replace(
-        segment, quantity=quantity, is_ambiguous=segment.price is not None and segment.price.chunk.unit is None
-    )
-
-
-def _apply_amendments(segments: Sequence[Segment]) -> list[Segment]:
-    """Fold into an earlier line each segment that names it again, as in "finalement les prises, mets-en 8"."""
-    output: list[Segment] = []
-    for dictated_segment in segments:
-        segment = _inherit_quantity(dictated_segment, output)
-        is_corrective = any(chunk.tag is Tag.CORRECTION for element in segment.elements for chunk in element.lead)
-        has_amount = segment.quantity is not None or segment.price is not None
-        index = _find_line_index(output, _collect_stems(segment)) if is_corrective or not has_amount else None
-        if index is None or (not is_corrective and segment.descriptions[0].is_single_item):
-            output.append(segment)
-            continue
-        if is_corrective and not has_amount and any(chunk.key == "pas" for chunk in segment.elements[0].sentence_lead):
-            del output[index]
-            continue
-        line = output[index]
-        output[index] = replace(
-            line,
-            elements=(*line.elements, *(element for element in segment.elements if element.head.tag is Tag.VAT_RATE)),
-            quantity=segment.quantity or line.quantity,
-            price=segment.price or line.price,
-            library_match=None if segment.price else line.library_match,
-        )
-    return output
+def _is_bare_mention(segment: Segment) -> bool:
+    names_known_item = any(item.names_work and not item.is_single_item for item in segment.descriptions)
+    names_dropped_item = not segment.is_line and any(item.names_work for item in segment.descriptions)
+    return (names_known_item or names_dropped_item) and not (segment.price or segment.quantity)

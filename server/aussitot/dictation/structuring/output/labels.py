@@ -4,12 +4,13 @@ from collections import defaultdict
 from collections.abc import Sequence
 from dataclasses import replace
 from itertools import pairwise
-from math import inf
 
 from aussitot.dictation.structuring.chunks import LINK_TAGS, Chunk, Tag, join_text
-from aussitot.dictation.structuring.elements import Element
-from aussitot.dictation.structuring.interpretation import DEFAULT_LABOUR_LABEL, Segment
-from aussitot.dictation.structuring.roles import TIME_UNITS
+from aussitot.dictation.structuring.library import DEFAULT_LABOUR_LABEL
+from aussitot.dictation.structuring.output.label_parts import select_label_parts
+from aussitot.dictation.structuring.segmentation.elements import Element
+from aussitot.dictation.structuring.segmentation.interpretation import Segment
+from aussitot.dictation.structuring.segmentation.roles import TIME_UNITS
 from aussitot.dictation.structuring.tokenizer import normalize_word
 from aussitot.dictation.structuring.vocabulary.tables import (
     ACTION_NOUNS_BY_VERB,
@@ -19,17 +20,16 @@ from aussitot.dictation.structuring.vocabulary.tables import (
     STANDARD_SPELLINGS,
     stem_word,
 )
-from aussitot.dictation.structuring.vocabulary.words import is_action, is_action_infinitive, is_trade_term
+from aussitot.dictation.structuring.vocabulary.words import is_action_infinitive, is_trade_term
 from aussitot.pricing.types import MAX_LABEL_LENGTH
 
 DEFAULT_LABEL = "Prestation"
 CONTRACTIONS = {"le": "du", "les": "des", "des": "de", "du": "de", "tous les": "des", "toutes les": "des"}
-PRESENTING_VERBS = frozenset({"est", "y a", "a", "plus", "manque", "fais", "faire"})
 ELIDING_INITIALS = tuple("aeiou")
 
 
 def build_label(segment: Segment, includes_quantity: bool = False) -> str:
-    parts = _select_parts(segment, includes_quantity)
+    parts = select_label_parts(segment, includes_quantity)
     if not parts:
         return _build_default_label(segment)
     notes = [part for part in parts if _is_note(part, parts)]
@@ -60,75 +60,7 @@ def _is_note(part: Element, parts: Sequence[Element]) -> bool:
     if part is parts[0]:
         return part.is_place and bool(part.link_keys) and any(other.names_work for other in parts)
     is_package = len(part.chunks) == 1 and not part.lead and stem_word(part.head.key) in PACKAGE_STEMS
-    return is_package and parts[0].is_description and not parts[0].is_place and not is_action(parts[0].chunks[-1].key)
-
-
-def _select_parts(segment: Segment, includes_quantity: bool) -> list[Element]:
-    """Keep the descriptions that name the item and add a word, and the amounts that describe it."""
-    descriptions = [element for element in segment.descriptions if not _is_aside(element, segment)]
-    descriptions = descriptions or list(segment.descriptions[-1:])
-    parts = [element for element in descriptions if not _is_repeated(element, descriptions)]
-    parts += [amount.element for amount in segment.other_amounts if amount.costs.specification < inf]
-    if segment.quantity and includes_quantity and descriptions:
-        parts.append(segment.quantity.element)
-    return [element for element in segment.elements if element in parts]
-
-
-def _is_aside(element: Element, segment: Segment) -> bool:
-    """Whether it is talk about the item, like "les fils" in "le chêne, il touche les fils"."""
-    preceding = segment.elements[: segment.elements.index(element)]
-    is_introduced = element.link_keys[-1:] in (("un",), ("une",), ("du",), ("des",)) or element.link_keys == (
-        "de",
-        "la",
-    )
-    if not element.names_work:
-        return _is_remark(element, segment, is_introduced) or any(
-            other.head.tag is Tag.UNKNOWN_PRICE for other in preceding
-        )
-    if not element.is_incidental or (element.starts_with_action and element.governor.key != "pas"):
-        return False
-    stated_items = [other for other in segment.descriptions if other.names_work and not other.is_incidental]
-    if stated_items and segment.price and segment.price.element in preceding and element is segment.elements[-1]:
-        return True
-    if any(other in preceding for other in stated_items):
-        return not is_introduced and element.governor.key not in PRESENTING_VERBS
-    return any(_is_self_contained(other) for other in stated_items)
-
-
-def _is_self_contained(description: Element) -> bool:
-    """Whether it names the item with no help from earlier words, unlike "pour le montage" or "faut le poncer"."""
-    is_lone_action = description.starts_with_action and len(description.chunks) == 1
-    is_prepositional = bool(description.lead) and description.link_keys[:1] in (
-        ("pour",),
-        ("sur",),
-        ("dans",),
-        ("a",),
-        ("au",),
-        ("du",),
-    )
-    return not (is_lone_action or is_prepositional or description.is_complement or not description.lead)
-
-
-def _is_remark(element: Element, segment: Segment, is_introduced: bool) -> bool:
-    """Judge words outside the trade vocabulary by their position: amid talk, only a noun phrase names an item."""
-    has_specification = any(chunk.tag is Tag.SPECIFICATION for chunk in element.chunks)
-    if element.is_incidental:
-        return not (has_specification and is_introduced)
-    is_amid_talk = any(Tag.SUBJECT in other.cue_tags for other in segment.elements)
-    if not is_amid_talk or not any(other.names_work for other in segment.descriptions):
-        return False
-    is_topic = element is segment.descriptions[0] and bool(element.link_keys)
-    return not (is_topic or is_introduced or has_specification or element.is_complement or not element.lead)
-
-
-def _is_repeated(element: Element, descriptions: Sequence[Element]) -> bool:
-    """Whether another description says the same words: with more words, or earlier."""
-    has_specification = any(chunk.tag is Tag.SPECIFICATION for chunk in element.chunks)
-    return not has_specification and any(
-        set(element.stems) < set(other.stems)
-        or (element.stems == other.stems and other.head.start < element.head.start)
-        for other in descriptions
-    )
+    return is_package and parts[0].is_description and not parts[0].is_place and not parts[0].ends_with_action
 
 
 def _is_lone_infinitive(element: Element) -> bool:
@@ -173,7 +105,7 @@ def _restore_spelling(chunk: Chunk) -> Chunk:
 
 def _build_complement_connector(part: Element) -> str:
     """Return the form of "de" that ties an action noun to `part`."""
-    article = part.link_keys[-1] if part.link_keys else ""
+    article = part.last_link
     if article in ("un", "une"):
         return f" d’{article} "
     if article in ("la", "l'"):
@@ -189,7 +121,7 @@ def _build_connector(elements: Sequence[Element], previous: Element, part: Eleme
     lead = leads[-1] or leads[0]
     is_linked = all(chunk.tag in LINK_TAGS or chunk.tag is Tag.CONJUNCTION for chunk in leads[0] + leads[-1])
     if not is_linked:
-        has_preposition = bool(part.link_keys) and part.link_keys[0] in ("avec", "sans", "en", "dans", "sur", "pour")
+        has_preposition = part.first_link in ("avec", "sans", "en", "dans", "sur", "pour")
         lead = list(part.lead[-len(part.link_keys) :]) if has_preposition else []
     link = join_text(_restore_spelling(chunk) for chunk in lead if chunk.tag is not Tag.FILLER).lower()
     if lead and lead[0].tag is Tag.ARTICLE and link != "des":

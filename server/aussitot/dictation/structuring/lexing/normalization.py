@@ -8,8 +8,8 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 
 from aussitot.dictation.structuring.chunks import LINK_TAGS, Tag
-from aussitot.dictation.structuring.number_context import NumberContext, get_word_tag, resolve_number
-from aussitot.dictation.structuring.number_words import HUNDRED_WORDS, NUMBER_WORDS, SCALES
+from aussitot.dictation.structuring.lexing.number_context import NumberContext, get_word_tag, resolve_number
+from aussitot.dictation.structuring.lexing.number_words import HUNDRED_WORDS, NUMBER_WORDS, SCALES
 from aussitot.dictation.structuring.tokenizer import Token, normalize_word, tokenize_text
 from aussitot.dictation.transcript import Transcript, TranscriptWord
 

@@ -34,8 +34,9 @@ from aussitot.dictation.structuring.vocabulary.words import (
 )
 
 VALUE_TAGS = AMOUNT_TAGS | {Tag.UNKNOWN_PRICE, Tag.VAT_RATE, Tag.UNUSED_NUMBER}
-CLAUSE_TAGS = frozenset({Tag.SUBJECT, Tag.STOPWORD, Tag.CLIENT_CUE})
+CLAUSE_TAGS = frozenset({Tag.SUBJECT, Tag.STOPWORD, Tag.CLIENT_CUE, Tag.COST_CUE})
 CONCLUSION_PHRASES = frozenset({"donc", "soit", "disons", "mettons", "allez", "je dirais", "on va dire", "du coup"})
+CIRCUMSTANTIAL_PREPOSITIONS = frozenset({"dans", "pour", "sur", "sous", "a", "au", "cote"})
 ATTACHED_TAGS = LINK_TAGS | {Tag.FILLER, Tag.WHOLE_QUOTE, Tag.FLAT_RATE}
 
 
@@ -68,6 +69,14 @@ class Element:
     @cached_property
     def starts_with_action(self) -> bool:
         return is_action(self.head.key) or self.stems[:1] == ("fournitur",)
+
+    @property
+    def ends_with_action(self) -> bool:
+        return is_action(self.chunks[-1].key)
+
+    @property
+    def has_specification(self) -> bool:
+        return any(chunk.tag is Tag.SPECIFICATION for chunk in self.chunks)
 
     @cached_property
     def has_plural_noun(self) -> bool:
@@ -116,6 +125,20 @@ class Element:
         """Whether a conversational verb introduces it, as in "il y a de l'eau"."""
         return self.governor.tag in CLAUSE_TAGS
 
+    @property
+    def is_stated_item(self) -> bool:
+        return self.names_work and not self.is_incidental
+
+    @property
+    def is_deliberate(self) -> bool:
+        """Whether its vocabulary or its position says that it is more than small talk."""
+        return self.names_work or not self.is_incidental
+
+    @property
+    def is_circumstantial(self) -> bool:
+        """Whether it says where or what for, as in "dans la cuisine"."""
+        return self.first_link in CIRCUMSTANTIAL_PREPOSITIONS
+
     @cached_property
     def action_verbs(self) -> tuple[Chunk, ...]:
         return tuple(chunk for chunk in self.lead if chunk.tag is Tag.ACTION_VERB)
@@ -132,19 +155,19 @@ class Element:
         is_participle = is_participle and self.starts_with_action
         return (
             is_participle
-            or self.link_keys[:1] in (("avec",), ("sans",), ("en",))
+            or self.first_link in ("avec", "sans", "en")
             or any(stem_word(word) in COMPLEMENT_STEMS for chunk in self.chunks for word in chunk.key.split())
         )
 
     @cached_property
     def has_pronoun_object(self) -> bool:
         """Whether it is an action on an item named earlier, as in "pour les nettoyer"."""
-        return is_action_infinitive(self.head.key) and any(key in DEFINITE_ARTICLES for key in self.link_keys[-1:])
+        return is_action_infinitive(self.head.key) and self.last_link in DEFINITE_ARTICLES
 
     @cached_property
     def is_single_item(self) -> bool:
         """Whether it reads "un ballon" or "pose d'un ballon"."""
-        if self.link_keys[-1:] in (("un",), ("une",)):
+        if self.last_link in INDEFINITE_ARTICLES:
             return True
         keys = [chunk.key for chunk in self.chunks]
         return any(key in INDEFINITE_ARTICLES and keys[index - 1] in OF_PREPOSITIONS for index, key in enumerate(keys))

@@ -5,12 +5,11 @@ from itertools import pairwise
 from typing import NamedTuple
 
 from aussitot.dictation.structuring.chunks import Chunk, Tag
-from aussitot.dictation.structuring.elements import Element
+from aussitot.dictation.structuring.segmentation.elements import Element
 from aussitot.dictation.structuring.vocabulary.words import (
     DEFINITE_ARTICLES,
     INDEFINITE_ARTICLES,
     OF_PREPOSITIONS,
-    is_action,
     is_plural,
 )
 
@@ -25,7 +24,20 @@ BOUNDARY_STRENGTHS = {
     Tag.INSTRUCTION: 0.6,
     Tag.FILLER: 0.3,
 }
+# Added to the strength of the gap's own marks, according to the elements on its two sides.
 TIGHT_LINK = -4.0
+UNMARKED_GAP = -1.5
+LINK = -1.0
+WEAK_LINK = -0.5
+WEAK_BREAK = 0.3
+COORDINATED_ITEM = 0.7
+BREAK = 1.0
+NEW_TOPIC = 1.2
+DEFINITE_ITEM = 1.5
+INDEFINITE_ITEM = 2.3
+
+TOPIC_DETERMINERS = frozenset({*DEFINITE_ARTICLES, "du", "des", "son", "sa", "ses", "leur", "leurs"})
+CONVERSATIONAL_WEIGHT = 0.4
 MIN_CONVERSATIONAL_SUBJECT_RATIO = 0.04
 
 
@@ -63,23 +75,24 @@ def _score_boundary(previous: Element, element: Element, style: TextStyle) -> fl
         strength = BOUNDARY_STRENGTHS[Tag.COMMA]
     is_marked = strength >= BOUNDARY_STRENGTHS[Tag.COMMA]
     if style.is_punctuated and not is_marked:
-        strength -= 1.5
+        strength += UNMARKED_GAP
     if not element.is_description:
         return strength + _score_value_start(previous, element, is_marked)
     if element.is_complement or (previous.is_description and (element.has_pronoun_object or not element.stems)):
-        return strength - 1
+        return strength + LINK
     if _is_new_topic(element):
-        strength += 1.2
+        strength += NEW_TOPIC
     if not previous.is_description:
         return strength + _score_description_after_value(previous, element, is_marked)
-    return strength + _score_second_description(element) * (0.4 if style.is_conversational else 1)
+    return strength + _score_second_description(element) * (CONVERSATIONAL_WEIGHT if style.is_conversational else 1)
 
 
 def _is_new_topic(element: Element) -> bool:
     """Whether a pronoun takes the description up again, as in "les volets, j'en ai compté 5"."""
-    is_stated = element.names_work and not element.is_incidental and element.link_keys[-1:] != ()
-    is_object = element.governor.tag in (Tag.INSTRUCTION, Tag.ACTION_VERB) or element.link_keys in (("de",), ("d'",))
-    return is_stated and not is_object and element.following.tag in (Tag.SUBJECT, Tag.QUANTITY_CUE)
+    is_fronted = element.first_link in ("pour", "de", element.last_link) and element.last_link in TOPIC_DETERMINERS
+    is_object = element.governor.tag in (Tag.INSTRUCTION, Tag.ACTION_VERB)
+    is_taken_up = element.following.tag in (Tag.SUBJECT, Tag.QUANTITY_CUE)
+    return element.is_stated_item and is_fronted and is_taken_up and not is_object
 
 
 def _refers_back(previous: Element, element: Element) -> bool:
@@ -93,38 +106,40 @@ def _refers_back(previous: Element, element: Element) -> bool:
 
 
 def _score_description_after_value(previous: Element, element: Element, is_marked: bool) -> float:
-    first_link = element.link_keys[0] if element.link_keys and not is_marked else ""
     if previous.head.tag is Tag.NUMBER and not element.lead:
-        return -1 if is_plural(element.head.key) and previous.link_keys != ("a",) else 0
-    if first_link in OF_PREPOSITIONS and not element.is_incidental:
+        return LINK if is_plural(element.head.key) and previous.last_link != "a" else WEAK_BREAK
+    if is_marked:
+        return BREAK
+    if element.first_link in OF_PREPOSITIONS and not element.is_incidental:
         return TIGHT_LINK
-    return -0.5 if first_link == "pour" else 1
+    return WEAK_LINK if element.first_link == "pour" else BREAK
 
 
 def _score_second_description(element: Element) -> float:
-    if not element.link_keys or element.is_incidental or element.governor.tag in (Tag.INSTRUCTION, Tag.ACTION_VERB):
+    if element.is_incidental or element.governor.tag in (Tag.INSTRUCTION, Tag.ACTION_VERB):
         return 0
-    if element.link_keys[0] in (*INDEFINITE_ARTICLES, "des"):
-        return 2.3
-    if element.link_keys[0] in DEFINITE_ARTICLES:
-        return 0.7 if element.governor.tag is Tag.CONJUNCTION else 1.5
+    if element.first_link in (*INDEFINITE_ARTICLES, "des"):
+        return INDEFINITE_ITEM
+    if element.first_link in DEFINITE_ARTICLES:
+        return COORDINATED_ITEM if element.governor.tag is Tag.CONJUNCTION else DEFINITE_ITEM
     return 0
 
 
 def _score_value_start(previous: Element, element: Element, is_marked: bool) -> float:
-    if element.head.tag is Tag.VAT_RATE and element.following.tag is Tag.ARTICLE and element.governor.tag is Tag.PERIOD:
-        return 1
-    if element.head.tag in (Tag.VAT_RATE, Tag.UNKNOWN_PRICE) or Tag.QUANTITY_CUE in element.cue_tags:
-        return -1
-    is_price = element.head.tag is Tag.PRICE
+    tag = element.head.tag
+    if tag is Tag.VAT_RATE and element.governor.tag is Tag.PERIOD and element.following.tag is Tag.ARTICLE:
+        return BREAK  # "En TVA à 20, un adoucisseur" is about the next item.
+    if tag in (Tag.VAT_RATE, Tag.UNKNOWN_PRICE) or Tag.QUANTITY_CUE in element.cue_tags:
+        return LINK
     if previous.head.tag is Tag.PRICE:
-        return 0 if element.link_keys else 1
+        return 0 if element.link_keys else BREAK
     if is_marked:
-        return -0.5 if is_price else 0
-    if element.link_keys and element.link_keys[0] not in ("les", "des", *INDEFINITE_ARTICLES):
+        return WEAK_LINK if tag is Tag.PRICE else 0
+    if element.first_link not in ("", "les", "des", *INDEFINITE_ARTICLES):
         return TIGHT_LINK
-    if is_price:
-        return -1
-    if previous.is_description and element.head.tag is Tag.NUMBER and element.following.tag is Tag.WORD:
-        return -1 if is_action(previous.chunks[-1].key) else 1
-    return -0.5 if previous.is_description else 0
+    if tag is Tag.PRICE:
+        return LINK
+    if previous.is_description and tag is Tag.NUMBER and element.following.tag is Tag.WORD:
+        is_count = is_plural(element.following.key)
+        return LINK if previous.ends_with_action else BREAK * is_count
+    return WEAK_LINK if previous.is_description else 0

@@ -5,12 +5,12 @@ from dataclasses import replace
 from decimal import ROUND_HALF_UP, Decimal
 
 from aussitot.dictation.structuring.chunks import Tag
-from aussitot.dictation.structuring.interpretation import Segment
-from aussitot.dictation.structuring.labels import build_label
 from aussitot.dictation.structuring.library import LABOUR_STEM, SUPPLY_ACTIONS, extract_search_terms
-from aussitot.dictation.structuring.quote_fields import QuoteFields
-from aussitot.dictation.structuring.review import find_review_reason, has_unused_number
-from aussitot.dictation.structuring.roles import SIZE_UNITS, TIME_UNITS
+from aussitot.dictation.structuring.output.labels import build_label
+from aussitot.dictation.structuring.output.review import find_review_reason, has_unused_number
+from aussitot.dictation.structuring.parsing.quote_fields import QuoteFields
+from aussitot.dictation.structuring.segmentation.interpretation import Segment
+from aussitot.dictation.structuring.segmentation.roles import SIZE_UNITS, TIME_UNITS
 from aussitot.dictation.structuring.types import StructuredLine, StructuringContext
 from aussitot.dictation.structuring.vocabulary.words import is_action, is_plural
 from aussitot.pricing.rounding import round_cents
