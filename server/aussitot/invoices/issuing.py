@@ -26,7 +26,7 @@ from aussitot.quotes import deposits
 from aussitot.quotes.documents import store_pdf
 from aussitot.quotes.issuing import check_reverse_charge_client, get_quote_client
 from aussitot.quotes.models import Quote, QuoteStatus
-from aussitot.quotes.parties import check_company_identity
+from aussitot.quotes.parties import build_recipient, check_company_identity
 from aussitot.quotes.search import build_search_text
 from aussitot.quotes.transitions import change_status, check_transition
 from aussitot.records import insert_record
@@ -72,7 +72,7 @@ def issue_invoice(context: CompanyContext, quote: Quote, content: InvoiceContent
         total_ttc=content.totals.total_ttc,
         search_text=build_search_text(document.number, quote.search_text),
         issuer=document.issuer,
-        recipient=document.recipient,
+        recipient=build_recipient(client),
         attachment_ids=[item.id for item in certificates if item.type is ComplianceDocumentType.DECENNALE],
         pdf_file_id=stored_pdf.file_id,
         page_count=stored_pdf.page_count,
