@@ -9,6 +9,7 @@ from aussitot.dictation.structuring.library import LibraryIndex
 from aussitot.dictation.structuring.output.lines import build_lines
 from aussitot.dictation.structuring.parsing.client import extract_client_name
 from aussitot.dictation.structuring.parsing.corrections import apply_corrections
+from aussitot.dictation.structuring.parsing.dimensions import merge_dimensions
 from aussitot.dictation.structuring.parsing.measures import merge_measures
 from aussitot.dictation.structuring.parsing.prices import merge_prices
 from aussitot.dictation.structuring.parsing.quote_fields import extract_quote_fields
@@ -28,7 +29,7 @@ class RuleBasedStructurer:
         tokens = tokenize_text(display_text.text, display_text.uncertain_offsets)
         chunks = disambiguate_chunks(tag_tokens(tokens))
         chunks, client_name = extract_client_name(chunks)
-        chunks = merge_prices(merge_measures(chunks))
+        chunks = merge_prices(merge_dimensions(merge_measures(chunks)))
         chunks = apply_corrections(chunks)
         chunks, fields = extract_quote_fields(chunks)
         segments = apply_amendments(build_segments(chunks, self._get_library_index(context)))

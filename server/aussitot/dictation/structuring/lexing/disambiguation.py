@@ -10,12 +10,14 @@ from aussitot.dictation.structuring.vocabulary.tables import (
     COLLECTIVE_NUMBERS,
     LINE_NOUNS,
     ORDINALS,
+    QUOTE_NOUNS,
 )
 from aussitot.dictation.structuring.vocabulary.words import (
     DEFINITE_ARTICLES,
     INDEFINITE_ARTICLES,
     INFINITIVE_ENDINGS,
     OF_PREPOSITIONS,
+    is_plural,
     is_trade_term,
 )
 
@@ -23,6 +25,7 @@ OBJECT_PRONOUNS = frozenset({*DEFINITE_ARTICLES, "lui", "leur", "me", "m'", "te"
 WORKER_SUBJECTS = frozenset({"je", "j'", "on", "nous", "j' en", "on en"})
 COPULAS = frozenset({"est", "sont", "sommes", "etait", "etaient", "sera", "seront", "etre"})
 AUXILIARIES = frozenset({"a", "ai", "ont", "avons", "avait", "avais", "tout"})
+COMMON_HUNDREDTHS = frozenset({"20", "30", "40", "50", "60", "70", "80", "90"})
 MAX_CREW_SIZE = 4
 APPROXIMATION_ADJECTIVES = ("bon", "bons", "bonne", "bonnes", "petit", "petite", "petites", "gros", "grosse", "grosses")
 
@@ -140,6 +143,23 @@ def _read_approximate_number(cursor: Cursor) -> Chunk | None:
     )
 
 
+def _read_spoken_decimal(cursor: Cursor) -> Chunk | None:
+    """Match the "deux cinquante" that stands for 2,50 in "à deux cinquante" and "4 mètres sur deux cinquante"."""
+    previous, hundredths, following = cursor.peek_behind(), cursor.peek(), cursor.peek(1)
+    is_introduced = previous.key in ("a", "sur", "par") or (previous.tag is Tag.UNIT and cursor.first.value < 10)
+    if not (
+        is_introduced and cursor.first.key.isdigit() and cursor.first.value < 20 and hundredths.key in COMMON_HUNDREDTHS
+    ):
+        return None
+    if following.tag in (Tag.UNIT, Tag.CURRENCY, Tag.SPECIFICATION_UNIT) or (
+        following.tag is Tag.WORD and is_plural(following.key)
+    ):
+        return None
+    cursor.advance()
+    text = f"{cursor.first.key},{hundredths.key}"
+    return replace(cursor.merge_as(Tag.NUMBER, cursor.first.value + hundredths.value / 100), text=text, key=text)
+
+
 def _read_approximation(cursor: Cursor) -> Chunk | None:
     """Match "dans les" before an amount, where it means "about"."""
     is_match = cursor.first.key == "dans" and cursor.accept_key("les") and cursor.peek().tag is Tag.NUMBER
@@ -198,6 +218,12 @@ def _read_removal_homonym(cursor: Cursor) -> Chunk | None:
     return cursor.merge_as(Tag.STOPWORD) if is_reported else None
 
 
+def _read_quote_scope(cursor: Cursor) -> Chunk | None:
+    """Tell "pour l'ensemble du devis" from the "pour l'ensemble" of one line's price."""
+    is_match = cursor.accept_key("du", "des") and cursor.accept_key(*QUOTE_NOUNS)
+    return cursor.merge_as(Tag.WHOLE_QUOTE) if is_match else None
+
+
 def _read_reduction(cursor: Cursor) -> Chunk | None:
     """Tell the work in "réduction du tilleul" from a discount."""
     following = cursor.find_next(LINK_TAGS)
@@ -206,12 +232,19 @@ def _read_reduction(cursor: Cursor) -> Chunk | None:
 
 RULES: RuleTable = {
     Tag.WORD: (_read_ordinal_heading, _read_numbered_heading, _read_spoken_period),
-    Tag.NUMBER: (_read_list_marker, _read_spoken_list_marker, _read_spoken_colon, _read_approximate_number),
+    Tag.NUMBER: (
+        _read_list_marker,
+        _read_spoken_list_marker,
+        _read_spoken_colon,
+        _read_spoken_decimal,
+        _read_approximate_number,
+    ),
     Tag.ARTICLE: (_read_collective_number, _read_approximate_number),
     Tag.PREPOSITION: (_read_approximation, _read_crew_size, _read_participle),
     Tag.STOPWORD: (_read_predicate, _read_participle),
     Tag.WHOLE_QUOTE: (_read_participle,),
     Tag.REMOVAL: (_read_removal_homonym,),
+    Tag.TOTAL: (_read_quote_scope,),
     Tag.UNIT: (_read_abbreviated_title,),
     Tag.DISCOUNT_CUE: (_read_reduction,),
 }

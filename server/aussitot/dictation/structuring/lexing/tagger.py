@@ -7,7 +7,9 @@ from decimal import Decimal
 from aussitot.dictation.structuring.chunks import Chunk, Tag
 from aussitot.dictation.structuring.tokenizer import Token, split_keys
 from aussitot.dictation.structuring.vocabulary.tables import PHRASE_TAGS, SPECIFICATION_NAMES, SPELLINGS
+from aussitot.dictation.structuring.vocabulary.words import is_trade_term
 
+MAX_ABBREVIATION_LENGTH = 5
 MAX_DIGIT_COUNT = 15
 # The pronouns of "enlève-la" and "dis-lui".
 ENCLITIC_PRONOUNS = frozenset({"le", "la", "les", "lui", "leur", "moi", "ce", "il", "tu", "vous"})
@@ -56,14 +58,21 @@ def _read_phrase(tokens: Sequence[Token], start_index: int) -> tuple[Chunk, int]
         ):
             tag, end_index = PHRASE_TAGS[phrase], index + 1
     chunk = _build_chunk(tag, tokens[start_index:end_index])
-    is_abbreviation = len(SPELLINGS.get(chunk.key, "")) > len(chunk.key) + 1 or (
-        tag in (Tag.TITLE, Tag.QUANTITY_CUE) and len(chunk.key) <= 4
-    )
-    if is_abbreviation and end_index < len(tokens) and tokens[end_index].key == ".":
+    if _has_abbreviation_dot(chunk, tokens[end_index : end_index + 2]):
         end_index += 1
     if spelling := SPELLINGS.get(chunk.key):
         chunk = replace(chunk, text=spelling, key=" ".join(split_keys(spelling)))
     return chunk, end_index
+
+
+def _has_abbreviation_dot(chunk: Chunk, following: Sequence[Token]) -> bool:
+    """Match "fourn.", "Mme.", and any short word whose dot is followed by lower case."""
+    if not following or following[0].key != ".":
+        return False
+    is_listed = len(SPELLINGS.get(chunk.key, "")) > len(chunk.key) + 1
+    is_mid_sentence = chunk.tag is Tag.WORD and following[-1].text.islower() and not is_trade_term(chunk.key)
+    is_short = len(chunk.key) <= MAX_ABBREVIATION_LENGTH
+    return is_listed or (is_short and (is_mid_sentence or chunk.tag in (Tag.TITLE, Tag.QUANTITY_CUE)))
 
 
 def _read_number(tokens: Sequence[Token], start_index: int) -> tuple[Chunk, int]:

@@ -54,7 +54,12 @@ def _is_self_contained(description: Element) -> bool:
 def _is_remark(element: Element, segment: Segment) -> bool:
     """Judge words outside the trade vocabulary by their position: amid talk, only a noun phrase names an item."""
     if element.is_incidental:
-        return not (element.has_specification and _is_newly_introduced(element))
+        is_diagnosis = (
+            element.governor.key == "est"
+            and element.last_link in ("le", "la", "l'")
+            and element is segment.descriptions[-1]
+        )
+        return not (is_diagnosis or (element.has_specification and _is_newly_introduced(element)))
     is_amid_talk = any(Tag.SUBJECT in other.cue_tags for other in segment.elements)
     if not is_amid_talk or not any(other.names_work for other in segment.descriptions):
         return False

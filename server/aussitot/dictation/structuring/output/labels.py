@@ -20,11 +20,12 @@ from aussitot.dictation.structuring.vocabulary.tables import (
     STANDARD_SPELLINGS,
     stem_word,
 )
-from aussitot.dictation.structuring.vocabulary.words import is_action_infinitive, is_trade_term
+from aussitot.dictation.structuring.vocabulary.words import is_action_infinitive, is_trade_term, may_be_infinitive
 from aussitot.pricing.types import MAX_LABEL_LENGTH
 
 DEFAULT_LABEL = "Prestation"
 CONTRACTIONS = {"le": "du", "les": "des", "des": "de", "du": "de", "tous les": "des", "toutes les": "des"}
+MAX_ACRONYM_LENGTH = 4
 ELIDING_INITIALS = tuple("aeiou")
 
 
@@ -77,7 +78,8 @@ def _assign_action_nouns(segment: Segment, parts: Sequence[Element]) -> dict[Ele
     for element in segment.elements:
         infinitives = element.chunks if _is_lone_infinitive(element) else ()
         for verb in (*element.action_verbs, *infinitives):
-            if verb is element.governor and (element in items or element.following.tag is Tag.WORD):
+            is_object = (element in items or element.following.tag is Tag.WORD) and not element.is_circumstantial
+            if verb is element.governor and is_object:
                 topic = next((item for item in items if item.head.start > verb.start), topic)
             elif element is segment.elements[0]:
                 continue
@@ -98,7 +100,8 @@ def _restore_spelling(chunk: Chunk) -> Chunk:
         text = "à"
     elif chunk.tag is Tag.WORD and (text.isascii() or " " in text):
         text = STANDARD_SPELLINGS.get(chunk.key, text)
-    if chunk.tag is Tag.WORD and text.istitle() and is_trade_term(chunk.key) and chunk.key not in SPELLINGS:
+    is_acronym = text.isupper() and len(text) <= MAX_ACRONYM_LENGTH
+    if chunk.tag is Tag.WORD and not is_acronym and is_trade_term(chunk.key) and chunk.key not in SPELLINGS:
         text = text.lower()
     return chunk if text == chunk.text else replace(chunk, text=text)
 
@@ -115,11 +118,15 @@ def _build_complement_connector(part: Element) -> str:
 
 def _build_connector(elements: Sequence[Element], previous: Element, part: Element) -> str:
     """Keep the dictated link between two parts ("et", "de", "sur les"), or else use a comma."""
+    if len(part.chunks) == 1 and may_be_infinitive(part.head.key) and not previous.ends_with_action:
+        return " à "
     spanned = elements[elements.index(previous) + 1 : elements.index(part) + 1]
     leads = [[chunk for chunk in element.lead if chunk.tag is not Tag.FILLER] for element in spanned]
     # In "pose de 12 m² de carrelage" the last link is kept, and in "pose de 6 prises" the first.
     lead = leads[-1] or leads[0]
-    is_linked = all(chunk.tag in LINK_TAGS or chunk.tag is Tag.CONJUNCTION for chunk in leads[0] + leads[-1])
+    is_linked = spanned[0].head.tag is not Tag.PRICE and all(
+        chunk.tag in LINK_TAGS or chunk.tag is Tag.CONJUNCTION for chunk in leads[0] + leads[-1]
+    )
     if not is_linked:
         has_preposition = part.first_link in ("avec", "sans", "en", "dans", "sur", "pour")
         lead = list(part.lead[-len(part.link_keys) :]) if has_preposition else []

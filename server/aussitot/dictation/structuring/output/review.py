@@ -14,6 +14,7 @@ from aussitot.dictation.structuring.vocabulary.tables import GENERIC_STEMS
 from aussitot.dictation.structuring.vocabulary.words import is_plural
 from aussitot.pricing.types import ReviewReason, Unit
 
+MIN_CHECKED_UNKNOWN_ITEM_PRICE = 500
 SUM_VERBS = frozenset({"fait", "fera", "ferait"})
 
 
@@ -76,7 +77,7 @@ def _has_doubtful_role(segment: Segment) -> bool:
     quantity, price = segment.quantity, segment.price
     if quantity is None:
         is_named = any(description.is_deliberate for description in segment.descriptions)
-        return not is_named or (price is not None and _may_be_count(price))
+        return not is_named or (price is not None and (_may_be_count(price) or _may_be_small_talk(price, segment)))
     if quantity.costs.quantity >= costs.DOUBTFUL or not (segment.descriptions or quantity.chunk.unit in TIME_UNITS):
         return True
     return price is not None and _is_price_basis_doubtful(quantity, price)
@@ -86,6 +87,12 @@ def _may_be_count(price: Amount) -> bool:
     """Whether a lone number taken as the price could be the quantity, as in "les volets, 12"."""
     is_round = price.chunk.value % 5 == 0
     return is_too_small_for_flat_price(price) or (price.costs.quantity < price.costs.price and not is_round)
+
+
+def _may_be_small_talk(price: Amount, segment: Segment) -> bool:
+    """Match "le code, c'est 4521": a large number in a clause that names no known work."""
+    names_work = any(description.names_work for description in segment.descriptions)
+    return not names_work and price.element.is_incidental and price.chunk.value >= MIN_CHECKED_UNKNOWN_ITEM_PRICE
 
 
 def _is_price_basis_doubtful(quantity: Amount, price: Amount) -> bool:
@@ -111,9 +118,9 @@ def _is_price_basis_doubtful(quantity: Amount, price: Amount) -> bool:
 
 
 def _may_be_sum(quantity: Amount, price: Amount) -> bool:
-    """Match "5 volets, ça fait 450 euros" and "3 branches, je prends 550 euros"."""
+    """Match "5 volets, ça fait 450 euros", "3 branches, je prends 550 euros" and "les 3 fenêtres, 1 500 euros"."""
     lead_keys = {chunk.key for chunk in price.element.sentence_lead}
-    is_new_clause = Tag.SUBJECT in price.element.cue_tags and lead_keys.isdisjoint({"a", "les"})
-    return ("ca" in lead_keys and not SUM_VERBS.isdisjoint(lead_keys)) or (
-        quantity.chunk.unit is None and is_new_clause
-    )
+    if "ca" in lead_keys and not SUM_VERBS.isdisjoint(lead_keys):
+        return True
+    is_about_group = Tag.SUBJECT in price.element.cue_tags or quantity.element.last_link == "les"
+    return quantity.chunk.unit is None and is_about_group and lead_keys.isdisjoint({"a", "les"})

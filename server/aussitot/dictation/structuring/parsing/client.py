@@ -149,6 +149,13 @@ def _read_phone_number(cursor: Cursor) -> Chunk | None:
     return cursor.merge_as(Tag.CONTACT_DETAIL) if digit_count >= MIN_PHONE_DIGIT_COUNT else None
 
 
+def _read_email_address(cursor: Cursor) -> Chunk | None:
+    while cursor.peek().prefix == "" and cursor.peek().tag not in (Tag.COMMA, Tag.LINE_BREAK):
+        cursor.advance()
+    address = cursor.merge_as(Tag.CONTACT_DETAIL)
+    return address if address.text.partition("@")[2][:1].isalpha() else None
+
+
 def _accept_town(cursor: Cursor) -> None:
     start_index = cursor.index
     cursor.accept_tag(Tag.COMMA)
@@ -207,6 +214,6 @@ NAME_RULES: RuleTable = {
 CONTACT_RULES: RuleTable = {
     Tag.NUMBER: (_read_phone_number, _read_numbered_address),
     Tag.SPECIFICATION: (_read_phone_number,),
-    Tag.WORD: (_read_unnumbered_address,),
+    Tag.WORD: (_read_unnumbered_address, _read_email_address),
     Tag.CLIENT_NAME: (_read_town_after_name,),
 }

@@ -5,9 +5,9 @@ from dataclasses import replace
 from decimal import Decimal
 
 from aussitot.dictation.structuring.chunks import (
-    AMOUNT_TAGS,
     BOUNDARY_TAGS,
     CONTENT_TAGS,
+    FUNCTION_TAGS,
     LINK_TAGS,
     Chunk,
     Cursor,
@@ -31,13 +31,11 @@ from aussitot.pricing.types import Unit
 HALF = Decimal("0.5")
 QUARTER = Decimal("0.25")
 MINUTES_PER_HOUR = 60
-# Larger unitless dimensions are centimetres, as in "carrelage 30 par 60".
-MAX_UNITLESS_SIDE_METRES = 15
 TIME_PREPOSITIONS = frozenset({"dans", "depuis", "vers", "avant", "dès", "sous", "tous les"})
 
 
 def merge_measures(chunks: Sequence[Chunk]) -> list[Chunk]:
-    return apply_rules(apply_rules(chunks, UNIT_RULES), DIMENSION_RULES)
+    return apply_rules(chunks, RULES)
 
 
 def _read_product_code(cursor: Cursor) -> Chunk | None:
@@ -69,18 +67,22 @@ def _read_spoken_fraction(cursor: Cursor) -> Chunk | None:
         return None
     count = cursor.first.value if cursor.first.tag is Tag.NUMBER else 1
     size, _, unit_key = fraction.key.replace(" d' ", " ").partition(" ")
-    return cursor.merge_as(Tag.MEASURE, count * (HALF if size.startswith("demi") else QUARTER), UNITS[unit_key])
+    value = count * (HALF if size.startswith("demi") else QUARTER)
+    return replace(cursor.merge_as(Tag.MEASURE, value, UNITS.get(unit_key, Unit.PIECE)), is_bulk=unit_key not in UNITS)
 
 
 def _accept_added_fraction(cursor: Cursor) -> Decimal:
-    """Consume "et demie", "et quart" or "trois quarts"."""
+    """Consume "et demie", "1/2", "et quart" or "trois quarts"."""
     if cursor.accept_key("et demi", "et demie"):
         return HALF
     if cursor.accept_key("et quart"):
         return QUARTER
-    if cursor.peek().key == "3" and cursor.peek(1).key in ("quart", "quarts"):
+    if [cursor.peek(offset).key for offset in range(3)] == ["1", "/", "2"] and cursor.peek(-1).tag is Tag.UNIT:
+        cursor.advance(3)
+        return HALF
+    if cursor.peek().key in ("un", "3") and cursor.peek(1).key in ("quart", "quarts") and cursor.peek(3).key != "rond":
         cursor.advance(2)
-        return 3 * QUARTER
+        return QUARTER * (cursor.peek(-2).value or 1)
     return Decimal(0)
 
 
@@ -90,7 +92,11 @@ def _accept_subunits(cursor: Cursor, unit: Unit) -> Decimal:
     subunit_count = MINUTES_PER_HOUR if unit is Unit.HOUR else 100
     if number.tag is not Tag.NUMBER or unit in (Unit.DAY, Unit.PIECE) or cursor.first.value % 1:
         return Decimal(0)
-    if not number.key.isdigit() or number.value >= subunit_count or following.tag in (Tag.CURRENCY, Tag.UNIT, Tag.CENT):
+    if (
+        not (number.key.isdigit() and (len(number.key) == 2 or number.key == "5"))
+        or number.value >= subunit_count
+        or following.tag in (Tag.CURRENCY, Tag.UNIT, Tag.CENT)
+    ):
         return Decimal(0)
     after_following = cursor.peek(2)
     is_unit_price = following.key in ("de", "du", "par", "/", "au") and Tag.UNIT in (
@@ -116,7 +122,7 @@ def _accept_subunits(cursor: Cursor, unit: Unit) -> Decimal:
 def _read_measure(cursor: Cursor) -> Chunk | None:
     value = cursor.first.value + _accept_added_fraction(cursor)
     if cursor.accept_tag(Tag.MINUTE):
-        return _merge_unless_time_reference(cursor, value / MINUTES_PER_HOUR, Unit.HOUR)
+        return _merge_unless_small_talk(cursor, value / MINUTES_PER_HOUR, Unit.HOUR)
     if cursor.peek().tag in (Tag.COMMA, Tag.PERIOD) and cursor.peek(1).key == "unite":
         cursor.advance()
     unit_chunk = cursor.accept_tag(Tag.UNIT)
@@ -126,20 +132,27 @@ def _read_measure(cursor: Cursor) -> Chunk | None:
         unit_chunk = cursor.accept_tag(Tag.UNIT, skipping={Tag.COMMA, Tag.ARTICLE}) or unit_chunk
     unit = UNITS[unit_chunk.key]
     value += _accept_added_fraction(cursor) or _accept_subunits(cursor, unit)
-    return _merge_unless_time_reference(cursor, value, unit)
+    return _merge_unless_small_talk(cursor, value, unit)
 
 
-def _read_unit_field(cursor: Cursor) -> Chunk | None:
-    """Match "unité : mètre cube, quantité : 28"."""
-    unit = cursor.accept_tag(Tag.UNIT, skipping={Tag.COMMA, Tag.ARTICLE}) if cursor.first.key == "unite" else None
-    if unit is None or not cursor.accept_tag(Tag.QUANTITY_CUE, skipping={Tag.COMMA, Tag.PERIOD}):
+def _read_unit_before_quantity(cursor: Cursor) -> Chunk | None:
+    """Match "unité : mètre cube, quantité : 28" and "des mètres, il y en a 40"."""
+    if cursor.first.key == "unite":
+        unit = cursor.accept_tag(Tag.UNIT, skipping={Tag.COMMA, Tag.ARTICLE})
+    else:
+        unit = cursor.first if cursor.peek_behind().key in ("des", "en") else None
+    if unit is None or not cursor.accept_tag(Tag.QUANTITY_CUE, skipping={Tag.COMMA, Tag.PERIOD, Tag.SUBJECT}):
         return None
-    number = cursor.accept_tag(Tag.NUMBER, skipping={Tag.COMMA})
-    return cursor.merge_as(Tag.MEASURE, number.value, UNITS[unit.key]) if number else None
+    number = cursor.accept_tag(Tag.NUMBER, skipping=FUNCTION_TAGS | {Tag.COMMA})
+    has_own_unit = cursor.peek().tag is Tag.UNIT
+    return cursor.merge_as(Tag.MEASURE, number.value, UNITS[unit.key]) if number and not has_own_unit else None
 
 
-def _merge_unless_time_reference(cursor: Cursor, value: Decimal, unit: Unit) -> Chunk:
-    if unit in (Unit.HOUR, Unit.DAY) and _is_time_reference(cursor):
+def _merge_unless_small_talk(cursor: Cursor, value: Decimal, unit: Unit) -> Chunk:
+    is_distance = (
+        unit is Unit.LINEAR_METRE and cursor.peek_behind().key == "a" and cursor.peek_behind(2).key in ("est", "sont")
+    )
+    if is_distance or (unit in (Unit.HOUR, Unit.DAY) and _is_time_reference(cursor)):
         return cursor.merge_as(Tag.STOPWORD)
     return cursor.merge_as(Tag.MEASURE, value, unit)
 
@@ -204,55 +217,9 @@ def _read_specification(cursor: Cursor) -> Chunk | None:
     return cursor.merge_as(Tag.SPECIFICATION)
 
 
-def _read_dimensions(cursor: Cursor) -> Chunk | None:
-    """Match "4 mètres sur 3", which may be an area to price, and "60 par 60", which is a format."""
-    length = cursor.first
-    has_extent = cursor.accept_tag(Tag.EXTENT) is not None
-    cursor.advance(cursor.peek().tag is Tag.COMMA and cursor.peek(3).tag is Tag.EXTENT)
-    operators = ("sur", "par", "x", "et") if has_extent and cursor.peek(2).tag is Tag.EXTENT else ("sur", "par", "x")
-    operator = cursor.peek()
-    width = cursor.accept_tag(Tag.NUMBER, Tag.MEASURE, Tag.SPECIFICATION) if cursor.accept_key(*operators) else None
-    if width is None or {length.unit, width.unit} - {None, Unit.LINEAR_METRE} or cursor.peek().tag is Tag.CURRENCY:
-        return None
-    is_format = max(length.value, width.value) > MAX_UNITLESS_SIDE_METRES and length.unit is None
-    if operator.key == "sur" and is_format and width.unit and cursor.peek_behind().key in OF_PREPOSITIONS:
-        return None  # "tube de 100 sur 12 mètres" is a diameter and then a length.
-    if operator.key == "x" and width.tag is Tag.NUMBER:
-        has_later_amount = cursor.find_next(LINK_TAGS | CONTENT_TAGS).tag in AMOUNT_TAGS
-        if not has_later_amount and (operator.prefix or length.unit or length.value <= MAX_UNITLESS_SIDE_METRES):
-            return None
-    has_depth = cursor.peek().key == operator.key and cursor.peek().prefix == "" and cursor.peek(1).tag is Tag.NUMBER
-    cursor.advance(2 * has_depth)
-    cursor.accept_tag(Tag.EXTENT)
-    if has_depth or width.tag is Tag.SPECIFICATION or (is_format and width.unit is None and operator.key != "sur"):
-        return cursor.merge_as(Tag.SPECIFICATION)
-    return cursor.merge_as(Tag.AREA, length.value * width.value, Unit.SQUARE_METRE)
-
-
-def _read_grain_size(cursor: Cursor) -> Chunk | None:
-    """Match the "0 20" of a spoken "concassé 0/20"."""
-    return cursor.merge_as(Tag.SPECIFICATION) if cursor.first.key == "0" and cursor.accept_tag(Tag.NUMBER) else None
-
-
-def _read_named_size(cursor: Cursor) -> Chunk | None:
-    """Match "hauteur 1,53 m", "diamètre 80" and "1 mètre de large". A length may still be the quantity."""
-    extent = cursor.accept_tag(Tag.EXTENT)
-    if extent and extent.key.startswith("de long"):
-        return cursor.merge_as(Tag.MEASURE, unit=Unit.LINEAR_METRE)
-    name = cursor.peek_behind(2 if cursor.peek_behind().key in ("de", "=") else 1)
-    is_named = (
-        name.key in SPECIFICATION_NAMES
-        and cursor.peek_behind(2).key not in ("/", "l'")
-        and cursor.first.unit in (None, Unit.LINEAR_METRE, Unit.CUBIC_METRE)
-    )
-    return (
-        cursor.merge_as(Tag.SPECIFICATION) if extent or (is_named and cursor.peek().tag is not Tag.CURRENCY) else None
-    )
-
-
-UNIT_RULES: RuleTable = {
+RULES: RuleTable = {
     Tag.WORD: (_read_product_code,),
-    Tag.UNIT: (_read_unit_field,),
+    Tag.UNIT: (_read_unit_before_quantity,),
     Tag.FRACTION: (_read_spoken_fraction,),
     Tag.NUMBER: (
         _read_fraction,
@@ -265,6 +232,3 @@ UNIT_RULES: RuleTable = {
         _read_specification,
     ),
 }
-DIMENSION_RULES: RuleTable = dict.fromkeys(
-    (Tag.NUMBER, Tag.MEASURE), (_read_dimensions, _read_grain_size, _read_named_size)
-)

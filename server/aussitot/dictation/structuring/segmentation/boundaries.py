@@ -2,10 +2,10 @@
 
 from collections.abc import Sequence
 from itertools import pairwise
-from typing import NamedTuple
 
-from aussitot.dictation.structuring.chunks import Chunk, Tag
+from aussitot.dictation.structuring.chunks import LINK_TAGS, Tag
 from aussitot.dictation.structuring.segmentation.elements import Element
+from aussitot.dictation.structuring.segmentation.roles import TIME_UNITS
 from aussitot.dictation.structuring.vocabulary.words import (
     DEFINITE_ARTICLES,
     INDEFINITE_ARTICLES,
@@ -35,28 +35,13 @@ BREAK = 1.0
 NEW_TOPIC = 1.2
 DEFINITE_ITEM = 1.5
 INDEFINITE_ITEM = 2.3
+LABOUR_AFTER_SUPPLY = 5.0
 
 TOPIC_DETERMINERS = frozenset({*DEFINITE_ARTICLES, "du", "des", "son", "sa", "ses", "leur", "leurs"})
 CONVERSATIONAL_WEIGHT = 0.4
-MIN_CONVERSATIONAL_SUBJECT_RATIO = 0.04
 
 
-class TextStyle(NamedTuple):
-    is_punctuated: bool
-    """Sentences are marked, so a gap with no mark is rarely a boundary."""
-    is_conversational: bool
-    """The speaker talks about each item, so consecutive descriptions tend to belong to one line."""
-
-
-def detect_text_style(chunks: Sequence[Chunk]) -> TextStyle:
-    subject_count = sum(chunk.tag is Tag.SUBJECT and chunk.key != "tu" for chunk in chunks)
-    return TextStyle(
-        is_punctuated=any(chunk.key in (".", "\n") for chunk in chunks),
-        is_conversational=subject_count >= max(2, len(chunks) * MIN_CONVERSATIONAL_SUBJECT_RATIO),
-    )
-
-
-def score_boundaries(elements: Sequence[Element], style: TextStyle) -> list[float]:
+def score_boundaries(elements: Sequence[Element]) -> list[float]:
     """Return the score of the gap after each element but the last."""
     scores = []
     pending_stems: set[str] = set()
@@ -64,27 +49,31 @@ def score_boundaries(elements: Sequence[Element], style: TextStyle) -> list[floa
         pending_stems = pending_stems.union(previous.stems) if previous.is_description else set()
         # "Il faut un drain. Le drain fait 14 mètres" names one item twice.
         is_named_again = element.last_link in DEFINITE_ARTICLES and pending_stems.issuperset(element.stems[:1])
-        score = _score_boundary(previous, element, style)
-        scores.append(min(score, 0) if is_named_again and element.names_work and style.is_conversational else score)
+        score = _score_boundary(previous, element)
+        scores.append(
+            min(score, 0) if is_named_again and element.names_work and element.style.is_conversational else score
+        )
     return scores
 
 
-def _score_boundary(previous: Element, element: Element, style: TextStyle) -> float:
+def _score_boundary(previous: Element, element: Element) -> float:
     strength = max((BOUNDARY_STRENGTHS.get(chunk.tag, 0) for chunk in element.lead), default=0)
     if strength == BOUNDARY_STRENGTHS[Tag.PERIOD] and _refers_back(previous, element):
         strength = BOUNDARY_STRENGTHS[Tag.COMMA]
     is_marked = strength >= BOUNDARY_STRENGTHS[Tag.COMMA]
-    if style.is_punctuated and not is_marked:
+    if element.style.is_punctuated and not is_marked:
         strength += UNMARKED_GAP
     if not element.is_description:
         return strength + _score_value_start(previous, element, is_marked)
     if element.is_complement or (previous.is_description and (element.has_pronoun_object or not element.stems)):
         return strength + LINK
-    if _is_new_topic(element):
+    if _is_new_topic(element) and not _continues_phrase(previous, element):
         strength += NEW_TOPIC
     if not previous.is_description:
         return strength + _score_description_after_value(previous, element, is_marked)
-    return strength + _score_second_description(element) * (CONVERSATIONAL_WEIGHT if style.is_conversational else 1)
+    return strength + _score_second_description(element) * (
+        CONVERSATIONAL_WEIGHT if element.style.is_conversational else 1
+    )
 
 
 def _is_new_topic(element: Element) -> bool:
@@ -93,6 +82,13 @@ def _is_new_topic(element: Element) -> bool:
     is_object = element.governor.tag in (Tag.INSTRUCTION, Tag.ACTION_VERB)
     is_taken_up = element.following.tag in (Tag.SUBJECT, Tag.QUANTITY_CUE)
     return element.is_stated_item and is_fronted and is_taken_up and not is_object
+
+
+def _continues_phrase(previous: Element, element: Element) -> bool:
+    """Match "l'électrolyseur, pour son bassin" and "les murs et le plafond"."""
+    has_only_links = all(chunk.tag in LINK_TAGS | {Tag.COMMA, Tag.CONJUNCTION} for chunk in element.lead)
+    is_dependent = element.is_circumstantial or element.governor.tag is Tag.CONJUNCTION
+    return previous.is_description and has_only_links and is_dependent
 
 
 def _refers_back(previous: Element, element: Element) -> bool:
@@ -131,6 +127,9 @@ def _score_value_start(previous: Element, element: Element, is_marked: bool) -> 
         return BREAK  # "En TVA à 20, un adoucisseur" is about the next item.
     if tag in (Tag.VAT_RATE, Tag.UNKNOWN_PRICE) or Tag.QUANTITY_CUE in element.cue_tags:
         return LINK
+    is_supply = previous.is_description and previous.is_single_item and not previous.starts_with_action
+    if is_supply and element.head.unit in TIME_UNITS and Tag.CONJUNCTION in element.cue_tags:
+        return LABOUR_AFTER_SUPPLY  # "Il faudra un siphon, et je compte 2 heures" is two lines.
     if previous.head.tag is Tag.PRICE:
         return 0 if element.link_keys else BREAK
     if is_marked:

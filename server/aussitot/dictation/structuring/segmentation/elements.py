@@ -17,6 +17,7 @@ from aussitot.dictation.structuring.chunks import (
     Tag,
     apply_rules,
 )
+from aussitot.dictation.structuring.segmentation.text_style import TextStyle
 from aussitot.dictation.structuring.vocabulary.tables import (
     ACTION_NOUNS_BY_VERB,
     COMPLEMENT_STEMS,
@@ -31,11 +32,14 @@ from aussitot.dictation.structuring.vocabulary.words import (
     is_action_infinitive,
     is_plural,
     is_trade_term,
+    may_be_infinitive,
 )
 
 VALUE_TAGS = AMOUNT_TAGS | {Tag.UNKNOWN_PRICE, Tag.VAT_RATE, Tag.UNUSED_NUMBER}
 CLAUSE_TAGS = frozenset({Tag.SUBJECT, Tag.STOPWORD, Tag.CLIENT_CUE, Tag.COST_CUE})
-CONCLUSION_PHRASES = frozenset({"donc", "soit", "disons", "mettons", "allez", "je dirais", "on va dire", "du coup"})
+CONCLUSION_PHRASES = frozenset(
+    {"donc", "soit", "fait", "disons", "mettons", "allez", "je dirais", "on va dire", "du coup"}
+)
 CIRCUMSTANTIAL_PREPOSITIONS = frozenset({"dans", "pour", "sur", "sous", "a", "au", "cote"})
 ATTACHED_TAGS = LINK_TAGS | {Tag.FILLER, Tag.WHOLE_QUOTE, Tag.FLAT_RATE}
 
@@ -49,6 +53,7 @@ class Element:
     chunks: tuple[Chunk, ...]
     following: Chunk
     """The next chunk that is not a filler or a comma."""
+    style: TextStyle
 
     @cached_property
     def head(self) -> Chunk:
@@ -173,7 +178,7 @@ class Element:
         return any(key in INDEFINITE_ARTICLES and keys[index - 1] in OF_PREPOSITIONS for index, key in enumerate(keys))
 
 
-def build_elements(source_chunks: Sequence[Chunk]) -> list[Element]:
+def build_elements(source_chunks: Sequence[Chunk], style: TextStyle) -> list[Element]:
     chunks = apply_rules(source_chunks, LEFTOVER_RULES)
     elements: list[Element] = []
     lead_index = index = 0
@@ -183,7 +188,9 @@ def build_elements(source_chunks: Sequence[Chunk]) -> list[Element]:
             _accept_description(cursor)
         if cursor.first.tag in CONTENT_TAGS or cursor.first.tag in VALUE_TAGS:
             following = cursor.find_next({Tag.FILLER, Tag.COMMA})
-            elements.append(Element(tuple(chunks[lead_index:index]), tuple(chunks[index : cursor.index]), following))
+            elements.append(
+                Element(tuple(chunks[lead_index:index]), tuple(chunks[index : cursor.index]), following, style)
+            )
             lead_index = cursor.index
         index = cursor.index
     return _drop_small_talk(elements)
@@ -193,7 +200,7 @@ def _accept_description(cursor: Cursor) -> None:
     """Consume one noun phrase. An article or an action noun with no preposition before it may start another."""
     while True:
         previous, following = cursor.peek(-1), cursor.peek()
-        if following.tag is Tag.ARTICLE and following.key != "des" and not is_action_infinitive(previous.key):
+        if following.tag is Tag.ARTICLE and following.key != "des" and not may_be_infinitive(previous.key):
             return
         if following.tag is Tag.WORD and is_action(following.key):
             return

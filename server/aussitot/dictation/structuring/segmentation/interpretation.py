@@ -11,6 +11,7 @@ from aussitot.dictation.structuring.library import LibraryMatch
 from aussitot.dictation.structuring.segmentation import costs
 from aussitot.dictation.structuring.segmentation.elements import Element
 from aussitot.dictation.structuring.segmentation.plausibility import (
+    MIN_LIKELY_FLAT_PRICE,
     are_units_compatible,
     describes_single_product,
     is_likely_size,
@@ -146,6 +147,8 @@ def _score_quantity(quantity: Amount, price: Amount | None, match: LibraryMatch 
     price_unit = price.chunk.unit if price else match and match.entry.unit
     if price and not are_units_compatible(quantity, price):
         return quantity.costs.quantity + costs.DOUBTFUL
+    if price is None and price_unit is Unit.FLAT_RATE and quantity.chunk.value >= MIN_LIKELY_FLAT_PRICE:
+        return costs.IMPLAUSIBLE
     if quantity.chunk.tag is Tag.AREA:
         is_cheap = price is not None and price_unit is None and not is_unit_price_unlikely(quantity, price)
         # The cost is not 0, so that an area that the speaker worked out wins over the product of its sides.
@@ -190,6 +193,8 @@ def _score_descriptions(elements: Sequence[Element], descriptions: Sequence[Elem
     if not (quantity or price):
         orphan_cost = costs.UNUSED_NUMBER if opens_with_rate else costs.ORPHAN_MARKER
         return cost if descriptions else orphan_cost
+    if not descriptions and quantity and price is None and quantity.element.is_incidental:
+        return costs.IMPLAUSIBLE
     if not descriptions:
         is_labour = quantity is not None and price is not None and quantity.chunk.unit in TIME_UNITS
         return cost + (costs.MISSING_LABOUR_DESCRIPTION if is_labour else costs.MISSING_DESCRIPTION)

@@ -5,10 +5,10 @@ from collections.abc import Sequence
 from aussitot.dictation.structuring.chunks import AMOUNT_TAGS, CONTENT_TAGS, LINK_TAGS, Chunk, Cursor, Tag
 from aussitot.dictation.structuring.library import LibraryIndex, extract_search_terms
 from aussitot.dictation.structuring.segmentation.amendments import collect_stems, find_line_index
-from aussitot.dictation.structuring.segmentation.boundaries import detect_text_style
 from aussitot.dictation.structuring.segmentation.elements import build_elements
 from aussitot.dictation.structuring.segmentation.interpretation import Segment
 from aussitot.dictation.structuring.segmentation.segmenter import segment_elements
+from aussitot.dictation.structuring.segmentation.text_style import detect_text_style
 from aussitot.dictation.structuring.vocabulary.tables import ACTION_NOUNS_BY_VERB, LINE_NOUNS
 from aussitot.dictation.structuring.vocabulary.words import DEFINITE_ARTICLES
 
@@ -29,7 +29,7 @@ def build_segments(chunks: Sequence[Chunk], library: LibraryIndex) -> list[Segme
         target_stems = frozenset() if line_number else _accept_removal_target(cursor, dictated_stems)
         if target_stems is None:
             continue
-        new_segments = segment_elements(build_elements(chunks[start_index:index]), library, style)
+        new_segments = segment_elements(build_elements(chunks[start_index:index], style), library)
         segments += new_segments
         if line_number:
             numbered_lines = [segment for segment in segments if segment.is_line][line_number - 1 : line_number]
@@ -37,7 +37,7 @@ def build_segments(chunks: Sequence[Chunk], library: LibraryIndex) -> list[Segme
         elif new_segments or target_stems:  # "Laisse tomber, annule ça" is one instruction.
             _remove_segment(segments, target_stems)
         start_index = cursor.index
-    segments += segment_elements(build_elements(chunks[start_index:]), library, style)
+    segments += segment_elements(build_elements(chunks[start_index:], style), library)
     return segments
 
 

@@ -2,6 +2,7 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass, replace
+from itertools import takewhile
 from math import inf
 from typing import NamedTuple
 
@@ -49,7 +50,9 @@ class Amount:
 def build_amount(elements: Sequence[Element], index: int) -> Amount:
     element = elements[index]
     neighbours = _find_neighbours(elements, index)
-    is_item_size = _is_item_size(element, neighbours.previous)
+    descriptions = list(takewhile(lambda other: other.is_description, reversed(elements[:index])))
+    item = next((description for description in descriptions if description.names_work), neighbours.previous)
+    is_item_size = _is_item_size(element, item)
     if element.head.tag is Tag.PRICE:
         role_costs = RoleCosts(price=0)
     elif element.head.tag is Tag.NUMBER:
@@ -58,7 +61,7 @@ def build_amount(elements: Sequence[Element], index: int) -> Amount:
         role_costs = RoleCosts(quantity=0, specification=costs.NEGLIGIBLE)
     elif neighbours.described_item:
         may_be_size = bool(element.link_keys) or element.head.is_bulk
-        role_costs = RoleCosts(quantity=0, specification=costs.UNUSUAL if may_be_size else costs.DOUBTFUL)
+        role_costs = RoleCosts(quantity=0, specification=costs.UNUSUAL if may_be_size else costs.IMPLAUSIBLE)
     else:
         role_costs = RoleCosts(quantity=0)
     return Amount(element, _apply_price_basis(element), role_costs, neighbours.described_item, is_item_size)
@@ -99,11 +102,14 @@ def _score_bare_number(number: Element, neighbours: Neighbours) -> RoleCosts:
         return _score_number_before_plural(number, neighbours)
     if number.last_link == "pour" or not number.cue_tags.isdisjoint({Tag.PRICE_CUE, Tag.FLAT_RATE}):
         return RoleCosts(quantity=costs.IMPLAUSIBLE, price=0)
+    is_added_count = not noun and number.governor.tag is Tag.CONJUNCTION and number.head.value < 10
+    if number.last_link == "entre" or is_added_count:
+        return RoleCosts()  # Ranges and sums are left to the user: "entre 300 et 350", "4 ici et 3 là".
     if Tag.QUANTITY_CUE in number.cue_tags and not number.is_single_item:
-        return RoleCosts(quantity=0, price=costs.IMPLAUSIBLE)
-    if item and number.last_link in ("de", "en", "du"):
+        return RoleCosts(quantity=0, price=costs.UNLIKELY if Tag.COMMA in number.cue_tags else costs.IMPLAUSIBLE)
+    if number.last_link == "en" or (item and number.last_link in ("de", "du")):
         # A recogniser often drops the plural ending, as in "pose de 3 fenêtre".
-        if noun and item.ends_with_action:
+        if noun and item and item.ends_with_action:
             return RoleCosts(quantity=0, price=costs.DOUBTFUL, specification=costs.UNLIKELY)
         return RoleCosts(quantity=costs.DOUBTFUL, price=costs.DOUBTFUL, specification=costs.NEGLIGIBLE)
     return _score_number_before_singular(number, neighbours) if noun else _score_lone_number(number, neighbours)

@@ -13,7 +13,7 @@ from aussitot.dictation.structuring.library import (
     extract_search_terms,
 )
 from aussitot.dictation.structuring.segmentation import costs
-from aussitot.dictation.structuring.segmentation.boundaries import TextStyle, score_boundaries
+from aussitot.dictation.structuring.segmentation.boundaries import score_boundaries
 from aussitot.dictation.structuring.segmentation.elements import Element
 from aussitot.dictation.structuring.segmentation.interpretation import Segment, interpret_elements
 from aussitot.dictation.structuring.segmentation.roles import TIME_UNITS, Amount, build_amount
@@ -32,8 +32,8 @@ class Candidate(NamedTuple):
     cost: float
 
 
-def segment_elements(elements: Sequence[Element], library: LibraryIndex, style: TextStyle) -> list[Segment]:
-    candidates, prefix_costs = _search_forward(elements, library, style)
+def segment_elements(elements: Sequence[Element], library: LibraryIndex) -> list[Segment]:
+    candidates, prefix_costs = _search_forward(elements, library)
     suffix_costs = [inf] * len(elements) + [0.0]
     best_candidates: dict[int, Candidate] = {}
     for candidate in reversed(candidates):
@@ -64,16 +64,14 @@ def _mark_ambiguous_segments(segments: Sequence[Segment], rivals: Sequence[Segme
     ]
 
 
-def _search_forward(
-    elements: Sequence[Element], library: LibraryIndex, style: TextStyle
-) -> tuple[list[Candidate], list[float]]:
+def _search_forward(elements: Sequence[Element], library: LibraryIndex) -> tuple[list[Candidate], list[float]]:
     """Return the runs of elements that could be a line, by end index, and the lowest cost of each prefix."""
     amounts = {
         element: build_amount(elements, index)
         for index, element in enumerate(elements)
         if element.head.tag in AMOUNT_TAGS
     }
-    boundary_costs = score_boundaries(elements, style)
+    boundary_costs = score_boundaries(elements)
     candidates = []
     prefix_costs = [0.0] + [inf] * len(elements)
     for end_index in range(1, len(elements) + 1):

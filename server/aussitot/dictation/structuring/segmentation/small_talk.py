@@ -7,6 +7,8 @@ from aussitot.dictation.structuring.segmentation.elements import CLAUSE_TAGS, El
 from aussitot.dictation.structuring.segmentation.roles import Amount
 from aussitot.dictation.structuring.vocabulary.tables import HEADING_STEMS
 
+ANNOUNCING_TAGS = frozenset({Tag.INSTRUCTION, Tag.ACTION_VERB, Tag.TRANSITION, Tag.CONJUNCTION})
+
 # The cost of leaving a description out of every line. Each is set against the gap scores of `boundaries.py`.
 DROPPED_REMARK_COST = 0.15
 DROPPED_WORD_COST = 0.95
@@ -23,7 +25,7 @@ def score_dropped_description(description: Element) -> float:
         return DROPPED_INCIDENTAL_ITEM_COST if description.names_work else DROPPED_REMARK_COST
     if description.names_work and description.following.tag is Tag.SUBJECT:
         return DROPPED_TOPIC_COST
-    is_item = description.names_work or description.following.tag in AMOUNT_TAGS
+    is_item = description.names_work or description.following.tag in AMOUNT_TAGS | {Tag.CONJUNCTION}
     return DROPPED_ITEM_COST if is_item else DROPPED_WORD_COST
 
 
@@ -44,7 +46,11 @@ def describes_line(
 
 def is_unpriced_item(descriptions: Sequence[Element]) -> bool:
     """Whether descriptions with no amount are an item of the list, rather than a heading or a topic of talk."""
-    return any(map(_is_listed_item, descriptions)) and not _is_topic_of_talk(descriptions[-1])
+    return (
+        bool(descriptions and descriptions[0].stems)
+        and any(map(_is_listed_item, descriptions))
+        and not _is_topic_of_talk(descriptions[-1])
+    )
 
 
 def _is_topic_of_talk(description: Element) -> bool:
@@ -56,6 +62,12 @@ def _is_listed_item(description: Element) -> bool:
     is_heading = not HEADING_STEMS.isdisjoint(description.stems[:1]) or Tag.HEADING_CUE in description.cue_tags
     is_subordinate = description.is_incidental or description.is_complement or description.is_circumstantial
     if is_heading or is_subordinate or _is_topic_of_talk(description):
+        return False
+    # Amid talk, an item with no amount has to be announced: "rajoute un siphon", "et puis le siphon".
+    is_announced = description.governor.tag in ANNOUNCING_TAGS or (
+        description.is_single_item and description.names_work
+    )
+    if description.style.is_conversational and not is_announced:
         return False
     is_own_typed_line = description.governor.key == "\n" and description.following.key in ("\n", "")
     return description.names_work or description.is_single_item or (is_own_typed_line and not description.is_place)

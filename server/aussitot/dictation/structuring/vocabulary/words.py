@@ -23,6 +23,10 @@ def is_action_infinitive(key: str) -> bool:
     return key in ACTION_NOUNS_BY_VERB and key.endswith(INFINITIVE_ENDINGS)
 
 
+def may_be_infinitive(key: str) -> bool:
+    return is_action_infinitive(key) or (key.endswith("er") and not key.endswith("ier") and not is_trade_term(key))
+
+
 def is_action(key: str) -> bool:
     if " " in key:
         return key.startswith(("remise", "reduction")) or any(is_action(word) for word in key.split())
