@@ -120,15 +120,18 @@ class LibraryIndex:
             return None
         rank, entry = min(ranked, key=itemgetter(0))
         has_other_unit, _ = rank
-        entry_stems = frozenset(extract_search_terms(entry.label).stems)
+        entry_terms = extract_search_terms(entry.label)
+        entry_stems = frozenset(entry_terms.stems)
         differing_stems = (entry_stems ^ query_stems) - NEUTRAL_STEMS
         if has_other_unit and differing_stems:
             return None
         is_tied = sum(other_rank == rank for other_rank, _ in ranked) > 1
         is_vague = len(differing_stems) > 2 or (len(ranked) > 1 and bool(entry_stems - query_stems))
         has_other_subject = next(stem for stem in query.stems if stem in required_stems) not in entry_stems
-        is_certain = not (has_other_unit or is_tied or is_vague or has_other_subject)
-        has_other_number = not query.numbers <= extract_search_terms(entry.label).numbers
+        has_other_number = not query.numbers <= entry_terms.numbers
+        is_certain = not (
+            has_other_unit or is_tied or is_vague or has_other_subject or (has_other_number and entry_terms.numbers)
+        )
         return LibraryMatch(entry, not (differing_stems or has_other_unit or has_other_number), is_certain)
 
 

@@ -100,3 +100,27 @@ def test_removal_verb_with_a_price_describes_work():
     quote = structure_text("carrelage 900 euros, on enlève l'ancien carrelage 300 euros")
 
     assert list_amounts(quote) == [("1", "forfait", 90000), ("1", "forfait", 30000)]
+
+
+def test_enfin_before_a_similar_item_does_not_amend_the_earlier_line():
+    quote = structure_text("Peinture des murs 900 euros. Enfin, peinture 200 euros.")
+
+    assert list_amounts(quote) == [("1", "forfait", 90000), ("1", "forfait", 20000)]
+
+
+def test_correction_replaces_quantity_and_price_together():
+    quote = structure_text("12 m² de carrelage à 45 euros, non, 15 m² à 42 euros")
+
+    assert list_amounts(quote) == [("15", "m²", 4200)]
+
+
+def test_negated_item_is_removed():
+    quote = structure_text("La benne 300 euros, la pose 100 euros. Finalement on ne fait pas la benne.")
+
+    assert list_labels(quote) == ["Pose"]
+
+
+def test_item_after_plutot_replaces_the_previous_line():
+    quote = structure_text("une sonnette à 60 euros, non, plutôt un interphone à 200 euros")
+
+    assert list_labels(quote) == ["Interphone"]

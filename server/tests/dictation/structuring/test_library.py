@@ -101,3 +101,27 @@ def test_item_priced_in_another_unit_is_flagged():
     quote = structure_text("2 jours de main d'œuvre", library=library)
 
     assert list_review_reasons(quote) == ["uncertain_library_match"]
+
+
+def test_action_said_as_a_verb_is_compared():
+    library = [build_library_entry("Pose de faïence", "m²")]
+
+    quote = structure_text("la faïence, je la dépose, 12 m²", library=library)
+
+    assert list_review_reasons(quote) == ["missing_price"]
+
+
+def test_misspelled_word_gives_a_flagged_match():
+    library = [build_library_entry("Carrelage", "m²")]
+
+    quote = structure_text("carelage 12m2", library=library)
+
+    assert list_review_reasons(quote) == ["uncertain_library_match"]
+
+
+def test_item_that_is_discussed_and_then_dictated_makes_one_line():
+    library = [build_library_entry("Mitigeur")]
+
+    quote = structure_text("le mitigeur, il est mort, donc je mets un mitigeur", library=library)
+
+    assert list_labels(quote) == ["Mitigeur"]

@@ -111,3 +111,9 @@ def test_selling_price_after_a_purchase_cost_is_kept():
     quote = structure_text("une pompe, elle me coûte 400, je la vends 650 euros")
 
     assert list_amounts(quote) == [("1", "u", 65000)]
+
+
+def test_cents_are_read_without_the_currency_word():
+    quote = structure_text("trente mètres de câble à deux cinquante")
+
+    assert list_amounts(quote) == [("30", "ml", 250)]

@@ -132,3 +132,33 @@ def test_repeated_surface_is_that_of_the_previous_line(text):
     quote = structure_text(text)
 
     assert list_amounts(quote)[1] == ("30", "m²", 2200)
+
+
+@pytest.mark.parametrize(
+    "text",
+    ["la haie, des mètres j'en ai 40, à 7 euros", "Haie. Unité : mètre. Quantité : 40. Prix unitaire : 7 euros."],
+)
+def test_unit_said_before_the_quantity_applies(text):
+    quote = structure_text(text)
+
+    assert list_amounts(quote) == [("40", "ml", 700)]
+
+
+def test_weeks_are_counted_and_named_in_the_label():
+    quote = structure_text("échafaudage, 3 semaines à 200 euros la semaine")
+
+    assert list_amounts(quote) == [("3", "u", 20000)]
+    assert list_labels(quote) == ["Échafaudage (semaines)"]
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("armoire 3 portes à 180 euros", [("1", "forfait", 18000)]),
+        ("fourniture 3 portes à 180 euros", [("3", "u", 18000)]),
+    ],
+)
+def test_doors_are_a_feature_only_of_furniture(text, expected):
+    quote = structure_text(text)
+
+    assert list_amounts(quote) == expected

@@ -95,3 +95,13 @@ def test_number_with_low_confidence_flags_only_its_line():
     quote = structure_transcript(Transcript.from_words(words))
 
     assert list_review_reasons(quote) == ["uncertain_number", None]
+
+
+@pytest.mark.parametrize(
+    "text",
+    ["la benne entre 300 et 350 euros", "les spots, il y en a 4 dans la cuisine et 3 dans le couloir, à 40 euros"],
+)
+def test_range_or_sum_is_flagged(text):
+    quote = structure_text(text)
+
+    assert list_review_reasons(quote) == ["unused_number"]

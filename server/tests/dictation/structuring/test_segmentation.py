@@ -76,3 +76,15 @@ def test_talk_with_no_work_makes_no_line(text):
     quote = structure_text(text)
 
     assert quote.lines == ()
+
+
+def test_unpriced_supply_does_not_take_the_hours_that_follow():
+    quote = structure_text("il faudra un différentiel, et je compte 2 heures à 50")
+
+    assert list_labels(quote) == ["Différentiel", "Main d’œuvre"]
+
+
+def test_item_after_a_clause_that_ends_in_a_pronoun_is_kept():
+    quote = structure_text("j'avais jamais vu ça le tableau mille euros")
+
+    assert list_labels(quote) == ["Tableau"]

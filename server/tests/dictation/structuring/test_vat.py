@@ -114,3 +114,22 @@ def test_unknown_rate_is_flagged_and_not_applied():
 
     assert list_vat_rates(quote) == ["10"]
     assert list_review_reasons(quote) == ["unused_number"]
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("remplacement de la chaudière à bois par une chaudière gaz 3000 euros", ["20"]),
+        ("remplacement de la chaudière fioul par une pompe à chaleur 9000 euros", ["10"]),
+    ],
+)
+def test_boiler_rate_follows_the_replacement(text, expected):
+    quote = structure_text(text)
+
+    assert list_vat_rates(quote) == expected
+
+
+def test_rate_said_later_sets_the_line_that_it_names():
+    quote = structure_text("Isolation 900 euros, placo 500 euros. TVA 5,5 sur l'isolation.")
+
+    assert list_vat_rates(quote) == ["5.5", "10"]

@@ -5,15 +5,14 @@ from dataclasses import replace
 from decimal import Decimal
 
 from aussitot.dictation.structuring.chunks import LINK_TAGS, Chunk, Cursor, RuleTable, Tag, apply_rules
+from aussitot.dictation.structuring.lexing.verbs import WORKER_SUBJECTS, tag_verbs
 from aussitot.dictation.structuring.vocabulary.tables import (
-    ACTION_NOUNS_BY_VERB,
     COLLECTIVE_NUMBERS,
     LINE_NOUNS,
     ORDINALS,
     QUOTE_NOUNS,
 )
 from aussitot.dictation.structuring.vocabulary.words import (
-    DEFINITE_ARTICLES,
     INDEFINITE_ARTICLES,
     INFINITIVE_ENDINGS,
     OF_PREPOSITIONS,
@@ -21,8 +20,6 @@ from aussitot.dictation.structuring.vocabulary.words import (
     is_trade_term,
 )
 
-OBJECT_PRONOUNS = frozenset({*DEFINITE_ARTICLES, "lui", "leur", "me", "m'", "te", "se", "s'", "ne", "n'", "en", "y"})
-WORKER_SUBJECTS = frozenset({"je", "j'", "on", "nous", "j' en", "on en"})
 COPULAS = frozenset({"est", "sont", "sommes", "etait", "etaient", "sera", "seront", "etre"})
 AUXILIARIES = frozenset({"a", "ai", "ont", "avons", "avait", "avais", "tout"})
 COMMON_HUNDREDTHS = frozenset({"20", "30", "40", "50", "60", "70", "80", "90"})
@@ -31,27 +28,7 @@ APPROXIMATION_ADJECTIVES = ("bon", "bons", "bonne", "bonnes", "petit", "petite",
 
 
 def disambiguate_chunks(chunks: Sequence[Chunk]) -> list[Chunk]:
-    return _tag_verbs(apply_rules(chunks, RULES))
-
-
-def _tag_verbs(chunks: Sequence[Chunk]) -> list[Chunk]:
-    """The first word after a subject and its object pronouns is a verb, whether or not the vocabulary lists it."""
-    output: list[Chunk] = []
-    subject: Chunk | None = None
-    for chunk in chunks:
-        if subject and chunk.key in OBJECT_PRONOUNS:
-            output.append(replace(chunk, tag=Tag.STOPWORD))
-            continue
-        is_verb = subject is not None and (chunk.tag is Tag.WORD or chunk.text == "a")
-        is_negation = chunk.key == "plus" and bool(output) and output[-1].tag is Tag.STOPWORD
-        if subject and subject.key in WORKER_SUBJECTS and chunk.key in ACTION_NOUNS_BY_VERB:
-            chunk = replace(chunk, tag=Tag.ACTION_VERB)
-        elif is_verb or is_negation:
-            chunk = replace(chunk, tag=Tag.STOPWORD)
-        is_subject = chunk.tag is Tag.SUBJECT or (chunk.tag is Tag.QUANTITY_CUE and chunk.key.endswith(" en"))
-        subject = chunk if is_subject else None
-        output.append(chunk)
-    return output
+    return tag_verbs(apply_rules(chunks, RULES))
 
 
 def _accept_spoken_colon(cursor: Cursor) -> None:
@@ -215,7 +192,8 @@ def _read_removal_homonym(cursor: Cursor) -> Chunk | None:
         return cursor.merge_as(Tag.DISCOUNT_CUE)
     subject = cursor.find_previous({Tag.ARTICLE})
     is_reported = cursor.first.text.rstrip("s").endswith("é") or subject.key in ("il", "elle", "qui", "ca", "s'", "se")
-    return cursor.merge_as(Tag.STOPWORD) if is_reported else None
+    is_relative = cursor.peek_behind(2).key in ("que", "qu'") and subject.key in WORKER_SUBJECTS
+    return cursor.merge_as(Tag.STOPWORD) if is_reported or is_relative else None
 
 
 def _read_quote_scope(cursor: Cursor) -> Chunk | None:

@@ -20,11 +20,20 @@ from aussitot.dictation.structuring.vocabulary.tables import (
     STANDARD_SPELLINGS,
     stem_word,
 )
-from aussitot.dictation.structuring.vocabulary.words import is_action_infinitive, is_trade_term, may_be_infinitive
+from aussitot.dictation.structuring.vocabulary.words import is_trade_term, may_be_infinitive
 from aussitot.pricing.types import MAX_LABEL_LENGTH
 
 DEFAULT_LABEL = "Prestation"
-CONTRACTIONS = {"le": "du", "les": "des", "des": "de", "du": "de", "tous les": "des", "toutes les": "des"}
+# The form of "de" that ties an action noun to an item, by the item's determiner.
+COMPLEMENT_CONNECTORS = {
+    **dict.fromkeys(("le", "son"), " du "),
+    **dict.fromkeys(("la", "sa"), " de la "),
+    **dict.fromkeys(("les", "ses", "leurs", "tous les", "toutes les"), " des "),
+    "l'": " de l’",
+    "un": " d’un ",
+    "une": " d’une ",
+}
+ELIDED_CONNECTORS = {" de ": " d’", " du ": " de l’"}
 MAX_ACRONYM_LENGTH = 4
 ELIDING_INITIALS = tuple("aeiou")
 
@@ -36,7 +45,7 @@ def build_label(segment: Segment, includes_quantity: bool = False) -> str:
     notes = [part for part in parts if _is_note(part, parts)]
     parts = [part for part in parts if part not in notes]
     action_nouns = _assign_action_nouns(segment, parts)
-    parts = [part for part in parts if part is parts[0] or not (action_nouns and _is_lone_infinitive(part))]
+    parts = [part for part in parts if part is parts[0] or not (action_nouns and part.is_lone_infinitive)]
     label = _format_part(parts[0], action_nouns.get(parts[0]))
     for previous, part in pairwise(parts):
         connector = ", " if part in action_nouns else _build_connector(segment.elements, previous, part)
@@ -64,10 +73,6 @@ def _is_note(part: Element, parts: Sequence[Element]) -> bool:
     return is_package and parts[0].is_description and not parts[0].is_place and not parts[0].ends_with_action
 
 
-def _is_lone_infinitive(element: Element) -> bool:
-    return len(element.chunks) == 1 and is_action_infinitive(element.head.key)
-
-
 def _assign_action_nouns(segment: Segment, parts: Sequence[Element]) -> dict[Element, str]:
     """Map "le siphon" to "remplacement" in "je change le siphon", "le siphon, je le change" or "faut le changer"."""
     items = [part for part in parts if part.is_description and not part.starts_with_action and not part.is_complement]
@@ -76,7 +81,7 @@ def _assign_action_nouns(segment: Segment, parts: Sequence[Element]) -> dict[Ele
     nouns_by_item: dict[Element, list[str]] = defaultdict(list)
     topic = items[0]
     for element in segment.elements:
-        infinitives = element.chunks if _is_lone_infinitive(element) else ()
+        infinitives = element.chunks if element.is_lone_infinitive else ()
         for verb in (*element.action_verbs, *infinitives):
             is_object = (element in items or element.following.tag is Tag.WORD) and not element.is_circumstantial
             if verb is element.governor and is_object:
@@ -91,7 +96,7 @@ def _assign_action_nouns(segment: Segment, parts: Sequence[Element]) -> dict[Ele
 
 def _format_part(part: Element, action_noun: str | None) -> str:
     text = join_text(_restore_spelling(chunk) for chunk in part.chunks)
-    return _append_text(action_noun, _build_complement_connector(part), text) if action_noun else text
+    return _append_text(action_noun, COMPLEMENT_CONNECTORS.get(part.last_link, " de "), text) if action_noun else text
 
 
 def _restore_spelling(chunk: Chunk) -> Chunk:
@@ -104,16 +109,6 @@ def _restore_spelling(chunk: Chunk) -> Chunk:
     if chunk.tag is Tag.WORD and not is_acronym and is_trade_term(chunk.key) and chunk.key not in SPELLINGS:
         text = text.lower()
     return chunk if text == chunk.text else replace(chunk, text=text)
-
-
-def _build_complement_connector(part: Element) -> str:
-    """Return the form of "de" that ties an action noun to `part`."""
-    article = part.last_link
-    if article in ("un", "une"):
-        return f" d’{article} "
-    if article in ("la", "l'"):
-        return " de la " if article == "la" else " de l’"
-    return f" {CONTRACTIONS.get(article, 'de')} "
 
 
 def _build_connector(elements: Sequence[Element], previous: Element, part: Element) -> str:
@@ -139,6 +134,6 @@ def _build_connector(elements: Sequence[Element], previous: Element, part: Eleme
 
 
 def _append_text(label: str, connector: str, text: str) -> str:
-    if connector.endswith(" de ") and normalize_word(text[0]).startswith(ELIDING_INITIALS):
-        connector = connector.removesuffix("de ") + "d’"
+    if normalize_word(text[0]).startswith(ELIDING_INITIALS):
+        connector = ELIDED_CONNECTORS.get(connector, connector)
     return label + connector + text

@@ -26,6 +26,7 @@ from aussitot.pricing.types import (
 )
 
 STANDARD_VAT_RATE = Decimal(20)
+BOILER_STEM = "chaudier"
 FOSSIL_FUEL_STEMS = frozenset({"gaz", "fioul", "fuel", "mazout", "condensation", "propan"})
 # "Bloc-porte 3 à 160" is a count, although the noun is singular.
 MAX_SINGULAR_COUNT = 6
@@ -88,7 +89,7 @@ def _build_line(segment: Segment, fields: QuoteFields, context: StructuringConte
         qty=_round_quantity(segment.quantity.chunk.value) if segment.quantity else Decimal(1),
         unit=unit,
         unit_price_ht=match.entry.unit_price_ht if match else 0,
-        vat_rate=_resolve_vat_rate(segment, label_terms.stems, fields, context),
+        vat_rate=_resolve_vat_rate(segment, label, fields, context),
         kind=match.entry.kind if match else LineKind.LABOUR if is_labour else LineKind.SUPPLY,
         source_text=source_text,
         review_reason=find_review_reason(segment),
@@ -121,21 +122,22 @@ def _resolve_unit(segment: Segment) -> Unit:
     return quantity_unit or price_unit or library_unit or (Unit.PIECE if is_counted else Unit.FLAT_RATE)
 
 
-def _resolve_vat_rate(
-    segment: Segment, label_stems: Sequence[str], fields: QuoteFields, context: StructuringContext
-) -> Decimal:
+def _resolve_vat_rate(segment: Segment, label: str, fields: QuoteFields, context: StructuringContext) -> Decimal:
     dictated_rates = [element.head.value for element in segment.elements if element.head.tag is Tag.VAT_RATE]
     if dictated_rate := dictated_rates[-1] if dictated_rates else fields.vat_rate:
         return dictated_rate
-    if _is_new_fossil_fuel_boiler(label_stems):
+    if _is_new_fossil_fuel_boiler(label):
         return STANDARD_VAT_RATE
     return segment.library_match.entry.vat_rate if segment.library_match else context.default_vat_rate
 
 
-def _is_new_fossil_fuel_boiler(label_stems: Sequence[str]) -> bool:
+def _is_new_fossil_fuel_boiler(label: str) -> bool:
     """Supplying or fitting such a boiler has no reduced rate; servicing or removing one does."""
-    subject = next((stem for stem in label_stems if stem not in SUPPLY_ACTIONS), None)
-    return subject == "chaudier" and not FOSSIL_FUEL_STEMS.isdisjoint(label_stems)
+    new_equipment = label.rpartition(" par une ")[2]
+    phrase_stems = (extract_search_terms(phrase).stems for phrase in new_equipment.split(", "))
+    subjects = [next((stem for stem in stems if stem not in SUPPLY_ACTIONS), "") for stems in phrase_stems]
+    burns_fossil_fuel = not FOSSIL_FUEL_STEMS.isdisjoint(extract_search_terms(new_equipment).stems)
+    return BOILER_STEM in subjects and burns_fossil_fuel and not any(map(is_action, subjects))
 
 
 def _apply_price(line: StructuredLine, segment: Segment, cents: int, is_total: bool) -> StructuredLine:

@@ -10,7 +10,7 @@ from aussitot.dictation.structuring.segmentation.plausibility import (
     is_unit_price_unlikely,
 )
 from aussitot.dictation.structuring.segmentation.roles import SIZE_UNITS, TIME_UNITS, Amount
-from aussitot.dictation.structuring.vocabulary.tables import GENERIC_STEMS
+from aussitot.dictation.structuring.vocabulary.tables import GENERIC_STEMS, PACKAGE_STEMS, stem_word
 from aussitot.dictation.structuring.vocabulary.words import is_plural
 from aussitot.pricing.types import ReviewReason, Unit
 
@@ -122,5 +122,15 @@ def _may_be_sum(quantity: Amount, price: Amount) -> bool:
     lead_keys = {chunk.key for chunk in price.element.sentence_lead}
     if "ca" in lead_keys and not SUM_VERBS.isdisjoint(lead_keys):
         return True
+    if _may_count_parts(quantity) and not price.element.link_keys:
+        return True
     is_about_group = Tag.SUBJECT in price.element.cue_tags or quantity.element.last_link == "les"
     return quantity.chunk.unit is None and is_about_group and lead_keys.isdisjoint({"a", "les"})
+
+
+def _may_count_parts(quantity: Amount) -> bool:
+    """Match "nourrice 6 départs", where the count may describe one item."""
+    item, noun = quantity.described_item, quantity.element.following
+    if item is None or quantity.chunk.unit or quantity.element.lead or noun.tag is not Tag.WORD:
+        return False
+    return not (item.starts_with_action or item.is_place or stem_word(noun.key) in PACKAGE_STEMS)

@@ -21,16 +21,24 @@ from aussitot.dictation.structuring.vocabulary.tables import (
     FEATURE_STEMS,
     MONTHS,
     PLACE_STEMS,
+    SIZED_ITEM_STEMS,
     SPECIFICATION_NAMES,
     UNITS,
     stem_word,
 )
-from aussitot.dictation.structuring.vocabulary.words import INDEFINITE_ARTICLES, OF_PREPOSITIONS, is_action
+from aussitot.dictation.structuring.vocabulary.words import (
+    INDEFINITE_ARTICLES,
+    OF_PREPOSITIONS,
+    is_action,
+    is_trade_term,
+)
 from aussitot.pricing.types import Unit
 
 HALF = Decimal("0.5")
 QUARTER = Decimal("0.25")
 MINUTES_PER_HOUR = 60
+MAX_INTRODUCED_FEATURE_COUNT = 9
+PRICE_INTRODUCTION_TAGS = frozenset({Tag.PREPOSITION, Tag.PRICE_CUE, Tag.SUBJECT})
 TIME_PREPOSITIONS = frozenset({"dans", "depuis", "vers", "avant", "dès", "sous", "tous les"})
 
 
@@ -39,7 +47,7 @@ def merge_measures(chunks: Sequence[Chunk]) -> list[Chunk]:
 
 
 def _read_product_code(cursor: Cursor) -> Chunk | None:
-    """Match letters and digits with no space between them: "BA13", "3G2,5", "C25/30", "72/48", "20A"."""
+    """Match letters and digits with no space between them: "BA13", "3G2,5", "C25/30", "72/48"."""
     second, third = cursor.peek(), cursor.peek(1)
     if cursor.first.tag is Tag.WORD:
         is_code = second.tag is Tag.NUMBER and not (third.prefix == "" and third.tag in (Tag.UNIT, Tag.CURRENCY))
@@ -88,35 +96,34 @@ def _accept_added_fraction(cursor: Cursor) -> Decimal:
 
 def _accept_subunits(cursor: Cursor, unit: Unit) -> Decimal:
     """Consume the minutes of "1 heure 30" or the centimetres of "2 mètres 50", unless that number is the price."""
-    number, following = cursor.peek(), cursor.peek(1)
+    number = cursor.peek()
     subunit_count = MINUTES_PER_HOUR if unit is Unit.HOUR else 100
-    if number.tag is not Tag.NUMBER or unit in (Unit.DAY, Unit.PIECE) or cursor.first.value % 1:
+    is_divisible = unit not in (Unit.DAY, Unit.PIECE) and cursor.first.value % 1 == 0
+    is_candidate = number.key.isdigit() and (len(number.key) == 2 or number.key == "5") and number.value < subunit_count
+    if not (is_divisible and is_candidate) or _is_separate_amount(Cursor(cursor.chunks, cursor.index)):
         return Decimal(0)
-    if (
-        not (number.key.isdigit() and (len(number.key) == 2 or number.key == "5"))
-        or number.value >= subunit_count
-        or following.tag in (Tag.CURRENCY, Tag.UNIT, Tag.CENT)
-    ):
-        return Decimal(0)
-    after_following = cursor.peek(2)
-    is_unit_price = following.key in ("de", "du", "par", "/", "au") and Tag.UNIT in (
-        after_following.tag,
-        cursor.peek(3).tag,
-    )
-    is_line_unfinished = (
-        (following.tag is Tag.PREPOSITION and not (is_unit_price and after_following.tag is not Tag.NUMBER))
-        or following.tag in (Tag.EXTENT, Tag.MINUTE, Tag.PRICE_CUE, Tag.SUBJECT)
-        or (following.tag is Tag.NUMBER and after_following.tag not in (Tag.WORD, Tag.UNIT))
-        or (following.tag is Tag.COMMA and after_following.tag in (Tag.PRICE_CUE, Tag.SUBJECT, Tag.PREPOSITION))
-        or (following.tag is Tag.COMMA and cursor.peek(3).tag is Tag.CURRENCY)
-    )
     is_size = cursor.peek_behind().key in ("sur", "par", *OF_PREPOSITIONS, *SPECIFICATION_NAMES)
-    is_half_hour = unit is Unit.HOUR and number.value in (15, 30) and not is_unit_price and following.key != "l'"
-    if number.prefix and not (is_line_unfinished or is_size or (is_half_hour and cursor.peek(-1).prefix)):
+    is_usual_duration = unit is Unit.HOUR and number.value in (15, 30) and cursor.peek(-1).prefix == " "
+    if number.prefix and not (is_size or is_usual_duration or _precedes_price(Cursor(cursor.chunks, cursor.index))):
         return Decimal(0)
     cursor.advance()
     cursor.accept_tag(Tag.MINUTE)
     return number.value / (10 if unit is not Unit.HOUR and number.key == "5" else subunit_count)
+
+
+def _is_separate_amount(cursor: Cursor) -> bool:
+    """Whether the number has its own unit, as in "45 euros", "45 de l'heure" or "45 le mètre"."""
+    if cursor.peek().tag in (Tag.CURRENCY, Tag.CENT, Tag.UNIT):
+        return True
+    return cursor.first.prefix == " " and cursor.find_next(LINK_TAGS).tag is Tag.UNIT
+
+
+def _precedes_price(cursor: Cursor) -> bool:
+    """Whether the line goes on after the number, which therefore is not its price."""
+    if cursor.accept_tag(Tag.COMMA):
+        return cursor.peek().tag in PRICE_INTRODUCTION_TAGS or cursor.peek(1).tag is Tag.CURRENCY
+    is_bare_price = cursor.peek().tag is Tag.NUMBER and cursor.peek(1).tag not in (Tag.WORD, Tag.UNIT)
+    return is_bare_price or cursor.peek().tag in PRICE_INTRODUCTION_TAGS | {Tag.EXTENT, Tag.MINUTE}
 
 
 def _read_measure(cursor: Cursor) -> Chunk | None:
@@ -192,29 +199,30 @@ def _read_date(cursor: Cursor) -> Chunk | None:
 
 
 def _read_specification(cursor: Cursor) -> Chunk | None:
-    """Match "20 ampères", "16 A", "4e étage" and the "5 points" of "serrure 5 points"."""
-    previous, unit = cursor.peek_behind(), cursor.peek()
-    is_electrical = unit.text in ("A", "mA") or (unit.key in ("a", "ma") and not unit.prefix)
+    """Match "20 ampères", "16 A", "2R", "4e étage" and the "5 points" of "serrure 5 points"."""
+    unit = cursor.peek()
+    is_electrical = unit.text in ("A", "mA") or (unit.key in ("a", "ma") and not unit.prefix and unit.text != "à")
     is_floor = unit.key == "e" and cursor.peek(1).key == "etage"
-    follows_item = previous.key in INDEFINITE_ARTICLES or (
-        previous.tag in CONTENT_TAGS | {Tag.SPECIFICATION_UNIT} and not is_action(previous.key)
-    )
-    is_feature = stem_word(unit.key) in FEATURE_STEMS and (
-        (follows_item and (stem_word(previous.key) not in PLACE_STEMS or unit.key == "pieces"))
-        or (previous.key == "a" and cursor.first.value < 10 and cursor.peek_behind(2).tag is Tag.WORD)
-    )
     is_suffix = unit.tag is Tag.WORD and not unit.prefix and len(unit.key) <= 2
-    if not (
-        unit.tag is Tag.SPECIFICATION_UNIT
-        or is_suffix
-        or is_electrical
-        or is_floor
-        or (is_feature and unit.tag is Tag.WORD)
-    ):
+    if not (unit.tag is Tag.SPECIFICATION_UNIT or is_electrical or is_floor or is_suffix or _counts_feature(cursor)):
         return None
     cursor.advance()
     cursor.accept_tag(Tag.EXTENT)
     return cursor.merge_as(Tag.SPECIFICATION)
+
+
+def _counts_feature(cursor: Cursor) -> bool:
+    previous, noun = cursor.peek_behind(), cursor.peek()
+    if noun.tag is not Tag.WORD or stem_word(noun.key) not in FEATURE_STEMS or is_action(previous.key):
+        return False
+    if is_trade_term(noun.key):
+        # Doors are a feature of "une armoire 3 portes", and items of their own anywhere else.
+        owner_stems = (stem_word(cursor.peek_behind(distance).key) for distance in range(1, 4))
+        return previous.tag in CONTENT_TAGS and not SIZED_ITEM_STEMS.isdisjoint(owner_stems)
+    if previous.key == "a":
+        return cursor.first.value <= MAX_INTRODUCED_FEATURE_COUNT and cursor.peek_behind(2).tag is Tag.WORD
+    follows_item = previous.key in INDEFINITE_ARTICLES or previous.tag in CONTENT_TAGS | {Tag.SPECIFICATION_UNIT}
+    return follows_item and (stem_word(previous.key) not in PLACE_STEMS or noun.key == "pieces")
 
 
 RULES: RuleTable = {

@@ -22,6 +22,8 @@ def apply_amendments(segments: Sequence[Segment]) -> list[Segment]:
             output[index] = _amend_line(output[index], segment)
         elif output and output[-1].is_line and _replaces_previous_line(segment):
             output[-1] = replace(segment, is_ambiguous=True)
+        elif output and _is_announced_by(segment, output[-1]):
+            output[-1] = segment
         else:
             output.append(_inherit_quantity(segment, output))
     return output
@@ -87,6 +89,14 @@ def _replaces_previous_line(segment: Segment) -> bool:
     lead_tags = {chunk.tag for chunk in segment.elements[0].lead} - BOUNDARY_TAGS - {Tag.FILLER, Tag.CONJUNCTION}
     is_explicit = not _list_correction_keys(segment) <= WEAK_CORRECTIONS
     return segment.is_line and is_explicit and lead_tags == {Tag.CORRECTION, Tag.ARTICLE}
+
+
+def _is_announced_by(segment: Segment, previous: Segment) -> bool:
+    """Match "le mitigeur est mort, donc un mitigeur", whose first half would also find a library item."""
+    is_bare_mention = not (previous.quantity or previous.price or previous.is_price_deferred)
+    is_talk = any(item.style.is_conversational and not item.is_single_item for item in previous.descriptions[:1])
+    is_repeated = previous.is_line and segment.is_line and collect_stems(previous) <= collect_stems(segment)
+    return is_bare_mention and is_talk and is_repeated
 
 
 def _inherit_quantity(segment: Segment, previous_segments: Sequence[Segment]) -> Segment:

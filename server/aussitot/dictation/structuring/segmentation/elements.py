@@ -164,6 +164,10 @@ class Element:
             or any(stem_word(word) in COMPLEMENT_STEMS for chunk in self.chunks for word in chunk.key.split())
         )
 
+    @property
+    def is_lone_infinitive(self) -> bool:
+        return len(self.chunks) == 1 and is_action_infinitive(self.head.key)
+
     @cached_property
     def has_pronoun_object(self) -> bool:
         """Whether it is an action on an item named earlier, as in "pour les nettoyer"."""

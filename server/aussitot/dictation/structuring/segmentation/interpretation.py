@@ -197,7 +197,9 @@ def _score_descriptions(elements: Sequence[Element], descriptions: Sequence[Elem
         return costs.IMPLAUSIBLE
     if not descriptions:
         is_labour = quantity is not None and price is not None and quantity.chunk.unit in TIME_UNITS
-        return cost + (costs.MISSING_LABOUR_DESCRIPTION if is_labour else costs.MISSING_DESCRIPTION)
+        if is_labour:
+            return cost + costs.MISSING_LABOUR_DESCRIPTION
+        return cost + (costs.DOUBTFUL if price and elements[0].action_verbs else costs.MISSING_DESCRIPTION)
     if any(description.names_work for description in descriptions):
         return cost
     return cost + (costs.UNUSUAL if any(map(_may_name_item, descriptions)) else costs.DOUBTFUL)

@@ -51,7 +51,7 @@ def build_amount(elements: Sequence[Element], index: int) -> Amount:
     element = elements[index]
     neighbours = _find_neighbours(elements, index)
     descriptions = list(takewhile(lambda other: other.is_description, reversed(elements[:index])))
-    item = next((description for description in descriptions if description.names_work), neighbours.previous)
+    item = neighbours.described_item or next((other for other in descriptions if other.names_work), neighbours.previous)
     is_item_size = _is_item_size(element, item)
     if element.head.tag is Tag.PRICE:
         role_costs = RoleCosts(price=0)
@@ -123,7 +123,7 @@ def _score_number_before_plural(number: Element, neighbours: Neighbours) -> Role
     )
     if noun and noun.is_place and number.link_keys:
         return RoleCosts(quantity=0, specification=costs.SMALL)
-    if item and item.is_place and has_own_quantity:
+    if item and item.is_place and next_value and next_value.head.tag is Tag.MEASURE:
         return RoleCosts(
             quantity=costs.UNUSUAL,
             price=costs.UNUSUAL,
@@ -136,7 +136,8 @@ def _score_number_before_plural(number: Element, neighbours: Neighbours) -> Role
     if has_own_quantity and is_large:
         return RoleCosts(quantity=costs.UNLIKELY, price=costs.SMALL, specification=costs.DOUBTFUL)
     price_cost = costs.UNUSUAL if has_own_quantity or is_large else costs.UNLIKELY
-    return RoleCosts(quantity=0, price=price_cost, specification=costs.DOUBTFUL)
+    follows_other_item = is_large and previous.is_description and not previous.ends_with_action
+    return RoleCosts(costs.UNUSUAL if follows_other_item else 0, price_cost, specification=costs.DOUBTFUL)
 
 
 def _may_end_line(number: Element, previous: Element) -> bool:
@@ -168,8 +169,10 @@ def _score_lone_number(number: Element, neighbours: Neighbours) -> RoleCosts:
     )
     if follows_plural + is_small + precedes_unit_price >= 2:
         quantity_cost = costs.SLIGHT
+    elif precedes_unit_price:
+        quantity_cost = costs.SMALL + costs.SLIGHT
     else:
-        quantity_cost = costs.SMALL + costs.SLIGHT if precedes_unit_price else costs.UNLIKELY
+        quantity_cost = costs.DOUBTFUL if value % 1 else costs.UNLIKELY
     return RoleCosts(quantity_cost, costs.SMALL, _score_lone_specification(number, neighbours))
 
 

@@ -60,7 +60,9 @@ def _is_topic_of_talk(description: Element) -> bool:
 
 def _is_listed_item(description: Element) -> bool:
     is_heading = not HEADING_STEMS.isdisjoint(description.stems[:1]) or Tag.HEADING_CUE in description.cue_tags
-    is_subordinate = description.is_incidental or description.is_complement or description.is_circumstantial
+    is_attached = description.is_complement and description.governor.tag is not Tag.LINE_BREAK
+    has_no_object = description.is_lone_infinitive and not description.has_pronoun_object
+    is_subordinate = description.is_incidental or description.is_circumstantial or is_attached or has_no_object
     if is_heading or is_subordinate or _is_topic_of_talk(description):
         return False
     # Amid talk, an item with no amount has to be announced: "rajoute un siphon", "et puis le siphon".
