@@ -3,6 +3,7 @@ import pytest
 from tests.dictation.structuring.helpers import (
     build_library_entry,
     list_amounts,
+    list_labels,
     list_review_reasons,
     list_vat_rates,
     structure_text,

@@ -73,6 +73,8 @@ def _read_spoken_fraction(cursor: Cursor) -> Chunk | None:
     fraction = cursor.first if cursor.first.tag is Tag.FRACTION else cursor.accept_tag(Tag.FRACTION)
     if fraction is None:
         return None
+    if cursor.peek().key in ("que", "qu'"):
+        return cursor.merge_as(Tag.STOPWORD)
     count = cursor.first.value if cursor.first.tag is Tag.NUMBER else 1
     size, _, unit_key = fraction.key.replace(" d' ", " ").partition(" ")
     value = count * (HALF if size.startswith("demi") else QUARTER)

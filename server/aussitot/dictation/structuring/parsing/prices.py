@@ -56,8 +56,12 @@ def _is_cents(cursor: Cursor) -> bool:
         return following.tag not in (Tag.CURRENCY, Tag.PERCENT_SIGN)
     if cursor.first.value < 10 or cursor.first.value % 5:
         return False
-    next_value = cursor.find_next(CONTENT_TAGS | FUNCTION_TAGS)
-    return not is_plural(following.key) or next_value.tag in (Tag.MEASURE, Tag.QUANTITY_CUE, Tag.FLAT_RATE)
+    has_own_count = (
+        cursor.find_next(CONTENT_TAGS).tag is Tag.NUMBER
+        and cursor.find_next(CONTENT_TAGS | LINK_TAGS | {Tag.NUMBER}).tag is Tag.PRICE
+    )
+    next_tag = cursor.find_next(CONTENT_TAGS | FUNCTION_TAGS).tag
+    return not is_plural(following.key) or has_own_count or next_tag in (Tag.MEASURE, Tag.QUANTITY_CUE, Tag.FLAT_RATE)
 
 
 def _read_percentage(cursor: Cursor) -> Chunk | None:

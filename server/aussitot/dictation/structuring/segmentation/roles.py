@@ -143,7 +143,7 @@ def _score_number_before_plural(number: Element, neighbours: Neighbours) -> Role
 def _may_end_line(number: Element, previous: Element) -> bool:
     is_unlinked = not number.lead or number.link_keys == ("pour",)
     follows_quantity = previous.head.tag is Tag.MEASURE or (previous.head.tag is Tag.NUMBER and not previous.link_keys)
-    return is_unlinked and (previous.names_work or follows_quantity)
+    return is_unlinked and ((previous.is_description and previous.is_deliberate) or follows_quantity)
 
 
 def _score_number_before_singular(number: Element, neighbours: Neighbours) -> RoleCosts:
