@@ -7,15 +7,19 @@ import socket
 import subprocess
 import sys
 import time
+from datetime import UTC, datetime
 from pathlib import Path
 
 import httpx
 import pytest
 from aiosmtpd.controller import Controller
+from sqlmodel import Session, select
 
 from aussitot.production import ProductionSettings
+from aussitot.signing.models import Signature
 from tests.factories.credentials import write_apple_key, write_root_certificate, write_service_account
 from tests.factories.quotes import create_sent_quote, get_quote
+from tests.factories.signatures import build_signature
 
 SERVER_DIRECTORY = Path(__file__).parents[1]
 DEPLOYMENT_GUIDE = (SERVER_DIRECTORY.parent / "docs" / "deployment.md").read_text(encoding="utf-8")
@@ -75,6 +79,14 @@ def production_client(api_process, free_port):
         yield client
 
 
+@pytest.fixture
+def link_token(api_client, clock):
+    # The production entry reads the real clock.
+    clock.time = datetime.now(UTC)
+    api_client.post("/entitlement/purchases", json={"store": "apple", "transactionId": "dev:yearly:1"})
+    return create_sent_quote(api_client)["signUrl"].rsplit("/", 1)[1]
+
+
 def is_port_open(port):
     with socket.socket() as connection:
         return connection.connect_ex(("127.0.0.1", port)) == 0
@@ -120,15 +132,22 @@ def test_dev_token_is_refused(production_client):
     assert (response.status_code, response.json()["code"]) == (401, "invalid_identity_token")
 
 
-def test_logs_hold_no_signing_link(api_client, api_process, production_client):
-    token = create_sent_quote(api_client)["signUrl"].rsplit("/", 1)[1]
-
-    production_client.get(f"/sign/{token}")
+def test_logs_hold_no_signing_link(link_token, api_process, production_client):
+    production_client.get(f"/sign/{link_token}")
     api_process.terminate()
 
     output = read_output(api_process)
     assert "/sign/{token}" in output
-    assert token not in output
+    assert link_token not in output
+
+
+def test_signature_records_the_address_that_the_proxy_saw(link_token, production_client, engine):
+    headers = {"X-Forwarded-For": "198.51.100.1, 203.0.113.7"}
+
+    production_client.post(f"/sign/{link_token}/signature", json=build_signature(), headers=headers)
+
+    with Session(engine) as session:
+        assert session.exec(select(Signature.ip_address)).one() == "203.0.113.7"
 
 
 def test_worker_finishes_its_running_job_on_sigterm(api_client, start_entry, environment, free_port, request):

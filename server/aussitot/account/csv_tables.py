@@ -2,6 +2,8 @@
 
 from uuid import UUID
 
+from sqlalchemy.orm import class_mapper, defer
+from sqlalchemy.orm.interfaces import LoaderOption
 from sqlmodel import col, select
 
 from aussitot.account import csv_labels
@@ -23,6 +25,11 @@ TOTALS_HEADER = [
     *(f"{name} {format_cell(rate)} %" for rate in VAT_RATES for name in ("Base HT", "TVA")),
     *("Total HT", "Total TVA", "Total TTC"),
 ]
+
+
+def defer_columns(model: type, *column_names: str) -> list[LoaderOption]:
+    """Skip JSON and array columns that the file does not print, since they are slow to decode."""
+    return [defer(class_mapper(model).attrs[name].class_attribute, raiseload=True) for name in column_names]
 
 
 def list_totals_cells(totals: Totals, vat_regime: VatRegime) -> list[Cell]:
@@ -78,6 +85,7 @@ def build_quotes_csv(context: CompanyContext) -> str:
     company = context.company
     statement = (
         select(Quote, Client.name)
+        .options(*defer_columns(Quote, "issuer", "first_labels", "attachment_ids"))
         .outerjoin(Client)
         .where(Quote.company_id == company.id)
         .order_by(*QUOTE_ORDER)
@@ -137,6 +145,7 @@ def build_invoices_csv(context: CompanyContext) -> str:
     numbers_by_id = dict(context.session.exec(select(Invoice.id, Invoice.number).where(is_company_invoice)).all())
     statement = (
         select(Invoice, Quote.number)
+        .options(*defer_columns(Invoice, "issuer", "attachment_ids"))
         .join(Quote)
         .where(is_company_invoice)
         .order_by(col(Invoice.issue_date), Invoice.number)
