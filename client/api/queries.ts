@@ -2,7 +2,7 @@ import { infiniteQueryOptions, queryOptions } from '@tanstack/react-query';
 
 import { unwrapOptionalResponse, unwrapResponse, type ApiClient } from './client';
 import { queryKeys } from './queryKeys';
-import type { QuoteFilter } from './types';
+import type { InvoiceFilter, QuoteFilter } from './types';
 
 /** The data is null until onboarding creates the company. */
 export function getCompanyQuery(api: ApiClient) {
@@ -62,4 +62,28 @@ export function getQuoteListQuery(api: ApiClient, filter: QuoteFilter) {
 
 export function getQuoteSummaryQuery(api: ApiClient) {
   return queryOptions({ queryKey: queryKeys.quoteSummary, queryFn: () => unwrapResponse(api.GET('/quotes/summary')) });
+}
+
+export function getInvoiceQuery(api: ApiClient, id: string) {
+  return queryOptions({
+    queryKey: queryKeys.invoice(id),
+    queryFn: () => unwrapResponse(api.GET('/invoices/{id}', { params: { path: { id } } })),
+  });
+}
+
+export function getInvoiceListQuery(api: ApiClient, filter: InvoiceFilter) {
+  return infiniteQueryOptions({
+    queryKey: queryKeys.invoiceList(filter),
+    queryFn: ({ pageParam, signal }) =>
+      unwrapResponse(api.GET('/invoices', { params: { query: { ...filter, cursor: pageParam } }, signal })),
+    initialPageParam: null as string | null,
+    getNextPageParam: (page) => page.nextCursor,
+  });
+}
+
+export function getInvoiceSummaryQuery(api: ApiClient) {
+  return queryOptions({
+    queryKey: queryKeys.invoiceSummary,
+    queryFn: () => unwrapResponse(api.GET('/invoices/summary')),
+  });
 }

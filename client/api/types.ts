@@ -6,6 +6,10 @@ export type Client = Schemas['ClientRead'];
 export type Company = Schemas['CompanyRead'];
 export type Dictation = Schemas['DictationRead'];
 export type Entitlement = Schemas['EntitlementRead'];
+export type Invoice = Schemas['InvoiceRead'];
+export type InvoiceRow = Schemas['InvoiceRow'];
+export type InvoiceStatus = Schemas['InvoiceStatus'];
+export type InvoiceSummary = Schemas['InvoiceSummary'];
 export type LibraryItem = Schemas['LibraryItemRead'];
 export type Quote = Schemas['QuoteRead'];
 export type QuotePage = Schemas['Page_QuoteRow_'];
@@ -18,4 +22,8 @@ export interface QuoteFilter {
   status?: QuoteStatus;
   clientId?: string;
   search?: string;
+}
+
+export interface InvoiceFilter extends Omit<QuoteFilter, 'status'> {
+  status?: InvoiceStatus;
 }

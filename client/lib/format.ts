@@ -32,3 +32,8 @@ export function formatQuantity(quantity: string | number, unit: string): string 
 export function formatPercent(percent: string | number): string {
   return formatQuantity(percent, '%');
 }
+
+/** Groups a normalized IBAN by four characters, with spaces at which a line can wrap. */
+export function formatIban(iban: string): string {
+  return iban.replace(/.{4}(?!$)/g, '$& ');
+}

@@ -5,6 +5,8 @@ import {
   getClientsQuery,
   getComplianceDocumentsQuery,
   getEntitlementQuery,
+  getInvoiceListQuery,
+  getInvoiceSummaryQuery,
   getLibraryItemsQuery,
   getQuoteListQuery,
   getQuoteQuery,
@@ -55,7 +57,9 @@ export function useOfflinePrefetch(): void {
       getComplianceDocumentsQuery(api),
       getClientsQuery(api),
       getLibraryItemsQuery(api),
+      getInvoiceSummaryQuery(api),
     ],
   });
+  useInfiniteQuery(getInvoiceListQuery(api, {}));
   useDraftPrefetch();
 }

@@ -2,6 +2,7 @@ import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import { toDataResult, type DataResult } from '@/api/dataResult';
+import { toPagedResult, toSearchParameter, type PagedResult } from '@/api/pagedList';
 import { getQuoteListQuery, getQuoteQuery, getQuoteSummaryQuery } from '@/api/queries';
 import type { Client, Quote, QuoteFilter, QuoteRow, QuoteStatus, QuoteSummary } from '@/api/types';
 import { useClients } from '@/features/clients/queries';
@@ -15,8 +16,6 @@ import { listCachedQuoteRows } from '@/sync/queryCache';
 import { createQuoteCommands } from '@/sync/quoteCommands';
 import type { SyncState } from '@/sync/syncState';
 import type { SendChannel } from '@/sync/types';
-
-const MAX_SEARCH_LENGTH = 100;
 
 export interface QuoteView {
   id: string;
@@ -35,8 +34,6 @@ export interface QuoteView {
   queuedSendChannel: SendChannel | null;
   syncState: SyncState;
 }
-
-export type QuoteListResult = DataResult<QuoteRow[]> & { isFetchingNextPage: boolean; fetchNextPage(): void };
 
 /** The data is null when the quote was deleted. */
 export function useQuote(quoteId: string): DataResult<QuoteView | null> {
@@ -82,15 +79,15 @@ export function useQuote(quoteId: string): DataResult<QuoteView | null> {
  * Lists quotes newest first, unsynced drafts included. A row keeps its reference until it changes. Until the server
  * answers for this filter, and so offline, the rows come from the other cached lists.
  */
-export function useQuoteList({ status, clientId, search: searchText = '' }: QuoteFilter = {}): QuoteListResult {
+export function useQuoteList({ status, clientId, search: searchText }: QuoteFilter = {}): PagedResult<QuoteRow> {
   const { api, queryClient } = useAccount();
   const company = useCompany();
   const { data: clients } = useClients();
   const operations = useOutboxState((state) => state.operations);
   const reuseRows = useItemCache<QuoteRow>();
-  const search = searchText.trim().slice(0, MAX_SEARCH_LENGTH) || undefined;
+  const search = toSearchParameter(searchText);
   const query = useInfiniteQuery(getQuoteListQuery(api, { status, clientId, search }));
-  const { data, isPaused, hasNextPage, isFetching, isFetchingNextPage } = query;
+  const { data, isPaused } = query;
 
   const rows = useMemo(() => {
     const fetchedRows = data?.pages.flatMap((page) => page.items);
@@ -110,13 +107,7 @@ export function useQuoteList({ status, clientId, search: searchText = '' }: Quot
     return hasAnswer ? reuseRows(matchingRows) : undefined;
   }, [data, isPaused, queryClient, operations, company, clients, status, clientId, search, reuseRows]);
 
-  function fetchNextPage() {
-    if (hasNextPage && !isFetching) {
-      void query.fetchNextPage();
-    }
-  }
-
-  return { ...toDataResult(query, rows), isFetchingNextPage, fetchNextPage };
+  return toPagedResult(query, rows);
 }
 
 /** The counts include unsynced drafts. */

@@ -5,5 +5,5 @@ import { StackPage } from '@/components/StackPage';
 export function InvoiceDetailScreen() {
   const { t } = useTranslation('invoices');
 
-  return <StackPage title={t('detailTitle')} />;
+  return <StackPage title={t('kinds.final')} />;
 }
