@@ -30,9 +30,10 @@ class DecodingPass:
         if has_utterance_ended:
             self._append_result(self._recognizer.Result())
 
-    def get_partial_text(self) -> str:
-        """Return the hypothesis for the utterance in progress."""
-        return str(json.loads(self._recognizer.PartialResult()).get("partial", ""))
+    def list_partial_words(self) -> list[TimedWord]:
+        """Return the hypothesis for the utterance in progress, which has no times or confidences yet."""
+        partial_text = json.loads(self._recognizer.PartialResult()).get("partial", "")
+        return [TimedWord(text, start_seconds=0, end_seconds=0, confidence=1) for text in partial_text.split()]
 
     def finish_decoding(self) -> None:
         self._append_result(self._recognizer.FinalResult())

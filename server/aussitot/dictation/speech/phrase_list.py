@@ -12,11 +12,16 @@ from itertools import accumulate, chain
 from aussitot.companies.trades import TRADES, TradeCode
 from aussitot.dictation.speech.data_files import load_data_file, load_term_lists
 from aussitot.dictation.speech.types import RecognitionHints
+from aussitot.dictation.speech.word_classes import is_number_word
 
-QUOTE_SAMPLE_COUNT = 1_500
+SAMPLE_COUNTS = {"quote": 1_500, "trade_term": 1_500}
+EMPTY_PHRASE_COUNT = 130_000
+"""Vosk gives unseen word pairs half of the probability. Empty phrases absorb most of that share."""
 SAMPLES_PER_HINT = 3
+SPLIT_NUMBER_SHARE = 0.4
 PLACEHOLDER_PATTERN = re.compile(r"\{(\w+)\}")
-ELISION_PATTERN = re.compile(r"\b(d)e (?=[aeiouéèâœ])|\b(l)[ea] (?=[aeiouéèâœ])")
+ELISION_PATTERN = re.compile(r"(?:\b(d)e|\b(l)[ea]) (?=[aeiouéèâœ]|h(?:ab|iv|om|or|uil|uis|y))")
+PLURAL_NOUN_PATTERN = re.compile(r"(?<=\b[dl]es )\S+")
 WORD_PATTERN = re.compile(r"[^\W\d_]+(?:['-][^\W\d_]+)*")
 
 
@@ -31,7 +36,14 @@ class PhraseSampler:
         }
 
     def sample_phrase(self, rule_name: str, hint: str = "") -> str:
-        return ELISION_PATTERN.sub(r"\1\2'", self._expand_rule(rule_name, hint))
+        phrase = ELISION_PATTERN.sub(r"\1\2'", self._expand_rule(rule_name, hint))
+        phrase = PLURAL_NOUN_PATTERN.sub(lambda match: _pluralize_term(match[0]), phrase)
+        return " ".join(self._vary_hyphenation(word) for word in phrase.split())
+
+    def _vary_hyphenation(self, word: str) -> str:
+        # The model pronounces "quatre-vingt-dix" in one way and its parts in several, and speakers need both.
+        is_split = "-" in word and is_number_word(word) and self._random.random() < SPLIT_NUMBER_SHARE
+        return word.replace("-", " ") if is_split else word
 
     def _expand_rule(self, rule_name: str, hint: str) -> str:
         if rule_name == "hint":
@@ -42,10 +54,11 @@ class PhraseSampler:
 
 
 def generate_trade_phrases(trade: TradeCode) -> list[str]:
-    """Return sample quotes of `trade`, then every term of every trade once, so that none is impossible."""
+    """Return sample phrases of `trade`, then every term of every trade once, so that none is impossible."""
     sampler = PhraseSampler(trade)
     terms = {term for code in TradeCode for term in chain(*_load_lexicon(code).values()) if "{" not in term}
-    return [sampler.sample_phrase("quote") for _ in range(QUOTE_SAMPLE_COUNT)] + sorted(terms)
+    samples = [sampler.sample_phrase(rule_name) for rule_name, count in SAMPLE_COUNTS.items() for _ in range(count)]
+    return samples + sorted(terms) + [""] * EMPTY_PHRASE_COUNT
 
 
 def generate_hint_phrases(hints: RecognitionHints) -> list[str]:
