@@ -9,7 +9,7 @@ export const onboarding = {
   },
   trade: {
     title: 'Quel est votre métier ?',
-    message: 'Il règle la TVA, les unités et le vocabulaire de la dictée.',
+    message: 'Il règle la TVA, les unités et le vocabulaire.',
     label: 'Métier',
     search: 'Rechercher un métier',
     noResults: 'Aucun métier ne correspond. « Multiservices » convient à toutes les activités.',

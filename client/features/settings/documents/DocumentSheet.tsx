@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { setServerErrors } from '@/api/errorMessages';
@@ -8,6 +8,7 @@ import { useConfirm } from '@/components/ConfirmDialog';
 import { FormDateField, FormTextField } from '@/components/FormFields';
 import { IconButton } from '@/components/IconButton';
 import { Sheet } from '@/components/Sheet';
+import { getToday } from '@/lib/dates';
 
 import { SaveFooter } from '../components/SaveFooter';
 import { DocumentFileField } from './DocumentFileField';
@@ -41,6 +42,7 @@ export function DocumentSheet({ type, document, onClose }: DocumentSheetProps) {
     defaultValues: { ...EMPTY_VALUES, ...document },
   });
   const { control } = form;
+  const expiresAt = useWatch({ control, name: 'expiresAt' });
   const title = t(`documents.types.${type}.name`);
 
   const showError = (error: unknown) => setServerErrors(form, error);
@@ -87,7 +89,7 @@ export function DocumentSheet({ type, document, onClose }: DocumentSheetProps) {
       footer={<SaveFooter control={control} onPress={() => submitForm()} />}
     >
       <DocumentFileField control={control} storedFilePreview={storedFilePreview} />
-      <FormDateField control={control} name="expiresAt" label={t('documents.expiresAt')} clearable />
+      <FormDateField control={control} name="expiresAt" label={t('documents.expiresAt')} help={expiresAt && expiresAt < getToday() ? t('documents.pastExpiryHelp') : undefined} clearable />
       {type === 'decennale' && (
         <>
           <FormTextField

@@ -17,7 +17,7 @@ export function ExportProgress({ progress }: ExportProgressProps) {
 
   return (
     <>
-      <ValueRow label={t('progressTitle')} value={formatPercent(Math.floor(progress * 100))} emphasized />
+      <ValueRow label={t('progressTitle')} value={formatPercent(Math.round(progress * 100))} emphasized />
       <ProgressBar progress={progress} label={t('progressTitle')} />
       <AppText variant="small" tone="secondary">
         {t('progressHelp')}

@@ -3,7 +3,7 @@ import JSZip from 'jszip';
 import type { Schemas } from '@/api/types';
 import type { FileService, FileWriter, LocalFile } from '@/services';
 
-/** jszip holds every input of an archive in memory. This size also fits a 25 MB e-mail once encoded in base64. */
+/** Bounds memory when downloads outpace writes, and fits a 25 MB e-mail once encoded in base64. */
 export const MAX_ARCHIVE_BYTES = 17_000_000;
 const DOWNLOAD_CONCURRENCY = 6;
 /** jszip emits chunks of at most 16 kB, and each write is a native call. */
@@ -58,8 +58,7 @@ function concatenateChunks(chunks: readonly Uint8Array[], byteCount: number): Ui
 }
 
 /** Pauses the stream during each write. Writes are chained, because jszip still emits a few chunks after a pause. */
-function streamZip(zip: JSZip, writer: FileWriter): Promise<void> {
-  const stream = zip.generateInternalStream({ type: 'uint8array' });
+function pipeStream(stream: JSZip.JSZipStreamHelper<Uint8Array>, writer: FileWriter): Promise<void> {
   const chunks: Uint8Array[] = [];
   let bufferedByteCount = 0;
   let lastWrite = Promise.resolve();
@@ -84,6 +83,21 @@ function streamZip(zip: JSZip, writer: FileWriter): Promise<void> {
     stream.on('error', reject);
     stream.resume();
   });
+}
+
+/** Loads the entries in a few parallel queues, and writes each one as soon as its turn comes. */
+async function writeZip(entries: readonly ArchiveEntry[], loadEntry: (entry: ArchiveEntry) => Promise<Uint8Array>, writer: FileWriter): Promise<void> {
+  const zip = new JSZip();
+  const queueTails = Array.from({ length: DOWNLOAD_CONCURRENCY }, () => Promise.resolve());
+  entries.forEach((entry) => {
+    const content = Promise.resolve(queueTails.shift()).then(() => loadEntry(entry));
+    queueTails.push(content.then(() => undefined));
+    zip.file(entry.fileName, content);
+  });
+  const stream = zip.generateInternalStream({ type: 'uint8array' });
+  // `zip` would keep every input until the end, whereas the stream releases each one once it is written.
+  entries.forEach(({ fileName }) => zip.remove(fileName));
+  await Promise.all([pipeStream(stream, writer), ...queueTails]);
 }
 
 function listEntries(
@@ -112,26 +126,22 @@ export async function writeArchives(
   const parts = partitionEntries(entries);
   const archives: Archive[] = [];
   let loadedCount = 0;
+  let hasFailed = false;
 
-  async function loadZip(part: readonly ArchiveEntry[]): Promise<JSZip> {
-    const zip = new JSZip();
-    for (let offset = 0; offset < part.length; offset += DOWNLOAD_CONCURRENCY) {
-      if (signal.aborted) {
-        throw new Error(`Export aborted at loadedCount=${loadedCount}`);
-      }
-      const batch = part.slice(offset, offset + DOWNLOAD_CONCURRENCY);
-      await Promise.all(batch.map(async ({ fileName, readBytes }) => zip.file(fileName, await readBytes())));
-      loadedCount += batch.length;
-      onProgress(loadedCount / entries.length);
+  async function loadEntry(entry: ArchiveEntry): Promise<Uint8Array> {
+    if (signal.aborted || hasFailed) {
+      throw new Error(`Export stopped before fileName=${entry.fileName}`);
     }
-    return zip;
+    const bytes = await entry.readBytes();
+    loadedCount += 1;
+    onProgress(loadedCount / entries.length);
+    return bytes;
   }
 
   async function writePart(part: readonly ArchiveEntry[], name: string): Promise<void> {
-    const zip = await loadZip(part);
     const writer = await files.createWriter(name, 'application/zip');
     try {
-      await streamZip(zip, writer);
+      await writeZip(part, loadEntry, writer);
     } finally {
       archives.push({ file: await writer.close(), entryCount: part.length });
     }
@@ -143,6 +153,7 @@ export async function writeArchives(
     }
     return archives;
   } catch (error) {
+    hasFailed = true;
     await Promise.all(archives.map(({ file }) => files.deleteFile(file)));
     throw error;
   }

@@ -35,7 +35,8 @@ export function useDataExport() {
         baseName,
         files,
         downloadBytes: api.downloadBytes,
-        onProgress: setProgress,
+        // Whole percents keep a large export from rendering once for each document.
+onProgress: (value) => setProgress(Math.floor(value * 100) / 100),
         signal,
       });
     },

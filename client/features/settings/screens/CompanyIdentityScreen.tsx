@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { FormTextField } from '@/components/FormFields';
 import { SectionTitle } from '@/components/SectionTitle';
 import { formatPriceInput } from '@/lib/format';
+import { formatPhoneNumber } from '@/lib/phone';
 import { useCompany } from '@/session';
 
 import { companyProfileSchema, getIdentityValues } from '../companySchemas';
@@ -24,7 +25,7 @@ export function CompanyIdentityScreen() {
       name: company.name,
       shareCapital: company.shareCapital === null ? '' : formatPriceInput(company.shareCapital),
       rcsCity: company.rcsCity,
-      phone: company.phone ?? '',
+      phone: formatPhoneNumber(company.phone ?? ''),
       email: company.email ?? '',
     },
   });

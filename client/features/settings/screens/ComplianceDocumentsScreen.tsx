@@ -1,12 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getErrorMessage } from '@/api/errorMessages';
+import { toDataResult } from '@/api/dataResult';
 import { Banner } from '@/components/Banner';
-import { ErrorState } from '@/components/ErrorState';
+import { DataPlaceholder } from '@/components/DataPlaceholder';
 import { ListGroup } from '@/components/ListGroup';
-import { OfflineState } from '@/components/OfflineState';
-import { SkeletonList } from '@/components/Skeleton';
 import { StackPage } from '@/components/StackPage';
 import { useComplianceDocuments } from '@/session';
 
@@ -26,14 +24,12 @@ export function ComplianceDocumentsScreen() {
 
 function DocumentList() {
   const { t } = useTranslation('settings');
-  const { data: documents, error, isPaused, refetch } = useComplianceDocuments();
+  const query = useComplianceDocuments();
+  const documents = query.data;
   const [editedType, setEditedType] = useState<DocumentType | null>(null);
 
   if (!documents) {
-    if (isPaused) {
-      return <OfflineState />;
-    }
-    return error ? <ErrorState message={getErrorMessage(error)} onRetry={() => refetch()} /> : <SkeletonList />;
+    return <DataPlaceholder result={toDataResult(query, documents)} />;
   }
   const findDocument = (type: DocumentType) => documents.find((document) => document.type === type);
 
