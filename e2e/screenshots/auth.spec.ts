@@ -12,7 +12,9 @@ test('sign-in', async ({ page, context, openApp, captureScreen }) => {
   await captureScreen('auth/offline');
 
   await context.setOffline(false);
-  await page.route('**/auth/session', (route) => route.continue({ postData: { provider: 'google', identityToken: 'invalid' } }));
+  await page.route('**/auth/session', (route) =>
+    route.continue({ postData: { provider: 'google', identityToken: 'invalid' } }),
+  );
   await page.getByRole('button', { name: 'Réessayer' }).click();
   await page.getByText('Nouveau compte').click();
   await expect(page.getByText('La connexion a été refusée')).toBeVisible();

@@ -48,7 +48,13 @@ test('checklist', async ({ page, server, openApp, captureScreen }) => {
 });
 
 test('complete company', async ({ page, server, openApp, captureScreen }) => {
-  const itemNames = { identity: /Identité et logo/, payment: /^Paiement/, quote: /Validité/, trade: /^Métier/, deletion: /^Supprimer/ };
+  const itemNames = {
+    identity: /Identité et logo/,
+    payment: /^Paiement/,
+    quote: /Validité/,
+    trade: /^Métier/,
+    deletion: /^Supprimer/,
+  };
   await openApp(await server.createProAccount());
   await page.getByRole('tab', { name: 'Réglages' }).click();
   await expect(page.getByText('Aussitôt Pro')).toBeVisible();

@@ -1,6 +1,13 @@
 import { requiredIdentitySchema } from './companySchemas';
 
-const IDENTITY = { legalForm: 'EI', siret: '123 456 782 00010', siretPending: false, address: '4 rue des Artisans, 44000 Nantes', vatExempt: false, vatNumber: 'FR11123456782' };
+const IDENTITY = {
+  legalForm: 'EI',
+  siret: '123 456 782 00010',
+  siretPending: false,
+  address: '4 rue des Artisans, 44000 Nantes',
+  vatExempt: false,
+  vatNumber: 'FR11123456782',
+};
 
 function listInvalidFields(changes: object) {
   return requiredIdentitySchema.safeParse({ ...IDENTITY, ...changes }).error?.issues.map(({ path }) => path[0]);

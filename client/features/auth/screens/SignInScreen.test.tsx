@@ -37,7 +37,7 @@ test('an attempt made offline can be retried', async () => {
   await screen.findByText('Connexion requise');
   await act(() => services.connectivity.setOnline(true));
 
-  await pressButton('Réessayer');
+  await pressButton(/Réessayer/);
 
   expect(await screen.findByRole('tab', { name: 'Devis' })).toBeOnTheScreen();
 });

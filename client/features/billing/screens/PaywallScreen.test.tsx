@@ -38,7 +38,7 @@ test('unavailable plans can be loaded again', async () => {
   await renderScreen(services, 'Paywall');
   await screen.findByText('Formules indisponibles');
 
-  await pressButton('Réessayer');
+  await pressButton(/Réessayer/);
 
   expect(await screen.findByRole('radio', { name: /Annuel/ })).toBeChecked();
 });

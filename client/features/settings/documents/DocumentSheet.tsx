@@ -89,7 +89,13 @@ export function DocumentSheet({ type, document, onClose }: DocumentSheetProps) {
       footer={<SaveFooter control={control} onPress={() => submitForm()} />}
     >
       <DocumentFileField control={control} storedFilePreview={storedFilePreview} />
-      <FormDateField control={control} name="expiresAt" label={t('documents.expiresAt')} help={expiresAt && expiresAt < getToday() ? t('documents.pastExpiryHelp') : undefined} clearable />
+      <FormDateField
+        control={control}
+        name="expiresAt"
+        label={t('documents.expiresAt')}
+        help={expiresAt && expiresAt < getToday() ? t('documents.pastExpiryHelp') : undefined}
+        clearable
+      />
       {type === 'decennale' && (
         <>
           <FormTextField

@@ -11,7 +11,12 @@ type ArchiveOptions = Parameters<typeof writeArchives>[1];
 const CSV_FILE = { fileName: 'clients.csv', content: '\uFEFFNom;Total\r\nSociété Exemple;22,50\r\n' };
 
 function buildManifest(byteCounts: number[]) {
-  const documents = byteCounts.map((byteCount, index) => ({ path: `/files/${index}`, fileName: `${index}.pdf`, year: 2027, byteCount }));
+  const documents = byteCounts.map((byteCount, index) => ({
+    path: `/files/${index}`,
+    fileName: `${index}.pdf`,
+    year: 2027,
+    byteCount,
+  }));
   return { csvFiles: [CSV_FILE], documents };
 }
 
@@ -53,6 +58,12 @@ test('a large export is split, with each file in exactly one part', async () => 
   expect(zips.map((zip) => Object.keys(zip.files))).toEqual([['clients.csv', '0.pdf', '1.pdf'], ['2.pdf'], ['3.pdf']]);
 });
 
+test('every document is written when there are more than the parallel downloads', async () => {
+  const [zip] = await writeAndReadArchives(Array(50).fill(1));
+
+  expect(zip?.file(/\.pdf$/)).toHaveLength(50);
+});
+
 test('progress rises to 1', async () => {
   const onProgress = jest.fn();
 
@@ -63,7 +74,9 @@ test('progress rises to 1', async () => {
 
 test('a failed download rejects with its error and leaves no file', async () => {
   const error = new Error('fetch failed');
-  const options = buildOptions({ downloadBytes: jest.fn().mockResolvedValueOnce(Buffer.from('pdf')).mockRejectedValue(error) });
+  const options = buildOptions({
+    downloadBytes: jest.fn().mockResolvedValueOnce(Buffer.from('pdf')).mockRejectedValue(error),
+  });
 
   const result = writeArchives(buildManifest([1, MAX_ARCHIVE_BYTES]), options);
 
@@ -78,6 +91,6 @@ test('aborting stops the downloads', async () => {
 
   const result = writeArchives(buildManifest(Array(100).fill(1)), options);
 
-  await expect(result).rejects.toThrow('Export stopped');
+  await expect(result).rejects.toThrow('Export aborted');
   expect(downloadBytes.mock.calls.length).toBeLessThan(10);
 });

@@ -3,7 +3,7 @@ import JSZip from 'jszip';
 import type { Schemas } from '@/api/types';
 import type { FileService, FileWriter, LocalFile } from '@/services';
 
-/** Bounds memory when downloads outpace writes, and fits a 25 MB e-mail once encoded in base64. */
+/** Bounds the state that jszip keeps for one archive, and fits a 25 MB e-mail once encoded in base64. */
 export const MAX_ARCHIVE_BYTES = 17_000_000;
 const DOWNLOAD_CONCURRENCY = 6;
 /** jszip emits chunks of at most 16 kB, and each write is a native call. */
@@ -85,19 +85,26 @@ function pipeStream(stream: JSZip.JSZipStreamHelper<Uint8Array>, writer: FileWri
   });
 }
 
-/** Loads the entries in a few parallel queues, and writes each one as soon as its turn comes. */
-async function writeZip(entries: readonly ArchiveEntry[], loadEntry: (entry: ArchiveEntry) => Promise<Uint8Array>, writer: FileWriter): Promise<void> {
+/** Each written entry lets one more load, so that at most `DOWNLOAD_CONCURRENCY` entries wait in memory. */
+function writeZip(entries: readonly ArchiveEntry[], loadEntry: (entry: ArchiveEntry) => Promise<Uint8Array>, writer: FileWriter): Promise<void> {
   const zip = new JSZip();
-  const queueTails = Array.from({ length: DOWNLOAD_CONCURRENCY }, () => Promise.resolve());
-  entries.forEach((entry) => {
-    const content = Promise.resolve(queueTails.shift()).then(() => loadEntry(entry));
-    queueTails.push(content.then(() => undefined));
-    zip.file(entry.fileName, content);
-  });
+  const pendingLoads: (() => void)[] = [];
+  for (const entry of entries) {
+    zip.file(entry.fileName, new Promise<Uint8Array>((resolve) => pendingLoads.push(() => resolve(loadEntry(entry)))));
+  }
   const stream = zip.generateInternalStream({ type: 'uint8array' });
   // `zip` would keep every input until the end, whereas the stream releases each one once it is written.
   entries.forEach(({ fileName }) => zip.remove(fileName));
-  await Promise.all([pipeStream(stream, writer), ...queueTails]);
+
+  let previousFile: string | null = null;
+  stream.on('data', (_chunk, { currentFile }) => {
+    if (currentFile !== previousFile) {
+      previousFile = currentFile;
+      pendingLoads.shift()?.();
+    }
+  });
+  pendingLoads.splice(0, DOWNLOAD_CONCURRENCY).forEach((startLoad) => startLoad());
+  return pipeStream(stream, writer);
 }
 
 function listEntries(
@@ -126,11 +133,10 @@ export async function writeArchives(
   const parts = partitionEntries(entries);
   const archives: Archive[] = [];
   let loadedCount = 0;
-  let hasFailed = false;
 
   async function loadEntry(entry: ArchiveEntry): Promise<Uint8Array> {
-    if (signal.aborted || hasFailed) {
-      throw new Error(`Export stopped before fileName=${entry.fileName}`);
+    if (signal.aborted) {
+      throw new Error(`Export aborted before fileName=${entry.fileName}`);
     }
     const bytes = await entry.readBytes();
     loadedCount += 1;
@@ -153,7 +159,6 @@ export async function writeArchives(
     }
     return archives;
   } catch (error) {
-    hasFailed = true;
     await Promise.all(archives.map(({ file }) => files.deleteFile(file)));
     throw error;
   }

@@ -36,7 +36,7 @@ export function useDataExport() {
         files,
         downloadBytes: api.downloadBytes,
         // Whole percents keep a large export from rendering once for each document.
-onProgress: (value) => setProgress(Math.floor(value * 100) / 100),
+        onProgress: (value) => setProgress(Math.floor(value * 100) / 100),
         signal,
       });
     },

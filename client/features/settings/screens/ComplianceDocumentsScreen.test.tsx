@@ -66,7 +66,7 @@ test('a denied camera leads to the system settings', async () => {
   files.takePhoto.mockRejectedValue(new CameraPermissionError());
   await pressButton('Prendre une photo');
 
-  await pressButton('Ouvrir les réglages');
+  await pressButton(/Ouvrir les réglages/);
 
   expect(linking.openSettings).toHaveBeenCalled();
 });

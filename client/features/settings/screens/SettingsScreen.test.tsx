@@ -18,7 +18,7 @@ test('the trial shows its countdown', async () => {
 
 test('the menu shows new payment terms after a save', async () => {
   await renderSettings();
-  await pressButton(/^Paiement/);
+  await pressButton(/Paiement/);
   await fillField('Délai de paiement', '45');
 
   await pressButton('Enregistrer');
@@ -48,7 +48,7 @@ test('the first number is locked once a quote is issued', async () => {
 
 test('a new trade brings its VAT rate', async () => {
   await renderSettings();
-  await pressButton(/^Métier/);
+  await pressButton(/Métier/);
   await pressButton(/Changer de métier/);
   await selectOption('Jardinier');
 
@@ -60,17 +60,17 @@ test('a new trade brings its VAT rate', async () => {
 test('the privacy policy opens at its configured address', async () => {
   const { services } = await renderSettings();
 
-  await pressButton('Confidentialité');
+  await pressButton(/Confidentialité/);
 
   expect(services.linking.openUrl).toHaveBeenCalledWith(services.config.privacyUrl);
 });
 
 test('signing out returns to sign-in', async () => {
   await renderSettings();
-  await pressButton('Se déconnecter');
+  await pressButton(/Se déconnecter/);
   await screen.findByText('Se déconnecter ?');
 
-  await pressButton('Se déconnecter');
+  await pressButton(/Se déconnecter/);
 
   expect(await screen.findByRole('button', { name: 'Continuer avec Google' })).toBeOnTheScreen();
 });
@@ -83,7 +83,7 @@ test('signing out warns about unsynced work', async () => {
   await pressButton('Enregistrer');
   await userEvent.press(await screen.findByRole('tab', { name: 'Réglages' }));
 
-  await pressButton('Se déconnecter');
+  await pressButton(/Se déconnecter/);
 
   expect(await screen.findByText(/1 élément n’existe que sur ce téléphone/)).toBeOnTheScreen();
 });
