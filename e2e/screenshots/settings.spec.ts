@@ -40,11 +40,16 @@ test('new company', async ({ page, context, server, openApp, captureScreen }) =>
 
 test('checklist', async ({ page, server, openApp, captureScreen }) => {
   await openApp(await server.createAccount());
-
   await page.getByRole('button', { name: 'Complétez votre profil' }).click();
-
   await expect(page.getByText('Obligatoire avant le premier envoi')).toBeVisible();
   await captureScreen('settings/checklist');
+
+  await page.getByText('Obligatoire avant le premier envoi').click();
+  await page.getByRole('radio', { name: 'EURL' }).click();
+  await page.getByRole('textbox', { name: 'SIRET' }).fill('123 456 782 00010');
+  await page.getByRole('radio', { name: 'Oui' }).click();
+  await expect(page.getByRole('textbox', { name: 'Numéro de TVA' })).toHaveValue('FR11123456782');
+  await captureScreen('settings/identity-sheet');
 });
 
 test('complete company', async ({ page, server, openApp, captureScreen }) => {

@@ -12,6 +12,7 @@ import { spacing } from '@/constants/theme';
 import { useCompany, useComplianceDocuments } from '@/session';
 
 import { useChecklistDismissal } from '../useChecklistDismissal';
+import { IdentitySheet } from './IdentitySheet';
 import { ProgressRing } from './ProgressRing';
 
 /** One row that opens the list of what is left to set up. Renders nothing once it is complete or dismissed. */
@@ -21,26 +22,27 @@ export function SetupChecklist() {
   const company = useCompany();
   const { data: documents } = useComplianceDocuments();
   const { isDismissed, dismissChecklist } = useChecklistDismissal();
-  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const [visibleSheet, setVisibleSheet] = useState<'steps' | 'identity' | null>(null);
+  const closeSheet = () => setVisibleSheet(null);
 
   if (isDismissed !== false || !documents) {
     return null;
   }
 
   const steps = [
-    { id: 'identity', icon: 'briefcase', route: 'CompanyIdentity', isDone: company.missingIdentityFields.length === 0 },
-    { id: 'documents', icon: 'shield', route: 'ComplianceDocuments', isDone: documents.length > 0 },
-    { id: 'iban', icon: 'credit-card', route: 'PaymentSettings', isDone: company.iban !== null },
-    { id: 'mediator', icon: 'file-text', route: 'QuoteSettings', isDone: company.mediatorName !== '' },
-    { id: 'logo', icon: 'image', route: 'CompanyIdentity', isDone: company.logoFileId !== null },
+    { id: 'identity', icon: 'briefcase', onPress: () => setVisibleSheet('identity'), isDone: company.missingIdentityFields.length === 0 },
+    { id: 'documents', icon: 'shield', onPress: () => navigation.navigate('ComplianceDocuments'), isDone: documents.length > 0 },
+    { id: 'iban', icon: 'credit-card', onPress: () => navigation.navigate('PaymentSettings'), isDone: company.iban !== null },
+    { id: 'mediator', icon: 'file-text', onPress: () => navigation.navigate('QuoteSettings'), isDone: company.mediatorName !== '' },
+    { id: 'logo', icon: 'image', onPress: () => navigation.navigate('CompanyIdentity'), isDone: company.logoFileId !== null },
   ] as const;
   const actions = steps
     .filter(({ isDone }) => !isDone)
-    .map(({ id, icon, route }) => ({
+    .map(({ id, icon, onPress }) => ({
       icon,
       label: t(`checklist.steps.${id}.name`),
       description: t(`checklist.steps.${id}.detail`),
-      onPress: () => navigation.navigate(route),
+      onPress,
     }));
   const doneCount = steps.length - actions.length;
 
@@ -50,7 +52,7 @@ export function SetupChecklist() {
 
   return (
     <Card style={styles.card}>
-      <SpringPressable onPress={() => setIsSheetVisible(true)} style={styles.summary}>
+      <SpringPressable onPress={() => setVisibleSheet('steps')} style={styles.summary}>
         <ProgressRing
           progress={doneCount / steps.length}
           label={t('checklist.progress', { doneCount, stepCount: steps.length })}
@@ -64,11 +66,12 @@ export function SetupChecklist() {
       </SpringPressable>
       <IconButton icon="x" iconSize={18} tone="secondary" label={t('checklist.dismiss')} onPress={dismissChecklist} />
       <ActionMenuSheet
-        visible={isSheetVisible}
-        onClose={() => setIsSheetVisible(false)}
+        visible={visibleSheet === 'steps'}
+        onClose={closeSheet}
         title={t('checklist.title')}
         actions={actions}
       />
+      <IdentitySheet visible={visibleSheet === 'identity'} onClose={closeSheet} onSaved={closeSheet} />
     </Card>
   );
 }

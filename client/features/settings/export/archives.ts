@@ -86,7 +86,11 @@ function pipeStream(stream: JSZip.JSZipStreamHelper<Uint8Array>, writer: FileWri
 }
 
 /** Each written entry lets one more load, so that at most `DOWNLOAD_CONCURRENCY` entries wait in memory. */
-function writeZip(entries: readonly ArchiveEntry[], loadEntry: (entry: ArchiveEntry) => Promise<Uint8Array>, writer: FileWriter): Promise<void> {
+function writeZip(
+  entries: readonly ArchiveEntry[],
+  loadEntry: (entry: ArchiveEntry) => Promise<Uint8Array>,
+  writer: FileWriter,
+): Promise<void> {
   const zip = new JSZip();
   const pendingLoads: (() => void)[] = [];
   for (const entry of entries) {

@@ -1,6 +1,7 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 
 import { setUpAccount } from '@test/account';
+import { buildQuote } from '@test/builders';
 import { fillField, pressButton, selectOption } from '@test/interactions';
 import { renderScreen } from '@test/render';
 
@@ -75,15 +76,19 @@ test('signing out returns to sign-in', async () => {
   expect(await screen.findByRole('button', { name: 'Continuer avec Google' })).toBeOnTheScreen();
 });
 
-test('signing out warns about unsynced work', async () => {
-  const { services } = await setUpAccount();
-  await renderScreen(services, 'ClientForm');
+test('signing out warns about an unsynced client and draft', async () => {
+  const quote = buildQuote({ clientId: null, client: null });
+  const { services } = await setUpAccount({ quotes: [quote] });
+  await renderScreen(services, 'QuoteEditor', { quoteId: quote.id });
+  await pressButton(/Choisir (le|un) client/);
   await act(() => services.connectivity.setOnline(false));
+  await pressButton(/Nouveau client/);
   await fillField('Nom', 'Claire Martin');
-  await pressButton('Enregistrer');
+  await pressButton('Créer le client');
+  await pressButton('Retour');
   await userEvent.press(await screen.findByRole('tab', { name: 'Réglages' }));
 
   await pressButton(/Se déconnecter/);
 
-  expect(await screen.findByText(/1 élément n’existe que sur ce téléphone/)).toBeOnTheScreen();
+  expect(await screen.findByText(/2 éléments n’existent que sur ce téléphone/)).toBeOnTheScreen();
 });
