@@ -7,7 +7,7 @@ export const billing = {
     trialDetail_other: 'Encore {{count}} jours, tout inclus',
     expiredTrialTitle: 'Essai terminé',
     expiredPlanTitle: 'Abonnement terminé',
-    expiredDetail: 'Vos devis restent consultables',
+    expiredDetail: 'Vos devis sont conservés',
     activeTitle: 'Aussitôt Pro',
     activeDetail: '{{plan}}, jusqu’au {{date}}',
     unavailable: 'L’état de votre abonnement n’a pas pu être chargé.',

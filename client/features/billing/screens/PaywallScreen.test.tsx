@@ -5,7 +5,7 @@ import { pressButton, selectOption } from '@test/interactions';
 import { renderScreen } from '@test/render';
 
 const PURCHASE_REQUEST = /^POST \/entitlement\/purchases/;
-const STORED_PURCHASE = { store: 'apple', transactionId: 'dev:yearly:1', purchaseToken: null } as const;
+const STORED_PURCHASE = { store: 'apple', transactionId: '2000000001', purchaseToken: null } as const;
 
 async function renderPaywall() {
   const testContext = await setUpAccount({ entitlement: { state: 'expired', trialDaysLeft: 0 } });

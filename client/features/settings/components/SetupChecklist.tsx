@@ -30,11 +30,36 @@ export function SetupChecklist() {
   }
 
   const steps = [
-    { id: 'identity', icon: 'briefcase', onPress: () => setVisibleSheet('identity'), isDone: company.missingIdentityFields.length === 0 },
-    { id: 'documents', icon: 'shield', onPress: () => navigation.navigate('ComplianceDocuments'), isDone: documents.length > 0 },
-    { id: 'iban', icon: 'credit-card', onPress: () => navigation.navigate('PaymentSettings'), isDone: company.iban !== null },
-    { id: 'mediator', icon: 'file-text', onPress: () => navigation.navigate('QuoteSettings'), isDone: company.mediatorName !== '' },
-    { id: 'logo', icon: 'image', onPress: () => navigation.navigate('CompanyIdentity'), isDone: company.logoFileId !== null },
+    {
+      id: 'identity',
+      icon: 'briefcase',
+      onPress: () => setVisibleSheet('identity'),
+      isDone: company.missingIdentityFields.length === 0,
+    },
+    {
+      id: 'documents',
+      icon: 'shield',
+      onPress: () => navigation.navigate('ComplianceDocuments'),
+      isDone: documents.length > 0,
+    },
+    {
+      id: 'iban',
+      icon: 'credit-card',
+      onPress: () => navigation.navigate('PaymentSettings'),
+      isDone: company.iban !== null,
+    },
+    {
+      id: 'mediator',
+      icon: 'file-text',
+      onPress: () => navigation.navigate('QuoteSettings'),
+      isDone: company.mediatorName !== '',
+    },
+    {
+      id: 'logo',
+      icon: 'image',
+      onPress: () => navigation.navigate('CompanyIdentity'),
+      isDone: company.logoFileId !== null,
+    },
   ] as const;
   const actions = steps
     .filter(({ isDone }) => !isDone)
