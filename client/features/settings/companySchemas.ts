@@ -3,6 +3,7 @@ import { z } from 'zod';
 import type { Company, Schemas } from '@/api/types';
 import { i18n } from '@/i18n';
 import { allowBlank, amountSchema, createIntegerSchema, createTextSchema } from '@/lib/fieldSchemas';
+import { formatIban } from '@/lib/format';
 
 function createOptionalTextSchema(maxLength: number): z.ZodType<string, string> {
   return allowBlank(createTextSchema(maxLength)).transform((text) => text ?? '');
@@ -94,7 +95,7 @@ export const paymentSettingsSchema = requiredBankAccountSchema.extend({
 });
 
 export function getBankAccountValues({ iban, bic }: Company): BankAccountValues {
-  return { iban: iban?.replace(/.{4}(?!$)/g, '$& ') ?? '', bic: bic ?? '' };
+  return { iban: formatIban(iban ?? ''), bic: bic ?? '' };
 }
 
 export const quoteSettingsSchema = z.object({
