@@ -10,6 +10,7 @@ import { DesignSystemProvider } from '@/components/DesignSystemProvider';
 import { ErrorState } from '@/components/ErrorState';
 import { OfflineState } from '@/components/OfflineState';
 import { usePurchaseListener } from '@/features/billing/purchases';
+import { usePushNotifications } from '@/features/notifications/usePushNotifications';
 import { RootNavigator } from '@/navigation/RootNavigator';
 import { useNavigationTheme } from '@/navigation/useNavigationTheme';
 import { ServicesProvider, type Services } from '@/services';
@@ -81,6 +82,7 @@ function SyncEffects() {
   useOfflinePrefetch();
   useSyncNotices();
   usePurchaseListener();
+  usePushNotifications();
   return null;
 }
 

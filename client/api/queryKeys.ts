@@ -21,6 +21,8 @@ export const queryKeys = {
   checklistDismissal: ['checklistDismissal'],
   vatNumberProposal: (siret: string) => ['vatNumberProposal', siret],
   imageFile: (versionId: string | null) => ['imageFile', versionId],
+  previewFile: (path: string) => ['previewFile', path],
+  approvalStatements: (quoteId: string, revision?: number) => ['approvalStatements', quoteId, revision],
   clients: ['clients'],
   libraryItems: ['libraryItems'],
   dictation: (dictationId: string) => ['dictations', dictationId],

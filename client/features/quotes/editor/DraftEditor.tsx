@@ -15,6 +15,8 @@ import type { DraftLine } from '@/sync/draft';
 
 import { PendingDictationList } from '../components/PendingDictationList';
 import type { QuoteView } from '../queries';
+import { DraftActions } from '../sending/DraftActions';
+import type { IssueMethod } from '../sending/useIssueRequirements';
 import { DraftClientCard } from './DraftClientCard';
 import { DraftOptions } from './DraftOptions';
 import { DraftSyncBanner } from './DraftSyncBanner';
@@ -31,10 +33,11 @@ export function DraftEditor({ quote }: DraftEditorProps) {
   const scrollViewRef = useAnimatedRef<Animated.ScrollView>();
   const [isScrollEnabled, setIsScrollEnabled] = useState(true);
   const [sheet, setSheet] = useState<SheetRequest | null>(null);
+  const [issueMethod, setIssueMethod] = useState<IssueMethod | null>(null);
   const pendingDictations = usePendingDictations().filter(({ quoteId }) => quoteId === quote.id);
   const openLineSheet = useCallback((line?: DraftLine) => setSheet({ type: 'line', line }), []);
 
-  const shouldOpenDetail = useIsFocused() && quote.status !== 'draft' && !sheet;
+  const shouldOpenDetail = useIsFocused() && quote.status !== 'draft' && !sheet && !issueMethod;
   useEffect(() => {
     if (shouldOpenDetail) {
       navigation.dispatch(StackActions.replace('QuoteDetail', { quoteId: quote.id }));
@@ -55,10 +58,13 @@ export function DraftEditor({ quote }: DraftEditorProps) {
         )
       }
       footer={
-        <View accessible style={styles.total}>
-          <AppText variant="bodyStrong">{t('documents:totals.totalTTC')}</AppText>
-          <Amount cents={quote.totals.totalTTC} variant="pageTitle" />
-        </View>
+        <>
+          <View accessible style={styles.total}>
+            <AppText variant="bodyStrong">{t('documents:totals.totalTTC')}</AppText>
+            <Amount cents={quote.totals.totalTTC} variant="pageTitle" />
+          </View>
+          <DraftActions quote={quote} issueMethod={issueMethod} onIssueMethodChange={setIssueMethod} />
+        </>
       }
     >
       <Animated.ScrollView ref={scrollViewRef} scrollEnabled={isScrollEnabled} contentContainerStyle={styles.content}>
