@@ -14,6 +14,8 @@ interface SheetProps extends SheetSlots {
   visible: boolean;
   /** Called when the user dismisses the sheet. It must set `visible` to `false`. */
   onClose: () => void;
+  /** Called when the opening animation ends. Focus a field here: `autoFocus` would scroll to it while off screen. */
+  onOpened?: () => void;
   /** Asks for confirmation before the user dismisses the sheet. */
   dirty?: boolean;
   /** Uses the maximum height, for content whose height varies, such as search results. */
@@ -30,7 +32,13 @@ export function Sheet({ visible, ...sheetProps }: SheetProps) {
   return visible && isScreenFocused ? <PresentedSheet {...sheetProps} /> : null;
 }
 
-function PresentedSheet({ onClose, dirty = false, fullHeight = false, ...slots }: Omit<SheetProps, 'visible'>) {
+function PresentedSheet({
+  onClose,
+  onOpened,
+  dirty = false,
+  fullHeight = false,
+  ...slots
+}: Omit<SheetProps, 'visible'>) {
   const modalRef = useRef<BottomSheetModal>(null);
   const confirmDiscard = useConfirmDiscard();
   const [contentHeight, setContentHeight] = useState<number>(spacing.huge);
@@ -67,6 +75,14 @@ function PresentedSheet({ onClose, dirty = false, fullHeight = false, ...slots }
     };
   }, []);
 
+  const hasOpenedRef = useRef(false);
+  function handleIndexChange(index: number) {
+    if (index === 0 && !hasOpenedRef.current) {
+      hasOpenedRef.current = true;
+      onOpened?.();
+    }
+  }
+
   function handleDismiss() {
     // The ref is null after the owner has hidden the sheet, and set when the user has dragged it down.
     if (modalRef.current) {
@@ -89,6 +105,7 @@ function PresentedSheet({ onClose, dirty = false, fullHeight = false, ...slots }
       handleComponent={null}
       backdropComponent={renderBackdrop}
       backgroundComponent={SheetBackground}
+      onChange={handleIndexChange}
       onDismiss={handleDismiss}
     >
       <SheetContent {...slots} onRequestClose={requestClose} onHeightChange={setContentHeight} />

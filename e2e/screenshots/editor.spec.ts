@@ -99,7 +99,7 @@ test('editor with a rejected edit', async ({ page, server, openApp, captureScree
   await openFirstDraft(page);
   await page.getByRole('button', { name: /^Fourniture/ }).click();
   await page.route(`**/quotes/${draft.id}`, (route) =>
-    route.fulfill({ status: 402, json: { code: 'subscription_required' } }),
+    route.fulfill({ status: 402, json: { code: 'subscription_required', detail: '' } }),
   );
   await page.getByRole('textbox', { name: 'Quantité' }).fill('2');
   await page.getByRole('button', { name: /^Valider/ }).click();

@@ -41,7 +41,7 @@ test('loading quote list', async ({ page, server, openApp, captureScreen }) => {
 });
 
 test('quote list that failed to load', async ({ page, server, openApp, captureScreen }) => {
-  await page.route(QUOTE_LIST_URL, (route) => route.fulfill({ status: 500, json: { code: 'internal_error' } }));
+  await page.route(QUOTE_LIST_URL, (route) => route.fulfill({ status: 500 }));
   await openApp(await server.createAccount());
   await expect(page.getByText('Chargement impossible')).toBeVisible();
   await captureScreen('quotes/error');

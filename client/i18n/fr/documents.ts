@@ -9,7 +9,7 @@ export const documents = {
   },
   line: {
     flatRate: 'Forfait',
-    vatRate: 'TVA {{rate}}',
+    vatRate: 'TVA\u00A0{{rate}}',
     fromLibrary: 'Bibliothèque',
     reviewReasons: {
       missing_price: 'Prix à saisir',

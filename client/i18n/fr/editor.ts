@@ -30,7 +30,7 @@ export const editor = {
     moveDown: 'Descendre la ligne',
     submitWithTotal: 'Valider · {{total}} HT',
     reviewReasons: {
-      missing_price: 'Cette ligne n’a pas encore de prix. Saisissez 0 si elle est offerte.',
+      missing_price: 'Prix manquant. Mettez 0 si c’est offert.',
       missing_quantity: 'La quantité n’a pas été dictée.',
       uncertain_number: 'Un nombre a pu être mal compris. Vérifiez la quantité et le prix.',
       uncertain_library_match: 'Ce prix vient d’un article proche dans votre bibliothèque. Vérifiez qu’il convient.',
@@ -49,6 +49,7 @@ export const editor = {
   pricing: {
     title: 'Remise et acompte',
     summary: 'Ni remise ni acompte',
+    businessSummary: 'Ni remise, ni acompte, ni autoliquidation',
     discount: 'Remise',
     deposit: 'Acompte',
     reverseCharge: 'Autoliquidation',

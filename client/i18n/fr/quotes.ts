@@ -32,12 +32,11 @@ export const quotes = {
     noClient: 'Client à choisir',
     noLines: 'Aucune ligne',
     failedDelivery: 'Échec de l’envoi',
-    unseenAnswer: 'Nouvelle réponse',
+    unseenAnswer: 'Nouveau',
   },
   empty: {
     title: 'Dictez votre premier devis',
-    message: 'Décrivez les travaux, les quantités et les prix : le devis s’écrit pendant que vous parlez.',
-    action: 'Commencer',
+    message: 'Dites les travaux et vos prix : le devis s’écrit pendant que vous parlez.',
   },
   pendingDictation: {
     waiting: 'Dictée enregistrée',

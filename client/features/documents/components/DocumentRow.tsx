@@ -53,7 +53,7 @@ export function DocumentRow(props: DocumentRowProps) {
 
 const styles = StyleSheet.create({
   card: { paddingVertical: spacing.md },
-  titleRow: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
+  titleRow: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', columnGap: spacing.md },
   title: { flexGrow: 1, flexShrink: 1, flexBasis: 104 },
   footer: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm, marginTop: spacing.xs },
   details: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },

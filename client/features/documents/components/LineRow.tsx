@@ -65,7 +65,13 @@ export function LineRow({ line, showVatRate, showHints, maxLabelLineCount, style
 
 const styles = StyleSheet.create({
   row: { gap: 2, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-  titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', columnGap: spacing.md },
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-start',
+    justifyContent: 'flex-end',
+    columnGap: spacing.md,
+  },
   label: { flexGrow: 1, flexShrink: 1, flexBasis: 96 },
   details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm, rowGap: spacing.xs },
   calculation: { flexShrink: 1 },

@@ -12,14 +12,14 @@ interface QuoteSummaryCardProps {
   summary: DataResult<QuoteSummary>;
 }
 
-/** Renders nothing until the account has a quote. */
+/** Renders nothing until the account has issued a quote. */
 export function QuoteSummaryCard({ summary }: QuoteSummaryCardProps) {
   const { t } = useTranslation(['quotes', 'documents']);
 
   if (summary.status === 'loading') {
     return <Skeleton height={CARD_HEIGHT} />;
   }
-  if (!summary.data?.totalCount) {
+  if (!summary.data || summary.data.totalCount === summary.data.statusCounts.draft) {
     return null;
   }
   return (

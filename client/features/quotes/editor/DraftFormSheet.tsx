@@ -20,12 +20,13 @@ interface DraftFormSheetProps<Values extends FieldValues, Output> extends DraftS
   getChanges: (values: Output, draft: Draft) => Partial<Draft>;
   submitLabel?: string;
   headerAction?: ReactNode;
+  onOpened?: () => void;
   children: ReactNode;
 }
 
 /** A sheet whose form edits the draft. It stays open, with its input, when the edit is refused. */
 export function DraftFormSheet<Values extends FieldValues, Output>(props: DraftFormSheetProps<Values, Output>) {
-  const { quote, onClose, title, form, getChanges, submitLabel, headerAction, children } = props;
+  const { quote, onClose, title, form, getChanges, submitLabel, headerAction, onOpened, children } = props;
   const { t } = useTranslation();
   const editDraft = useEditDraft(quote.id);
 
@@ -41,6 +42,7 @@ export function DraftFormSheet<Values extends FieldValues, Output>(props: DraftF
       title={title}
       headerAction={headerAction}
       dirty={form.formState.isDirty}
+      onOpened={onOpened}
       onClose={onClose}
       footer={<Button label={submitLabel ?? t('actions.submit')} onPress={submitForm} />}
     >

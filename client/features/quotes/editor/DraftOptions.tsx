@@ -27,6 +27,7 @@ function joinSummaryParts(parts: (string | false)[]): string {
 export function DraftOptions({ quote, onOpen }: DraftOptionsProps) {
   const { t } = useTranslation(['editor', 'documents']);
   const { validityDays, discountPercent, depositPercent, title, siteAddress, urgentRepair } = quote.draft;
+  const canReverseCharge = quote.client?.kind === 'business' && quote.vatRegime !== 'exempt';
 
   const pricingSummary = joinSummaryParts([
     Number(discountPercent) > 0 && t('documents:totals.discount', { percent: formatPercent(discountPercent) }),
@@ -36,7 +37,7 @@ export function DraftOptions({ quote, onOpen }: DraftOptionsProps) {
   const siteSummary = joinSummaryParts([urgentRepair && t('site.urgentRepair'), title, joinTextLines(siteAddress)]);
   const summaries = {
     terms: t('terms.summary', { date: formatLongDate(addDays(getToday(), validityDays)) }),
-    pricing: pricingSummary || t('pricing.summary'),
+    pricing: pricingSummary || t(canReverseCharge ? 'pricing.businessSummary' : 'pricing.summary'),
     site: siteSummary || t('site.summary'),
   };
 

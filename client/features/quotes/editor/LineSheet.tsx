@@ -31,6 +31,7 @@ import { LineReviewNotes } from './LineReviewNotes';
 import { useDeleteLine } from './useDeleteLine';
 
 const SINGLE_LINE_LABEL_LENGTH = 36;
+const TEXT_FIELD_NAMES = ['label', 'qty', 'unitPriceHT'] as const;
 
 interface LineSheetProps extends DraftSheetProps {
   /** Omitted to add a line. */
@@ -68,6 +69,13 @@ export function LineSheet({ line, quote, onClose }: LineSheetProps) {
     return { lines: upsertLine(draft.lines, { ...editedLine, libraryItemId }, values.index) };
   }
 
+  function focusFirstBlankField() {
+    const fieldName = TEXT_FIELD_NAMES.find((name) => form.getValues(name) === '');
+    if (fieldName) {
+      form.setFocus(fieldName);
+    }
+  }
+
   function deleteAndClose() {
     onClose();
     deleteLine(initialLine);
@@ -79,6 +87,7 @@ export function LineSheet({ line, quote, onClose }: LineSheetProps) {
       onClose={onClose}
       form={form}
       getChanges={getChanges}
+      onOpened={focusFirstBlankField}
       title={t(line ? 'lineSheet.editTitle' : 'lineSheet.createTitle')}
       headerAction={
         line && (
@@ -99,7 +108,6 @@ export function LineSheet({ line, quote, onClose }: LineSheetProps) {
           control={control}
           name="label"
           label={t('documents:lineFields.label')}
-          autoFocus={!line}
           multiline={initialLine.label.length > SINGLE_LINE_LABEL_LENGTH || initialLine.label.includes('\n')}
         />
         <LibrarySuggestions items={libraryItems} />
@@ -112,7 +120,6 @@ export function LineSheet({ line, quote, onClose }: LineSheetProps) {
           suffix={unit}
           keyboardType="decimal-pad"
           selectTextOnFocus
-          autoFocus={line?.reviewReason === 'missing_quantity'}
           style={styles.amountField}
         />
         <FormTextField
@@ -122,7 +129,6 @@ export function LineSheet({ line, quote, onClose }: LineSheetProps) {
           suffix="€"
           keyboardType="decimal-pad"
           selectTextOnFocus
-          autoFocus={line?.reviewReason === 'missing_price'}
           style={styles.amountField}
         />
       </View>

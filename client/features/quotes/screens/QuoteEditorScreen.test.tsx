@@ -1,8 +1,9 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { createErrorResponse, setUpAccount } from '@test/account';
-import { buildClient, buildLine, buildSentQuote } from '@test/builders';
+import { buildClient, buildLine, buildQuote, buildSentQuote } from '@test/builders';
 import { fillFields, openEditor, pressButton, submitSheet } from '@test/editor';
+import { setUpPhone } from '@test/phone';
 import { renderScreen } from '@test/render';
 
 async function editQuantity() {
@@ -26,7 +27,7 @@ describe('client', () => {
     const { backend, getServerQuote } = await openEditor({ dictatedClientName: 'Madame Lefèvre' });
     await pressButton(/Choisir le client/);
 
-    await pressButton('Créer « Madame Lefèvre »');
+    await pressButton(/Créer « Madame Lefèvre »/);
     await pressButton('Créer le client');
 
     await waitFor(() => expect(backend.clients.get(getServerQuote()?.clientId ?? '')?.name).toBe('Madame Lefèvre'));
@@ -36,7 +37,7 @@ describe('client', () => {
     const { stubRequests } = await openEditor({ dictatedClientName: 'Paul Renard' });
     stubRequests(/^POST \/clients/, () => createErrorResponse(422, 'validation_failed', { phone: 'invalid_phone' }));
     await pressButton(/Choisir le client/);
-    await pressButton('Créer « Paul Renard »');
+    await pressButton(/Créer « Paul Renard »/);
 
     await fillFields({ Téléphone: '00 00 00 00 00' });
     await pressButton('Créer le client');
@@ -139,12 +140,40 @@ describe('navigation', () => {
   test('a draft is deleted after a confirmation', async () => {
     const { backend, getCurrentRoute } = await openEditor();
     await pressButton('Plus d’actions');
-    await pressButton('Supprimer le brouillon');
+    await pressButton(/Supprimer le brouillon/);
 
     await pressButton('Supprimer');
 
     await waitFor(() => expect(backend.quotes.size).toBe(0));
     expect(getCurrentRoute()?.name).toBe('Quotes');
+  });
+});
+
+describe('queued send', () => {
+  async function openDraftWithQueuedSend() {
+    const client = buildClient();
+    const quote = buildQuote({ clientId: client.id });
+    const { phone, services } = await setUpPhone({ clients: [client], quotes: [quote] });
+    phone.setOnline(false);
+    await phone.sendQuote(quote.id, 'sms');
+    await phone.account.stopSync();
+    await renderScreen(services, 'QuoteEditor', { quoteId: quote.id });
+    await screen.findByText('Envoi par SMS en attente');
+  }
+
+  test('the lines are read-only', async () => {
+    await openDraftWithQueuedSend();
+
+    expect(screen.getByText('Peinture des murs')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /Peinture des murs/ })).not.toBeOnTheScreen();
+  });
+
+  test('cancelling it unlocks the lines', async () => {
+    await openDraftWithQueuedSend();
+
+    await pressButton(/Annuler l’envoi/);
+
+    expect(await screen.findByRole('button', { name: /Peinture des murs/ })).toBeOnTheScreen();
   });
 });
 
@@ -164,7 +193,7 @@ describe('sync', () => {
     stubRequests(/^PATCH \/quotes/, () => createErrorResponse(402, 'subscription_required'));
     await editQuantity();
 
-    await pressButton('Passer à Pro');
+    await pressButton(/Passer à Pro/);
 
     expect(getCurrentRoute()?.name).toBe('Paywall');
   });

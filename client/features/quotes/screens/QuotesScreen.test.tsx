@@ -3,6 +3,7 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { createErrorResponse, setUpAccount } from '@test/account';
 import { buildQuote, buildSentQuote } from '@test/builders';
 import { fillFields, pressButton } from '@test/editor';
+import { setUpPhone, waitUntil } from '@test/phone';
 import { renderScreen } from '@test/render';
 
 async function openQuoteList(seed?: Parameters<typeof setUpAccount>[0]) {
@@ -16,7 +17,7 @@ test('the empty state leads to the first dictation', async () => {
   const { getCurrentRoute } = await openQuoteList();
   await screen.findByText('Dictez votre premier devis');
 
-  await pressButton('Commencer');
+  await pressButton('Dicter un devis');
 
   expect(getCurrentRoute()?.name).toBe('Dictation');
 });
@@ -95,6 +96,30 @@ test('a failed request shows an error that can be retried', async () => {
   await pressButton('Réessayer');
 
   expect(await screen.findByText('Cuisine')).toBeOnTheScreen();
+});
+
+test('a dictation made offline is listed as pending', async () => {
+  const { phone, services } = await setUpPhone();
+  phone.setOnline(false);
+  phone.submitText('une porte à 200 euros', {});
+  await phone.account.stopSync();
+
+  await renderScreen(services, 'Tabs');
+
+  expect(await screen.findByRole('button', { name: /Dictée enregistrée.*En attente de connexion/ })).toBeOnTheScreen();
+});
+
+test('a failed dictation reopens from the list', async () => {
+  const { phone, services, stubRequests } = await setUpPhone();
+  stubRequests(/^POST \/dictations/, () => Response.json({ state: 'failed', error: null, lines: [] }));
+  const dictationId = phone.submitText('bonjour', {});
+  await waitUntil(() => phone.getState().dictations[0]?.stage === 'failed');
+  await phone.account.stopSync();
+  const { getCurrentRoute } = await renderScreen(services, 'Tabs');
+
+  await pressButton(/Dictée à reprendre/);
+
+  expect(getCurrentRoute()).toMatchObject({ name: 'Dictation', params: { dictationId } });
 });
 
 test('an unseen answer adds a badge to the tab', async () => {

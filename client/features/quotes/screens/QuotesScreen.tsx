@@ -30,7 +30,12 @@ export function QuotesScreen() {
   const summary = useQuoteSummary();
   const pendingDictations = usePendingDictations();
 
-  const openDictation = () => runEntitledAction(() => navigation.navigate('Dictation'));
+  const isAccountEmpty = list.data?.length === 0 && pendingDictations.length === 0 && !status && !search.trim();
+  const dictateAction = {
+    icon: 'mic',
+    label: t('dictateLabel'),
+    onPress: () => runEntitledAction(() => navigation.navigate('Dictation')),
+  } as const;
   const filterOptions = [
     { value: undefined, label: t('filters.all'), count: summary.data?.totalCount },
     ...FILTER_STATUSES.map((value) => ({
@@ -45,12 +50,9 @@ export function QuotesScreen() {
       title={t('title')}
       scrollable={false}
       search={{ value: searchText, onChangeText: setSearchText, placeholder: t('search') }}
-      floatingButton={{
-        icon: 'mic',
-        label: t('dictate'),
-        accessibilityLabel: t('dictateLabel'),
-        onPress: openDictation,
-      }}
+      floatingButton={
+        isAccountEmpty ? undefined : { ...dictateAction, label: t('dictate'), accessibilityLabel: dictateAction.label }
+      }
     >
       <DocumentList
         hasFloatingButton
@@ -68,14 +70,9 @@ export function QuotesScreen() {
           </>
         }
         emptyState={
-          pendingDictations.length > 0 ? null : (
-            <EmptyState
-              icon="mic"
-              title={t('empty.title')}
-              message={t('empty.message')}
-              action={{ icon: 'mic', label: t('empty.action'), onPress: openDictation }}
-            />
-          )
+          isAccountEmpty ? (
+            <EmptyState icon="mic" title={t('empty.title')} message={t('empty.message')} action={dictateAction} />
+          ) : null
         }
       />
     </TabPage>
