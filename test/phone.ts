@@ -1,5 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
+import { onlineManager } from '@tanstack/react-query';
+
 import { getClientsQuery, getCompanyQuery, getLibraryItemsQuery, getQuoteQuery } from '@/api/queries';
 import type { Account } from '@/session/account';
 import { createSessionStore } from '@/session/sessionStore';
@@ -21,6 +23,8 @@ export type Phone = Awaited<ReturnType<typeof openPhone>>;
 
 const openAccounts: Account[] = [];
 afterEach(() => Promise.all(openAccounts.splice(0).map((account) => account.stopSync())));
+// The manager is global: a test that rendered the app offline would pause the queries of the next one.
+beforeEach(() => onlineManager.setOnline(true));
 
 export async function waitUntil(isSatisfied: () => unknown): Promise<void> {
   const deadline = performance.now() + WAIT_TIMEOUT_MS;
