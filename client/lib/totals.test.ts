@@ -6,3 +6,7 @@ test.each(vectors)('$name', (vector) => {
 
   expect({ ...totals, lineTotals: vector.lines.map(computeLineTotal) }).toEqual(vector.expected);
 });
+
+test('the negative line of a credit note keeps its exact amount', () => {
+  expect(computeLineTotal({ qty: '1', unitPriceHT: -15_000 })).toBe(-15_000);
+});

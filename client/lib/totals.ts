@@ -39,8 +39,10 @@ function toScaledInteger(decimal: string, decimalCount: number): bigint {
   return BigInt(integerDigits + fractionDigits.padEnd(decimalCount, '0'));
 }
 
+/** Rounds a half away from zero, as the server's ROUND_HALF_UP does. A credit note has negative amounts. */
 function divideHalfUp(dividend: bigint, divisor: bigint): number {
-  return Number((dividend + divisor / 2n) / divisor);
+  const offset = dividend < 0n ? -divisor / 2n : divisor / 2n;
+  return Number((dividend + offset) / divisor);
 }
 
 function computePercentage(cents: number, percent: string): number {
