@@ -33,7 +33,7 @@ class TranscriptAnalyzer:
             transcript=quote.display_text,
             lines=quote.lines,
             client_name=quote.client_name,
-            client_id=find_client_id(quote.client_name, self.client_names) if quote.client_name else None,
+            client_id=find_client_id(quote.client_name or "", self.client_names, is_spoken=bool(transcript.words)),
             discount_percent=quote.discount_percent,
             deposit_percent=quote.deposit_percent,
             validity_days=quote.validity_days,

@@ -63,9 +63,11 @@ def generate_trade_phrases(trade: TradeCode) -> list[str]:
 
 def generate_hint_phrases(hints: RecognitionHints) -> list[str]:
     sampler = PhraseSampler(hints.trade)
+    # A client is usually called by one word of the stored name.
+    name_words = sorted({word for name in hints.client_names for word in name.split()})
     return [
         sampler.sample_phrase(rule_name, hint)
-        for rule_name, texts in (("library_line", hints.library_labels), ("client_opening", hints.client_names))
+        for rule_name, texts in (("library_line", hints.library_labels), ("client_opening", name_words))
         for hint in _normalize_terms(texts)
         for _ in range(SAMPLES_PER_HINT)
     ]

@@ -15,7 +15,7 @@ def test_terms_of_the_trade_outweigh_those_of_other_trades():
     assert words.count("gouttière") > 10 * words.count("skimmer") > 0
 
 
-@pytest.mark.parametrize("expected_text", ["main d'œuvre", "claire lefèvre"])
+@pytest.mark.parametrize("expected_text", ["main d'œuvre", "lefèvre"])
 def test_library_labels_and_client_names_are_spelled_as_the_model_spells(expected_text):
     hints = RecognitionHints(TradeCode.PAINTER, ("Main d’œuvre (2 h)",), ("Claire LEFÈVRE",))
 
