@@ -200,6 +200,13 @@ def _read_date(cursor: Cursor) -> Chunk | None:
     return cursor.merge_as(Tag.STOPWORD) if cursor.peek_behind().key in ("annees", "depuis") else None
 
 
+def _read_frequency(cursor: Cursor) -> Chunk | None:
+    """Tell "il est venu 2 fois" from "2 fois 120 euros" and "4 fois à 45"."""
+    is_past = cursor.peek_behind().text.rstrip("es").endswith(("é", "venu"))
+    is_match = is_past and cursor.accept_key("fois") and cursor.find_next(LINK_TAGS | {Tag.COMMA}).tag is not Tag.NUMBER
+    return cursor.merge_as(Tag.STOPWORD) if is_match else None
+
+
 def _read_specification(cursor: Cursor) -> Chunk | None:
     """Match "20 ampères", "16 A", "2R", "4e étage" and the "5 points" of "serrure 5 points"."""
     unit = cursor.peek()
@@ -217,13 +224,15 @@ def _counts_feature(cursor: Cursor) -> bool:
     previous, noun = cursor.peek_behind(), cursor.peek()
     if noun.tag is not Tag.WORD or stem_word(noun.key) not in FEATURE_STEMS or is_action(previous.key):
         return False
+    if previous.key in INDEFINITE_ARTICLES:
+        return True
     if is_trade_term(noun.key):
         # Doors are a feature of "une armoire 3 portes", and items of their own anywhere else.
         owner_stems = (stem_word(cursor.peek_behind(distance).key) for distance in range(1, 4))
         return previous.tag in CONTENT_TAGS and not SIZED_ITEM_STEMS.isdisjoint(owner_stems)
     if previous.key == "a":
         return cursor.first.value <= MAX_INTRODUCED_FEATURE_COUNT and cursor.peek_behind(2).tag is Tag.WORD
-    follows_item = previous.key in INDEFINITE_ARTICLES or previous.tag in CONTENT_TAGS | {Tag.SPECIFICATION_UNIT}
+    follows_item = previous.tag in CONTENT_TAGS | {Tag.SPECIFICATION_UNIT}
     return follows_item and (stem_word(previous.key) not in PLACE_STEMS or noun.key == "pieces")
 
 
@@ -239,6 +248,7 @@ RULES: RuleTable = {
         _read_piece_count,
         _read_bulk_measure,
         _read_date,
+        _read_frequency,
         _read_specification,
     ),
 }

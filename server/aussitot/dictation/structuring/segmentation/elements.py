@@ -128,7 +128,9 @@ class Element:
     @cached_property
     def is_incidental(self) -> bool:
         """Whether a conversational verb introduces it, as in "il y a de l'eau"."""
-        return self.governor.tag in CLAUSE_TAGS
+        is_countable = self.names_work or self.has_plural_noun
+        is_counted_topic = is_countable and bool(self.link_keys) and self.following.tag is Tag.QUANTITY_CUE
+        return self.governor.tag in CLAUSE_TAGS and not is_counted_topic
 
     @property
     def is_stated_item(self) -> bool:

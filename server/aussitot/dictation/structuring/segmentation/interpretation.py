@@ -200,11 +200,12 @@ def _score_descriptions(elements: Sequence[Element], descriptions: Sequence[Elem
         if is_labour:
             return cost + costs.MISSING_LABOUR_DESCRIPTION
         return cost + (costs.DOUBTFUL if price and elements[0].action_verbs else costs.MISSING_DESCRIPTION)
-    if any(description.names_work for description in descriptions):
+    if any(description.names_work and not description.has_pronoun_object for description in descriptions):
         return cost
     return cost + (costs.UNUSUAL if any(map(_may_name_item, descriptions)) else costs.DOUBTFUL)
 
 
 def _may_name_item(description: Element) -> bool:
     """Whether words outside the trade vocabulary stand where an item's name would."""
-    return not (description.is_incidental or description.is_complement or GENERIC_STEMS.issuperset(description.stems))
+    is_dependent = description.is_incidental or description.is_complement or description.has_pronoun_object
+    return not (is_dependent or GENERIC_STEMS.issuperset(description.stems))

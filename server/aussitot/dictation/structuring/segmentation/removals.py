@@ -55,7 +55,7 @@ def _accept_removal_target(cursor: Cursor, dictated_stems: set[str]) -> frozense
     if cursor.first.tag is Tag.CANCELLATION:
         return frozenset()
     may_be_work = cursor.first.key in ACTION_NOUNS_BY_VERB
-    if cursor.peek().key not in (*DEFINITE_ARTICLES, "ce", "cette") and cursor.peek().tag is not Tag.WORD:
+    if cursor.peek().key not in (*DEFINITE_ARTICLES, "ce", "cet", "cette", "ces") and cursor.peek().tag is not Tag.WORD:
         has_object = (
             cursor.peek().tag in AMOUNT_TAGS | {Tag.ARTICLE} and cursor.peek_behind().key not in DEFINITE_ARTICLES
         )

@@ -82,6 +82,8 @@ def _is_item_size(measure: Element, item: Element | None) -> bool:
     if item is None or not item.is_description or not (measure.head.unit in SIZE_UNITS or measure.head.is_bulk):
         return False
     introduces_item = measure.following.key in OF_PREPOSITIONS and (item.ends_with_action or not measure.link_keys)
+    if measure.head.key.endswith((" ml", "lineaire", "lineaires")):
+        return False
     if introduces_item or "sur" in measure.link_keys or Tag.QUANTITY_CUE in measure.cue_tags:
         return False
     if measure.head.is_bulk and (measure.link_keys or not PACKAGE_STEMS.isdisjoint(item.stems)):
@@ -167,7 +169,8 @@ def _score_lone_number(number: Element, neighbours: Neighbours) -> RoleCosts:
     precedes_unit_price = next_value is not None and (
         next_value.last_link in ("a", "x") or (next_value.head.tag is Tag.PRICE and value < 10)
     )
-    if follows_plural + is_small + precedes_unit_price >= 2:
+    is_too_small_for_price = previous is not None and previous.is_description and is_small and value < 5
+    if follows_plural + is_small + precedes_unit_price >= 2 or is_too_small_for_price:
         quantity_cost = costs.SLIGHT
     elif precedes_unit_price:
         quantity_cost = costs.SMALL + costs.SLIGHT
