@@ -4,7 +4,6 @@ import re
 from collections import defaultdict
 from collections.abc import Sequence
 from functools import lru_cache
-from heapq import nsmallest
 from itertools import chain, combinations
 from operator import itemgetter
 from typing import NamedTuple
@@ -57,10 +56,11 @@ class SearchTerms(NamedTuple):
 
 class LibraryIndex:
     def __init__(self, entries: Sequence[LibraryEntry]) -> None:
-        self._entries = entries
+        # Shortest first, so that a search for one common word compares only the closest labels.
+        self._entries = sorted(entries, key=lambda entry: len(entry.label))
         self._indexes_by_stem: dict[str, set[int]] = defaultdict(set)
         self._indexes_by_item: dict[frozenset[str], list[int]] = defaultdict(list)
-        for index, entry in enumerate(entries):
+        for index, entry in enumerate(self._entries):
             stems = frozenset(chain.from_iterable(map(_extract_stems, entry.label.split())))
             stems = stems - GENERIC_STEMS or stems
             self._indexes_by_item[stems - SUPPLY_ACTIONS or stems].append(index)
@@ -102,9 +102,7 @@ class LibraryIndex:
         indexes = {index for subset in subsets for index in self._indexes_by_item.get(frozenset(subset), ())}
         postings = sorted((self._indexes_by_stem.get(stem, set()) for stem in required_stems), key=len)
         longer_indexes = set.intersection(*postings) if postings else set()
-        indexes.update(
-            nsmallest(MAX_LONGER_ITEM_COUNT, longer_indexes, key=lambda index: len(self._entries[index].label))
-        )
+        indexes.update(sorted(longer_indexes)[:MAX_LONGER_ITEM_COUNT])
         return [self._entries[index] for index in sorted(indexes)]
 
     def _search_entries(self, query: SearchTerms, unit: Unit | None) -> LibraryMatch | None:

@@ -105,3 +105,10 @@ def test_range_or_sum_is_flagged(text):
     quote = structure_text(text)
 
     assert list_review_reasons(quote) == ["unused_number"]
+
+
+@pytest.mark.parametrize("text", ["marches trois cent dix euros", "pvc de cent six mètres à vingt euros"])
+def test_number_words_that_may_be_two_numbers_are_flagged(text):
+    quote = structure_text(text)
+
+    assert list_review_reasons(quote) == ["uncertain_number"]

@@ -88,3 +88,16 @@ def test_item_after_a_clause_that_ends_in_a_pronoun_is_kept():
     quote = structure_text("j'avais jamais vu ça le tableau mille euros")
 
     assert list_labels(quote) == ["Tableau"]
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("poste deux cent mètres de câble à deux euros", [("100", "ml", 200)]),
+        ("dégagement de ligne deux cents euros", [("1", "forfait", 20000)]),
+    ],
+)
+def test_spoken_line_number_is_split_only_from_a_quantity(text, expected):
+    quote = structure_text(text)
+
+    assert list_amounts(quote) == expected

@@ -4,7 +4,7 @@ from decimal import Decimal
 from itertools import takewhile
 from typing import NamedTuple
 
-from aussitot.dictation.structuring.chunks import Tag
+from aussitot.dictation.structuring.chunks import LINK_TAGS, Tag
 from aussitot.dictation.structuring.lexing.number_words import (
     HUNDRED_WORDS,
     NUMBER_WORDS,
@@ -15,20 +15,22 @@ from aussitot.dictation.structuring.lexing.number_words import (
 )
 from aussitot.dictation.structuring.vocabulary.tables import (
     BULK_UNIT_STEMS,
+    GENERIC_STEMS,
     LINE_NOUNS,
     ORDINALS,
     PHRASE_TAGS,
     PIPE_STEMS,
-    SPECIFICATION_NAMES,
+    UNITS,
     stem_word,
 )
-from aussitot.dictation.structuring.vocabulary.words import INDEFINITE_ARTICLES, is_plural
-from aussitot.pricing.types import VAT_RATES
+from aussitot.dictation.structuring.vocabulary.words import INDEFINITE_ARTICLES, is_plural, is_trade_term
+from aussitot.pricing.types import VAT_RATES, Unit
 
 MEASURE_TAGS = frozenset({Tag.UNIT, Tag.CURRENCY, Tag.CENT, Tag.CALENDAR_UNIT, Tag.PERCENT_SIGN})
 RATE_CUE_TAGS = frozenset({Tag.VAT_CUE, Tag.DISCOUNT_CUE, Tag.DEPOSIT_CUE})
 WORDS_BEFORE_ADJECTIVE = frozenset({"un", "du", "tout", "est", "en", "le", "comme"})
-WORDS_BEFORE_VERB = frozenset({"y", "en", "il", "elle", "on"})
+# After these, "a" or "à" introduces a quantity and not a price.
+WORDS_BEFORE_QUANTITY = frozenset({"y", "en", "il", "elle", "on", "arrive", "estime", "estimee", "evalue"})
 RENOVATION_WORDS = frozenset({"remise", "remis", "remettre", "refaire", "refait", "refais", "refection"})
 PRODUCT_CODES = frozenset({"ba 10", "ba 13", "ba 15", "ba 18", "ba 25", "rj 45"})
 MAX_LINE_NUMBER = 20
@@ -61,7 +63,7 @@ def resolve_number(context: NumberContext) -> ResolvedNumber | None:
     number = parse_number(context.keys)
     if number is None or _is_percent_sign(context) or (number.word_count == 1 and _is_homonym(context)):
         return None
-    if number.value > MAX_LINE_NUMBER and context.keys[0] in SMALL_NUMBERS and _follows_line_noun(context):
+    if _starts_with_line_number(context, number):
         return ResolvedNumber(Decimal(SMALL_NUMBERS[context.keys[0]]), 1)
     for head in _list_heads(context.keys, number):
         if _is_complete_value(context, head):
@@ -72,28 +74,39 @@ def resolve_number(context: NumberContext) -> ResolvedNumber | None:
 
 
 def _has_second_reading(context: NumberContext, number: ParsedNumber) -> bool:
-    """Detect "ballon neuf | mille euros", "deux mille cinq" for 2,500, and "PVC de cent | six mètres"."""
-    previous_key, second_previous_key = context.preceding_keys[:2]
-    may_start_with_adjective = context.keys[:2] == ["neuf", "mille"] and _is_singular_noun(previous_key)
+    """Detect "ballon neuf | mille euros", "deux mille cinq" for 2,500, and two numbers that may have fused."""
+    may_start_with_adjective = context.keys[:2] == ["neuf", "mille"] and _is_singular_noun(context.preceding_keys[0])
     may_omit_hundreds = number.value > 1000 and 0 < number.value % 1000 < 10
-    may_start_with_diameter = (
-        previous_key == "de"
-        and stem_word(second_previous_key) in PIPE_STEMS
-        and number.word_count > 1
-        and get_word_tag(context.keys[number.word_count]) is Tag.UNIT
-    )
-    return may_start_with_adjective or may_omit_hundreds or may_start_with_diameter
+    may_be_fused = _may_start_with_size(context, number) or _may_start_with_count(context, number)
+    return may_start_with_adjective or may_omit_hundreds or may_be_fused
 
 
-def _follows_line_noun(context: NumberContext) -> bool:
+def _may_start_with_size(context: NumberContext, number: ParsedNumber) -> bool:
+    """Match "PVC de cent | six mètres" and "bûches de cinquante | trois heures"."""
+    previous_key, noun = context.preceding_keys[:2]
+    unit = UNITS.get(context.keys[number.word_count])
+    if previous_key != "de" or unit is None or number.word_count == 1 or number.value <= 20:
+        return False
+    return stem_word(noun) in PIPE_STEMS or (unit is Unit.HOUR and get_word_tag(noun) is Tag.WORD)
+
+
+def _may_start_with_count(context: NumberContext, number: ParsedNumber) -> bool:
+    """Match a terse "marches trois | cent dix"."""
+    noun, previous_key = context.preceding_keys[:2]
+    is_countable = is_plural(noun) and is_trade_term(noun) and stem_word(noun) not in GENERIC_STEMS
+    opens_line = get_word_tag(previous_key) not in LINK_TAGS | {Tag.WORD}
+    has_unit = get_word_tag(context.keys[number.word_count]) in (Tag.UNIT, Tag.SPECIFICATION_UNIT)
+    return is_countable and opens_line and not has_unit and context.keys[1] in HUNDRED_WORDS and number.word_count > 2
+
+
+def _starts_with_line_number(context: NumberContext, number: ParsedNumber) -> bool:
+    """Match "poste deux | cent mètres de câble"."""
     noun, determiner = [key for key in context.preceding_keys if key != "numero"][:2]
-    return (
-        noun in LINE_NOUNS
-        and noun != "point"
-        and get_word_tag(determiner) is not Tag.ARTICLE
-        and determiner not in ORDINALS
-        and determiner not in ("nouvelle", "nouveau", "autre")
-    )
+    has_determiner = get_word_tag(determiner) in LINK_TAGS or determiner in (*ORDINALS, "nouvelle", "nouveau", "autre")
+    if noun not in LINE_NOUNS or noun == "point" or has_determiner:
+        return False
+    is_money = get_word_tag(context.keys[number.word_count]) is Tag.CURRENCY
+    return number.value > MAX_LINE_NUMBER and context.keys[0] in SMALL_NUMBERS and not is_money
 
 
 def _is_singular_noun(key: str) -> bool:
@@ -136,11 +149,12 @@ def _list_heads(keys: list[str], number: ParsedNumber) -> list[ParsedNumber]:
 
 
 def _is_complete_value(context: NumberContext, head: ParsedNumber) -> bool:
-    """Whether the preceding words admit only `head`, as in "TVA à vingt | deux prises" or "BA treize | cent mètres"."""
+    """Match "TVA à vingt | deux prises", "BA treize | cent mètres" and "à quarante | deux couches"."""
     previous_key = next(key for key in context.preceding_keys if key not in ("a", "de"))
     if previous_key == "tva":
         return head.value in VAT_RATES
-    return f"{previous_key} {head.value}" in PRODUCT_CODES
+    precedes_coat_count = context.keys[head.word_count + 1] in ("couches", "passes", "faces")
+    return precedes_coat_count or f"{previous_key} {head.value}" in PRODUCT_CODES
 
 
 def _is_followed_by_quantity(context: NumberContext, head: ParsedNumber, number: ParsedNumber) -> bool:
@@ -149,13 +163,14 @@ def _is_followed_by_quantity(context: NumberContext, head: ParsedNumber, number:
     tail_key = context.keys[head.word_count]
     following_keys = context.keys[number.word_count :]
     next_tag = get_word_tag(following_keys[0])
-    follows_price_word = previous_key == "a" and second_previous_key not in WORDS_BEFORE_VERB
+    has_quantity = any(get_word_tag(key) in (Tag.NUMBER, Tag.UNIT) for key in context.preceding_keys)
+    follows_price_word = previous_key == "a" and second_previous_key not in WORDS_BEFORE_QUANTITY and has_quantity
     if tail_key == "et":
         return _is_singular_noun(following_keys[0]) and (follows_price_word or previous_key.startswith("euro"))
     is_counted = next_tag is Tag.WORD and is_plural(following_keys[0]) and not _has_own_quantity(following_keys)
     if head.value < 20 or tail_key in ("virgule", "mille") or not (is_counted or next_tag is Tag.UNIT):
         return False
-    if previous_key == "par" or previous_key in SPECIFICATION_NAMES:
+    if previous_key in ("par", "diametre"):
         return True
     if get_word_tag(previous_key) is Tag.CURRENCY:
         euros = parse_number([second_previous_key])
@@ -176,5 +191,5 @@ def _has_own_quantity(keys: list[str]) -> bool:
     """Whether the first number of `keys` is a quantity, as in "plinthes douze mètres", rather than a price."""
     for index, key in enumerate(keys):
         if get_word_tag(key) is Tag.NUMBER:
-            return keys[index - 1] not in ("a", "pour")
+            return keys[index - 1] not in ("a", "pour", "de")
     return False

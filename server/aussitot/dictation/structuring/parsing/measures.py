@@ -30,6 +30,7 @@ from aussitot.dictation.structuring.vocabulary.words import (
     INDEFINITE_ARTICLES,
     OF_PREPOSITIONS,
     is_action,
+    is_plural,
     is_trade_term,
 )
 from aussitot.pricing.types import Unit
@@ -124,7 +125,10 @@ def _precedes_price(cursor: Cursor) -> bool:
     """Whether the line goes on after the number, which therefore is not its price."""
     if cursor.accept_tag(Tag.COMMA):
         return cursor.peek().tag in PRICE_INTRODUCTION_TAGS or cursor.peek(1).tag is Tag.CURRENCY
-    is_bare_price = cursor.peek().tag is Tag.NUMBER and cursor.peek(1).tag not in (Tag.WORD, Tag.UNIT)
+    is_next_quantity = cursor.peek(1).tag is Tag.UNIT or (
+        cursor.peek(1).tag is Tag.WORD and is_plural(cursor.peek(1).key)
+    )
+    is_bare_price = cursor.peek().tag is Tag.NUMBER and not is_next_quantity
     return is_bare_price or cursor.peek().tag in PRICE_INTRODUCTION_TAGS | {Tag.EXTENT, Tag.MINUTE}
 
 

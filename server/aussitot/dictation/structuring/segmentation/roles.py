@@ -186,7 +186,8 @@ def _score_lone_specification(number: Element, neighbours: Neighbours) -> float:
         ends_phrase = number.following.tag in (Tag.CONJUNCTION, Tag.PERIOD, Tag.TRANSITION)
         return costs.UNUSUAL if item.names_work and not ends_phrase else costs.DOUBTFUL
     follows_number = previous is not None and previous.head.tag is Tag.NUMBER and not number.lead
-    return costs.UNUSUAL if follows_number and next_value and next_value.head.tag is Tag.MEASURE else inf
+    precedes_quantity = next_value is not None and next_value.head.tag in (Tag.MEASURE, Tag.AREA)
+    return costs.UNUSUAL if follows_number and precedes_quantity else inf
 
 
 def _apply_price_basis(element: Element) -> Chunk:
