@@ -1,3 +1,125 @@
 export const dictation = {
-  title: 'Nouveau devis',
+  titles: {
+    newQuote: 'Nouveau devis',
+    continuation: 'Suite du devis',
+    existing: 'Votre dictée',
+  },
+  quotation: '« {{text}} »',
+  actions: {
+    start: 'Commencer la dictée',
+    stop: 'Terminer la dictée',
+    type: 'Écrire plutôt',
+    dictate: 'Dicter plutôt',
+    dictateAgain: 'Dicter à nouveau',
+    dictateMore: 'Dicter la suite',
+    blankQuote: 'Devis vierge',
+    analyze: 'Créer les lignes',
+    reanalyze: 'Analyser à nouveau',
+    delete: 'Supprimer la dictée',
+  },
+  idle: {
+    title: 'Décrivez les travaux',
+    message: 'Dites les quantités et les prix : le devis s’écrit pendant que vous parlez.',
+    continuationTitle: 'Dictez la suite',
+    continuationMessage: 'Les nouvelles lignes s’ajoutent à la fin du devis.',
+    example: 'Par exemple',
+    hint: 'Touchez pour dicter',
+    offline: 'Pas de réseau ? Dictez quand même : les lignes seront créées dès son retour.',
+  },
+  tips: {
+    title: 'Vous pouvez aussi dire',
+    client: 'Devis pour Madame Martin',
+    correction: 'Non, pardon, 50 euros',
+    terms: 'Remise de 5 %, acompte de 30 %',
+  },
+  microphone: {
+    prompt: 'Autorisez le micro pour dicter',
+    deniedTitle: 'Le micro est désactivé',
+    deniedMessage:
+      'Aussitôt en a besoin pour écrire le devis que vous dictez. Autorisez-le dans les réglages, ou écrivez ci-dessous.',
+    openSettings: 'Ouvrir les réglages',
+    unavailableTitle: 'Le micro est indisponible',
+    unavailableMessage: 'Un appel ou une autre application l’utilise peut-être. Réessayez, ou écrivez les travaux.',
+  },
+  recording: {
+    listening: 'Parlez, le devis s’écrit ici',
+    hint: 'Touchez pour terminer',
+    remaining_one: 'Plus que {{count}} seconde',
+    remaining_other: 'Plus que {{count}} secondes',
+    timer: '{{elapsed}} sur {{maximum}}',
+    notLiveTitle: 'Continuez, tout est enregistré',
+    notLiveMessage: 'Les lignes seront créées après la dictée.',
+    discardTitle: 'Abandonner la dictée ?',
+    discardMessage: 'Ce que vous avez dit sera effacé.',
+    resume: 'Continuer la dictée',
+  },
+  autoStop: {
+    interruption: 'Dictée interrompue',
+    maxDuration: 'Les 3 minutes sont écoulées',
+    message: 'Ce que vous avez dit jusque-là est conservé. Pour continuer, touchez « Dicter la suite ».',
+    confirm: 'Compris',
+  },
+  live: {
+    summary_one: '{{count}} ligne',
+    summary_other: '{{count}} lignes',
+    total: '{{amount}} HT',
+    discount: 'Remise {{percent}}',
+    deposit: 'Acompte {{percent}}',
+    validity_one: 'Valable {{count}} jour',
+    validity_other: 'Valable {{count}} jours',
+  },
+  analysis: {
+    title: 'Analyse…',
+    message: 'Vous pouvez fermer cet écran : les lignes vous attendront dans vos devis.',
+    movedToNewDraft: 'Ce devis ne pouvait plus recevoir de lignes : elles sont dans un nouveau brouillon.',
+  },
+  form: {
+    label: 'Travaux, quantités et prix',
+    help: 'Écrivez comme vous parlez. Sans prix, celui de votre bibliothèque est repris.',
+    placeholder: 'Par exemple : {{example}}',
+    transcriptLabel: 'Texte de la dictée',
+    reviewNotice:
+      'Corrigez un mot ou un nombre, puis analysez à nouveau. Les lignes de cette dictée seront remplacées, même si vous les avez modifiées. Les autres ne changent pas.',
+  },
+  waiting: {
+    title: 'Dictée enregistrée',
+    offline: 'Elle est conservée sur ce téléphone. Ses lignes seront créées dès le retour du réseau.',
+    dailyLimit: 'Vous avez atteint la limite de dictées du jour. Celle-ci est conservée et sera analysée demain.',
+    unavailable: 'Le service est momentanément indisponible. Elle est conservée et sera analysée dès son retour.',
+    subscription: 'Passez à Pro pour en faire un devis. Elle est conservée sur ce téléphone en attendant.',
+  },
+  failures: {
+    no_speech: {
+      title: 'Aucune parole entendue',
+      message: 'Rapprochez le téléphone et vérifiez que rien ne couvre le micro.',
+    },
+    no_work_found: {
+      title: 'Aucune prestation reconnue',
+      message: 'Complétez le texte avec les travaux, leurs quantités et leurs prix.',
+    },
+    audio_truncated: {
+      title: 'Enregistrement incomplet',
+      message: 'Il a été coupé et ne peut pas être lu. Vérifiez qu’il reste de la place sur le téléphone.',
+    },
+    audio_unsupported: {
+      title: 'Enregistrement illisible',
+      message: 'Le son n’a pas pu être lu. Dictez à nouveau, ou écrivez les travaux.',
+    },
+    audio_too_long: {
+      title: 'Enregistrement trop long',
+      message: 'Une dictée dure 3 minutes au plus. Dictez un long devis en plusieurs fois.',
+    },
+    speech_model_unavailable: {
+      title: 'Reconnaissance vocale indisponible',
+      message: 'Votre enregistrement est conservé. Réessayez plus tard, ou écrivez les travaux.',
+    },
+    processing_error: {
+      title: 'L’analyse n’a pas abouti',
+      message: 'Le problème vient de chez nous. Votre dictée est conservée : réessayez.',
+    },
+  },
+  deletion: {
+    title: 'Supprimer cette dictée ?',
+    message: 'Ce que vous avez dit ou écrit sera effacé.',
+  },
 } as const;
