@@ -47,6 +47,7 @@ export function Banner({ message, title, tone = 'info', icon = DEFAULT_ICONS[ton
         {action && (
           <SpringPressable
             onPress={action.onPress}
+            aria-label={action.label}
             aria-busy={action.loading}
             disabled={action.loading}
             style={styles.action}

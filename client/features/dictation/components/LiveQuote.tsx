@@ -12,15 +12,18 @@ import { formatMoney, formatPercent } from '@/lib/format';
 import { computeTotals } from '@/lib/totals';
 
 import type { PartialResult } from '../recording/dictationStream';
+import { AutoScrollView } from './AutoScrollView';
+import { TradeExample } from './TradeExample';
 
-interface LiveQuoteProps {
-  partialResult: PartialResult;
-}
-
-/** The lines, running total and terms recognized so far. */
-export function LiveQuote({ partialResult }: LiveQuoteProps) {
+/** The lines, running total and terms recognized so far. The example stays in view until the first line. */
+export function LiveQuote({
+  lines = [],
+  clientName,
+  discountPercent,
+  depositPercent,
+  validityDays,
+}: Partial<PartialResult>) {
   const { t } = useTranslation('dictation', { keyPrefix: 'live' });
-  const { lines, clientName, discountPercent, depositPercent, validityDays } = partialResult;
   const { totalHT } = computeTotals({
     lines,
     vatRegime: 'standard',
@@ -39,7 +42,9 @@ export function LiveQuote({ partialResult }: LiveQuoteProps) {
         </View>
       )}
       <AutoScrollView contentContainerStyle={styles.content}>
-        {lines.length > 0 && (
+        {lines.length === 0 ? (
+          <TradeExample variant="body" />
+        ) : (
           <ListGroup>
             {lines.map((line, index) => (
               <Animated.View key={index} entering={FadeIn}>

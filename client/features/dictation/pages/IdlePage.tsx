@@ -70,5 +70,5 @@ export function IdlePage({ clientId, permission, onRecord, onType }: IdlePagePro
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.sm, padding: spacing.lg, paddingTop: spacing.sm },
+  content: { gap: spacing.sm, padding: spacing.lg, paddingTop: spacing.xs },
 });

@@ -56,7 +56,7 @@ export function RecordingPage({ session, onDiscard }: RecordingPageProps) {
           ) : (
             <Banner icon="mic" {...notLiveNotice} />
           )}
-          {partialResult && <LiveQuote partialResult={partialResult} />}
+          <LiveQuote {...partialResult} />
         </View>
       ) : (
         <ScrollView contentContainerStyle={styles.notice}>
