@@ -1,13 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { pressButton } from './interactions';
 import type { TestServices } from './services';
 
 export function createSilence(seconds: number): Int16Array {
   return new Int16Array(seconds * 16_000);
-}
-
-export async function pressButton(name: string | RegExp): Promise<void> {
-  await fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
 }
 
 /** Starts a recording on the Dictation screen, and leaves it running after `samples`. */

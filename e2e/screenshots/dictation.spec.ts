@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { pressButton, recordSpeech, STREAM_URL } from '../support/dictation';
+import { openDictation, pressButton, recordSpeech, STREAM_URL } from '../support/dictation';
 import { TILING_LINES } from '../support/drafts';
 import { expect, test } from '../support/fixtures';
 
@@ -19,7 +19,7 @@ function stubStream(page: Page, partialResult?: object) {
 }
 
 async function submitText(page: Page, text: string) {
-  await pressButton(page, 'Dicter un devis');
+  await openDictation(page);
   await pressButton(page, 'Écrire plutôt');
   await page.getByRole('textbox').fill(text);
   await pressButton(page, 'Créer les lignes');
@@ -27,7 +27,7 @@ async function submitText(page: Page, text: string) {
 
 test('idle and typing', async ({ page, server, openApp, captureScreen }) => {
   await openApp(await server.createAccount({ trade: 'tiler' }));
-  await pressButton(page, 'Dicter un devis');
+  await openDictation(page);
   await expect(page.getByText('Par exemple')).toBeVisible();
   await captureScreen('dictation/idle');
 
@@ -53,7 +53,7 @@ test('live recording', async ({ page, server, openApp, captureScreen }) => {
 
 test('offline recording', async ({ page, context, server, openApp, captureScreen }) => {
   await openApp(await server.createAccount());
-  await pressButton(page, 'Dicter un devis');
+  await openDictation(page);
   await expect(page.getByText('Par exemple')).toBeVisible();
   await context.setOffline(true);
   await captureScreen('dictation/idle-offline');
@@ -108,7 +108,7 @@ test.describe('without the microphone', () => {
 
   test('denied permission', async ({ page, server, openApp, captureScreen }) => {
     await openApp(await server.createAccount());
-    await pressButton(page, 'Dicter un devis');
+    await openDictation(page);
     await expect(page.getByText('Le micro est désactivé')).toBeVisible();
     await captureScreen('dictation/denied');
   });

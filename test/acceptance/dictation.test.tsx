@@ -1,6 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { createSilence, findEditor, pressButton, recordSamples, submitText, typeTranscript } from '../dictation';
+import { createSilence, findEditor, recordSamples, submitText, typeTranscript } from '../dictation';
+import { pressButton } from '../interactions';
 import { unwrapData, type TestAccount } from '../server/client';
 import { readSpeechSamples } from '../speech';
 import { IS_SPEECH_TEST_SKIPPED, SPEECH_SKIP_REASON } from '../speechModel';
@@ -25,6 +26,7 @@ async function openDictation(permission: 'granted' | 'denied' = 'granted') {
   const createWebSocket = jest.spyOn(services, 'createWebSocket');
   services.recorder.setPermission(permission);
   await renderApp(services);
+  await screen.findByText('Dictez votre premier devis');
   await pressButton('Dicter un devis');
 
   async function waitUntilStreamOpens(): Promise<WebSocket> {
@@ -88,7 +90,7 @@ test('correcting a transcript replaces only the lines of that dictation', async 
   await pressButton('Dicter la suite');
   await submitText('fourniture 300 euros');
   await pressButton('Plus d’actions');
-  await pressButton(/^Relire ou corriger la dictée 1/);
+  await pressButton(/Relire ou corriger la dictée 1/);
   await screen.findByDisplayValue(/ 2 m² de carrelage/);
 
   await typeTranscript('pose de 12 m² de carrelage à 45 euros');
@@ -208,6 +210,7 @@ describeSpeech(IS_SPEECH_TEST_SKIPPED ? `real audio (${SPEECH_SKIP_REASON})` : '
     const account = await createIssuerAccount(server);
     await unwrapData(account.api.POST('/clients', { body: { name: 'Claire Martin', phone: '06 39 98 05 05' } }));
     const services = await launchApp(server, account);
+    await screen.findByText('Dictez votre premier devis');
     const tapButton = jest.fn(pressButton);
 
     await tapButton('Dicter un devis');

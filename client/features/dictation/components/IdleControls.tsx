@@ -10,15 +10,17 @@ import { sizes, spacing } from '@/constants/theme';
 import { ControlPanel } from './ControlPanel';
 import { RecordButton } from './RecordButton';
 
+export type IconAction = Required<Omit<ButtonAction, 'loading'>>;
+
 interface IdleControlsProps {
   hint: string;
   busy: boolean;
   onRecord: () => void;
   onType: () => void;
-  onCreateBlankQuote?: () => void;
+  blankQuoteAction?: IconAction;
 }
 
-export function IdleControls({ hint, busy, onRecord, onType, onCreateBlankQuote }: IdleControlsProps) {
+export function IdleControls({ hint, busy, onRecord, onType, blankQuoteAction }: IdleControlsProps) {
   const { t } = useTranslation('dictation', { keyPrefix: 'actions' });
 
   return (
@@ -28,9 +30,7 @@ export function IdleControls({ hint, busy, onRecord, onType, onCreateBlankQuote 
           <SideButton icon="edit-3" label={t('type')} onPress={onType} />
         </View>
         <RecordButton action="start" busy={busy} onPress={onRecord} />
-        <View style={styles.side}>
-          {onCreateBlankQuote && <SideButton icon="file-plus" label={t('blankQuote')} onPress={onCreateBlankQuote} />}
-        </View>
+        <View style={styles.side}>{blankQuoteAction && <SideButton {...blankQuoteAction} />}</View>
       </View>
       <AppText variant="small" tone="secondary" align="center">
         {hint}
@@ -39,7 +39,7 @@ export function IdleControls({ hint, busy, onRecord, onType, onCreateBlankQuote 
   );
 }
 
-function SideButton({ icon, label, onPress }: Required<Omit<ButtonAction, 'loading'>>) {
+function SideButton({ icon, label, onPress }: IconAction) {
   return (
     <SpringPressable aria-label={label} onPress={onPress} pressedScale={0.9} style={styles.sideButton}>
       <IconTile icon={icon} tone="neutral" size={sizes.touchTarget} iconSize={20} round />

@@ -1,4 +1,3 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
@@ -8,13 +7,12 @@ import { Chip } from '@/components/Chip';
 import { spacing } from '@/constants/theme';
 import { useEntitledAction } from '@/features/billing/useEntitledAction';
 import { useClients } from '@/features/clients/queries';
-import { useQuoteCommands } from '@/features/quotes/queries';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import type { PermissionStatus } from '@/services';
 
 import { DictationGuide } from '../components/DictationGuide';
-import { DictationPage, useDictationMode } from '../components/DictationPage';
-import { IdleControls } from '../components/IdleControls';
+import { DictationPage } from '../components/DictationPage';
+import { IdleControls, type IconAction } from '../components/IdleControls';
 
 interface IdlePageProps {
   clientId?: string;
@@ -22,25 +20,19 @@ interface IdlePageProps {
   /** Rejects when the microphone is unavailable. */
   onRecord: () => Promise<void>;
   onType: () => void;
+  blankQuoteAction?: IconAction;
 }
 
-export function IdlePage({ clientId, permission, onRecord, onType }: IdlePageProps) {
+export function IdlePage({ clientId, permission, onRecord, onType, blankQuoteAction }: IdlePageProps) {
   const { t } = useTranslation('dictation');
-  const navigation = useNavigation();
   const runEntitledAction = useEntitledAction();
   const isOnline = useIsOnline();
-  const mode = useDictationMode();
-  const { createDraft } = useQuoteCommands();
   const client = useClients().data?.find(({ id }) => id === clientId);
   const [microphoneState, setMicrophoneState] = useState<'closed' | 'opening' | 'unavailable'>('closed');
 
   function startRecording() {
     setMicrophoneState('opening');
     onRecord().catch(() => setMicrophoneState('unavailable'));
-  }
-
-  function openBlankQuote() {
-    navigation.dispatch(StackActions.replace('QuoteEditor', { quoteId: createDraft(clientId) }));
   }
 
   return (
@@ -63,7 +55,7 @@ export function IdlePage({ clientId, permission, onRecord, onType }: IdlePagePro
         busy={permission !== 'granted' || microphoneState === 'opening'}
         onRecord={() => runEntitledAction(startRecording)}
         onType={onType}
-        onCreateBlankQuote={mode === 'newQuote' ? () => runEntitledAction(openBlankQuote) : undefined}
+        blankQuoteAction={blankQuoteAction}
       />
     </DictationPage>
   );

@@ -8,6 +8,7 @@ import type { DictationTarget } from '@/sync/dictationCommands';
 
 import { useDictationCommands } from '../queries';
 import { useMicrophonePermission } from '../recording/useMicrophonePermission';
+import { useBlankQuoteAction } from '../useBlankQuoteAction';
 import { useTranscriptForm } from '../useTranscriptForm';
 import { IdlePage } from './IdlePage';
 import { TranscriptFormPage } from './TranscriptFormPage';
@@ -25,6 +26,7 @@ export function NewDictationPage({ target, onRecord, onSubmitText }: NewDictatio
   const { submitText } = useDictationCommands();
   const confirmDiscard = useConfirmDiscard();
   const permission = useMicrophonePermission();
+  const blankQuoteAction = useBlankQuoteAction(target);
   const form = useTranscriptForm(null);
   const [isTyping, setIsTyping] = useState(false);
   const { isDirty } = form.formState;
@@ -43,6 +45,7 @@ export function NewDictationPage({ target, onRecord, onSubmitText }: NewDictatio
       <IdlePage
         clientId={target.clientId}
         permission={permission}
+        blankQuoteAction={blankQuoteAction}
         onRecord={onRecord}
         onType={() => setIsTyping(true)}
       />
@@ -63,7 +66,9 @@ export function NewDictationPage({ target, onRecord, onSubmitText }: NewDictatio
           />
         )
       }
-      secondaryAction={isDenied ? undefined : { icon: 'mic', label: t('actions.dictate'), onPress: switchToMicrophone }}
+      secondaryAction={
+        isDenied ? blankQuoteAction : { icon: 'mic', label: t('actions.dictate'), onPress: switchToMicrophone }
+      }
       onSubmit={(transcript) => onSubmitText(submitText(transcript, target))}
     />
   );

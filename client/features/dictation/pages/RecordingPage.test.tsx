@@ -1,7 +1,8 @@
 import { setUpAccount } from '@test/account';
 import { buildLine } from '@test/builders';
-import { createSilence, findEditor, pressButton, recordSamples } from '@test/dictation';
+import { createSilence, findEditor, recordSamples } from '@test/dictation';
 import { createFakeSocket } from '@test/fakes/socket';
+import { pressButton } from '@test/interactions';
 import { act, render, screen, waitFor } from '@testing-library/react-native';
 import { Profiler } from 'react';
 

@@ -1,7 +1,8 @@
 import { createErrorResponse, setUpAccount } from '@test/account';
 import { buildClient, buildQuote } from '@test/builders';
-import { createSilence, findEditor, pressButton, recordSamples, submitText, typeTranscript } from '@test/dictation';
+import { createSilence, findEditor, recordSamples, submitText, typeTranscript } from '@test/dictation';
 import { createFakeSocket } from '@test/fakes/socket';
+import { pressButton } from '@test/interactions';
 import { renderScreen } from '@test/render';
 import { act, screen } from '@testing-library/react-native';
 
