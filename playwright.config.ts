@@ -26,7 +26,8 @@ export default defineConfig({
     launchOptions: buildLaunchOptions(SPEECH_FILE_PATH),
   },
   projects: [
-    { name: 'e2e', testDir: 'e2e', testIgnore: 'screenshots/**' },
+    { name: 'e2e', testDir: 'e2e', testIgnore: ['screenshots/**', 'benchmarks/**'] },
+    { name: 'benchmarks', testDir: 'e2e/benchmarks' },
     { name: 'screenshots', testDir: 'e2e/screenshots', use: { deviceScaleFactor: 2 } },
   ],
   webServer: {
