@@ -1,7 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Footer } from '@/components/Footer';
@@ -19,6 +23,7 @@ interface StackPageProps extends ScreenHeaderProps {
   scrollable?: boolean;
   /** `false` locks scrolling, for the duration of a gesture such as drawing. */
   scrollEnabled?: boolean;
+  scrollViewRef?: Ref<KeyboardAwareScrollViewRef>;
   contentStyle?: StyleProp<ViewStyle>;
 }
 
@@ -28,6 +33,7 @@ export function StackPage({
   footer,
   scrollable = true,
   scrollEnabled,
+  scrollViewRef,
   contentStyle,
   ...headerProps
 }: StackPageProps) {
@@ -42,6 +48,7 @@ export function StackPage({
       <ScreenHeader {...headerProps} />
       {scrollable ? (
         <KeyboardAwareScrollView
+          ref={scrollViewRef}
           bottomOffset={footerHeight - insets.bottom + spacing.huge}
           keyboardShouldPersistTaps="handled"
           scrollEnabled={scrollEnabled}

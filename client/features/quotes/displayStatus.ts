@@ -10,3 +10,8 @@ export function getDisplayStatus({ status, revokedAt, withdrawnAt }: QuoteStatus
   }
   return revokedAt ? 'superseded' : status;
 }
+
+export function isAwaitingAnswer(quote: QuoteStatusFields): boolean {
+  const status = getDisplayStatus(quote);
+  return status === 'sent' || status === 'viewed';
+}

@@ -5,6 +5,9 @@ import { i18n } from '@/i18n';
 import { allowBlank, amountSchema, createIntegerSchema, createTextSchema } from '@/lib/fieldSchemas';
 import { formatIban } from '@/lib/format';
 
+/** The legal forms that have no share capital and no RCS registration to print. */
+export const SOLE_TRADER_FORMS: Schemas['LegalForm'][] = ['micro', 'EI'];
+
 function createOptionalTextSchema(maxLength: number): z.ZodType<string, string> {
   return allowBlank(createTextSchema(maxLength)).transform((text) => text ?? '');
 }

@@ -8,6 +8,7 @@ export const clientForm = {
   siren: 'SIREN',
   vatNumber: 'Numéro de TVA',
   vatNumberHelp: 'Nécessaire pour un devis en autoliquidation.',
+  contactHelp: 'La fiche du client sera mise à jour.',
   picker: {
     title: 'Choisir le client',
     search: 'Rechercher un client',

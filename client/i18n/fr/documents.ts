@@ -1,5 +1,13 @@
 export const documents = {
-  title: 'Aperçu',
+  preview: {
+    share: 'Partager',
+    print: 'Imprimer',
+    shareFailure: 'Le document n’a pas pu être partagé.',
+    printFailure: 'Le document n’a pas pu être imprimé.',
+    offline: 'Le document s’affichera dès le retour du réseau.',
+    unreadableTitle: 'Affichage impossible',
+    unreadable: 'Réessayez, ou partagez le document pour l’ouvrir dans une autre application.',
+  },
   list: {
     amountSuffix: 'TTC',
     emptyFilterTitle: 'Rien pour l’instant',
@@ -39,6 +47,7 @@ export const documents = {
   totals: {
     subtotalHT: 'Sous-total HT',
     discount: 'Remise de {{percent}}',
+    amountHT: '{{amount}} HT',
     totalHT: 'Total HT',
     vat: 'TVA {{rate}} sur {{base}}',
     totalVAT: 'Total TVA',

@@ -10,6 +10,7 @@ import { errors } from './errors';
 import { invoices } from './invoices';
 import { library } from './library';
 import { onboarding } from './onboarding';
+import { quoteDetail } from './quoteDetail';
 import { quotes } from './quotes';
 import { sending } from './sending';
 import { settings } from './settings';
@@ -29,6 +30,7 @@ export const fr = {
   invoices,
   library,
   onboarding,
+  quoteDetail,
   quotes,
   sending,
   settings,

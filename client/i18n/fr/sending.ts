@@ -1,18 +1,8 @@
 export const sending = {
   title: 'Envoyer le devis',
   totalTTC: '{{amount}} TTC',
-  totalHT: '{{amount}} HT',
   actions: { preview: 'Aperçu', sign: 'Signer ici', send: 'Envoyer' },
   pdf: { draftFileName: 'Devis brouillon.pdf', fileName: 'Devis {{number}}.pdf' },
-  preview: {
-    share: 'Partager',
-    print: 'Imprimer',
-    shareFailure: 'Le document n’a pas pu être partagé.',
-    printFailure: 'Le document n’a pas pu être imprimé.',
-    offline: 'Le document s’affichera dès le retour du réseau.',
-    unreadableTitle: 'Affichage impossible',
-    unreadable: 'Réessayez, ou partagez le document pour l’ouvrir dans une autre application.',
-  },
   requirements: {
     client: {
       title: 'Client requis',
@@ -34,7 +24,6 @@ export const sending = {
     email: { name: 'E-mail', missingContact: 'Ajouter une adresse', submit: 'Envoyer par e-mail' },
     share: { name: 'WhatsApp', detail: 'Ou une autre application' },
   },
-  contactHelp: 'La fiche du client sera mise à jour.',
   shareMessage:
     'Bonjour, {{companyName}} vous envoie le devis {{number}}. Vous pouvez le lire et le signer ici : {{signUrl}}',
   shareFailure: 'Le partage n’a pas pu s’ouvrir. Réessayez.',

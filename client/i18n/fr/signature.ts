@@ -1,3 +1,37 @@
 export const signature = {
   title: 'Signature',
+  draftHeading: 'Devis pour {{name}}',
+  heading: 'Devis {{number}} pour {{name}}',
+  fullDocument: 'Lire le devis complet',
+  fullDocumentDetail: 'Paiement, assurance et mentions légales',
+  approval: 'Bon pour accord',
+  signerName: 'Nom du signataire',
+  signerNamePlaceholder: 'Prénom et nom',
+  pad: {
+    label: 'Votre signature',
+    accessibilityLabel: 'Zone de signature',
+    hint: 'Signez avec le doigt',
+    clear: 'Effacer',
+    required: 'Signez dans le cadre pour accepter le devis.',
+  },
+  submit: 'Signer · {{amount}} TTC',
+  networkFailure: 'Le réseau ne répond pas. Votre signature est conservée : réessayez.',
+  success: {
+    title: 'Devis {{number}} signé',
+    message: 'Merci pour votre confiance.',
+    messageWithCopy: 'Merci pour votre confiance. Une copie signée va être envoyée à {{email}}.',
+  },
+  unavailable: {
+    title: 'Ce devis ne peut plus être signé',
+    message: 'Il a expiré, ou a été refusé, remplacé ou supprimé.',
+  },
+  paper: {
+    title: 'Signé sur papier',
+    date: 'Date de la signature',
+    photo: 'Photo du devis signé',
+    photoHelp: 'Elle sera jointe au devis, comme preuve de l’accord.',
+    photoRequired: 'Ajoutez une photo de la page signée.',
+    submit: 'Enregistrer la signature',
+    saved: 'Signature enregistrée',
+  },
 } as const;

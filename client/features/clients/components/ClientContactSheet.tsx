@@ -26,7 +26,7 @@ interface ClientContactSheetProps {
 
 /** Asks for the phone number or the e-mail address that a message needs, and saves it on the client. */
 export function ClientContactSheet({ client, field, submitLabel, onSaved, onClose }: ClientContactSheetProps) {
-  const { t } = useTranslation(['clientForm', 'sending', 'common']);
+  const { t } = useTranslation(['clientForm', 'common']);
   const { saveClient } = useClientCommands();
   const schema = clientSchema.refine((values) => values[field], {
     path: [field],
@@ -54,7 +54,7 @@ export function ClientContactSheet({ client, field, submitLabel, onSaved, onClos
         control={form.control}
         name={field}
         label={t(field)}
-        help={t('sending:contactHelp')}
+        help={t('contactHelp')}
         keyboardType={KEYBOARD_TYPES[field]}
         autoFocus
         autoCapitalize="none"

@@ -17,14 +17,14 @@ interface DocumentTotalCardProps {
 
 /** The first card of a quote's or an invoice's detail. */
 export function DocumentTotalCard({ statusChip, totalTTC, totalHT, caption }: DocumentTotalCardProps) {
-  const { t } = useTranslation(['documents', 'sending']);
+  const { t } = useTranslation('documents');
 
   return (
     <Card style={styles.card}>
       {statusChip}
       <Amount cents={totalTTC} suffix={t('list.amountSuffix')} align="center" />
       <AppText variant="small" tone="secondary" align="center">
-        {t('sending:totalHT', { amount: formatMoney(totalHT) })}
+        {t('totals.amountHT', { amount: formatMoney(totalHT) })}
         {caption ? `\n${caption}` : null}
       </AppText>
     </Card>

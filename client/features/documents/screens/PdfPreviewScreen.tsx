@@ -28,7 +28,7 @@ function isPdf(file: LocalFile): boolean {
 /** Also shows an image, because an attachment can be a photo. */
 export function PdfPreviewScreen({ route }: RootScreenProps<'PdfPreview'>) {
   const { path, title, fileName } = route.params;
-  const { t } = useTranslation(['sending', 'common']);
+  const { t } = useTranslation(['documents', 'common']);
   const { api, queryClient } = useAccount();
   const { PdfView } = useServices();
   const [isUnreadable, setIsUnreadable] = useState(false);
@@ -96,7 +96,7 @@ export function PdfPreviewScreen({ route }: RootScreenProps<'PdfPreview'>) {
 }
 
 function FileActions({ file }: { file: LocalFile }) {
-  const { t } = useTranslation('sending', { keyPrefix: 'preview' });
+  const { t } = useTranslation('documents', { keyPrefix: 'preview' });
   const { sharing } = useServices();
   const showToast = useToast();
   const { mutate: exportFile, isPending } = useMutation({

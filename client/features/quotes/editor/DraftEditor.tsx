@@ -14,12 +14,12 @@ import { TotalsCard } from '@/features/documents/components/TotalsCard';
 import type { DraftLine } from '@/sync/draft';
 
 import { PendingDictationList } from '../components/PendingDictationList';
+import { QuoteSyncBanner } from '../components/QuoteSyncBanner';
 import type { QuoteView } from '../queries';
 import { DraftActions } from '../sending/DraftActions';
 import type { IssueMethod } from '../sending/useIssueRequirements';
 import { DraftClientCard } from './DraftClientCard';
 import { DraftOptions } from './DraftOptions';
-import { DraftSyncBanner } from './DraftSyncBanner';
 import { EditorSheet, type SheetRequest } from './EditorSheet';
 import { LinesSection } from './LinesSection';
 
@@ -68,7 +68,7 @@ export function DraftEditor({ quote }: DraftEditorProps) {
       }
     >
       <Animated.ScrollView ref={scrollViewRef} scrollEnabled={isScrollEnabled} contentContainerStyle={styles.content}>
-        <DraftSyncBanner quote={quote} />
+        <QuoteSyncBanner quote={quote} />
         <DraftClientCard quote={quote} onPress={quote.isEditable ? () => setSheet({ type: 'client' }) : undefined} />
         <LinesSection
           quote={quote}

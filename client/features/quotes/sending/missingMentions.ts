@@ -1,8 +1,7 @@
 import type { Client, Company } from '@/api/types';
+import { SOLE_TRADER_FORMS } from '@/features/settings/companySchemas';
 import type { ComplianceDocument } from '@/features/settings/documents/documentTypes';
 import type { Draft } from '@/sync/draft';
-
-const SOLE_TRADER_FORMS = ['micro', 'EI'];
 
 export type Mention =
   'clientAddress' | 'schedule' | 'wasteManagement' | 'companyContact' | 'registration' | 'insurer' | 'mediator';

@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { useController, type Control } from 'react-hook-form';
+import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -11,27 +11,41 @@ import { spacing } from '@/constants/theme';
 import { CameraPermissionError, useServices } from '@/services';
 
 import { LocalFilePreview } from './DocumentFilePreview';
-import type { DocumentValues } from './documentSchema';
 
-interface DocumentFileFieldProps {
-  control: Control<DocumentValues>;
+interface DocumentFileFieldProps<Values extends FieldValues, Output> {
+  control: Control<Values, unknown, Output>;
+  /** A field that holds a `LocalFile` or null. */
+  name: FieldPath<Values>;
+  label?: string;
+  help: string;
+  /** Opens the photo library instead of the file browser. */
+  imagesOnly?: boolean;
   /** Shown until the user picks another file. */
-  storedFilePreview: ReactNode;
+  storedFilePreview?: ReactNode;
 }
 
-export function DocumentFileField({ control, storedFilePreview }: DocumentFileFieldProps) {
+export function DocumentFileField<Values extends FieldValues, Output>({
+  control,
+  name,
+  label,
+  help,
+  imagesOnly,
+  storedFilePreview,
+}: DocumentFileFieldProps<Values, Output>) {
   const { t } = useTranslation('settings', { keyPrefix: 'documents' });
   const { files, linking } = useServices();
-  const { field, fieldState } = useController({ control, name: 'file' });
+  const { field, fieldState } = useController({ control, name });
+  const pickFile = () => (imagesOnly ? files.pickImage() : files.pickDocument());
   const picker = useMutation({
-    mutationFn: (source: 'files' | 'camera') => (source === 'files' ? files.pickDocument() : files.takePhoto()),
+    mutationFn: (source: 'files' | 'camera') => (source === 'files' ? pickFile() : files.takePhoto()),
     onSuccess: (file) => file && field.onChange(file),
   });
   const isCameraDenied = picker.error instanceof CameraPermissionError;
 
   return (
     <FieldLayout
-      help={t(storedFilePreview ? 'replaceHelp' : 'fileHelp')}
+      label={label}
+      help={help}
       error={picker.isError && !isCameraDenied ? t('pickerFailure') : fieldState.error?.message}
       style={styles.field}
     >

@@ -88,7 +88,12 @@ export function DocumentSheet({ type, document, onClose }: DocumentSheetProps) {
       }
       footer={<SaveFooter control={control} onPress={() => submitForm()} />}
     >
-      <DocumentFileField control={control} storedFilePreview={storedFilePreview} />
+      <DocumentFileField
+        control={control}
+        name="file"
+        help={t(storedFilePreview ? 'documents.replaceHelp' : 'documents.fileHelp')}
+        storedFilePreview={storedFilePreview}
+      />
       <FormDateField
         control={control}
         name="expiresAt"

@@ -7,13 +7,11 @@ import { formatPriceInput } from '@/lib/format';
 import { formatPhoneNumber } from '@/lib/phone';
 import { useCompany } from '@/session';
 
-import { companyProfileSchema, getIdentityValues } from '../companySchemas';
+import { companyProfileSchema, getIdentityValues, SOLE_TRADER_FORMS } from '../companySchemas';
 import { CompanyFormPage } from '../components/CompanyFormPage';
 import { IdentityFields } from '../components/IdentityFields';
 import { LogoCard } from '../components/LogoCard';
 import { useCompanyForm } from '../useCompanyForm';
-
-const SOLE_TRADER_FORMS = ['micro', 'EI'];
 
 export function CompanyIdentityScreen() {
   const { t } = useTranslation('settings', { keyPrefix: 'identity' });

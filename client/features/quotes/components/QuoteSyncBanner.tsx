@@ -17,17 +17,19 @@ const CLIENT_ERROR_CODES: ApiErrorCode[] = [
   'business_client_required',
 ];
 
-interface DraftSyncBannerProps {
+interface QuoteSyncBannerProps {
   quote: QuoteView;
 }
 
 /** Reports a rejection with a shortcut to its fix, a queued send, or edits that wait for the network. */
-export function DraftSyncBanner({ quote }: DraftSyncBannerProps) {
-  const { t } = useTranslation(['editor', 'billing']);
+export function QuoteSyncBanner({ quote }: QuoteSyncBannerProps) {
+  const { t } = useTranslation(['editor', 'sending', 'billing']);
   const navigation = useNavigation();
   const showToast = useToast();
   const { cancelSend } = useQuoteCommands();
   const { client, syncState, queuedSendChannel } = quote;
+  const isDraft = quote.status === 'draft';
+  const isSendWaiting = isDraft ? !quote.isEditable : syncState.status !== 'rejected';
 
   function getFixAction(code: ApiErrorCode, rejectedRecordId: string): ButtonAction | undefined {
     if (code === 'subscription_required') {
@@ -59,14 +61,14 @@ export function DraftSyncBanner({ quote }: DraftSyncBannerProps) {
           title={t(queuedSendChannel ? 'rejection.sendTitle' : 'rejection.saveTitle')}
           message={getErrorMessage(syncState.failure)}
           action={getFixAction(syncState.failure.code, syncState.rejectedRecordId)}
-          onDismiss={queuedSendChannel && quote.isEditable ? cancelQueuedSend : undefined}
+          onDismiss={queuedSendChannel && !isSendWaiting ? cancelQueuedSend : undefined}
         />
       )}
-      {queuedSendChannel && !quote.isEditable && (
+      {queuedSendChannel && isSendWaiting && (
         <Banner
           icon="clock"
           title={t(`queuedSend.${queuedSendChannel}`)}
-          message={t('queuedSend.message')}
+          message={t(isDraft ? 'queuedSend.message' : 'sending:result.queuedMessage')}
           action={{ icon: 'x', label: t('queuedSend.cancel'), onPress: cancelQueuedSend }}
         />
       )}
