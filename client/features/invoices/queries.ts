@@ -65,12 +65,16 @@ export function useInvoiceSummary(): DataResult<InvoiceSummary> {
 }
 
 /** Caches the invoice that `sendRequest` resolves with, and refreshes the lists and the related documents. */
-export function useInvoiceMutation<Variables = void>(sendRequest: (variables: Variables) => Promise<Invoice>) {
+export function useInvoiceMutation<Variables = void>(
+  sendRequest: (variables: Variables) => Promise<Invoice>,
+  onError?: (error: Error) => void,
+) {
   const { queryClient } = useAccount();
 
   return useMutation({
     mutationFn: sendRequest,
     onSuccess: (invoice) => updateCachedData(queryClient, queryKeys.invoice(invoice.id), () => invoice),
+    onError,
     // A failure refreshes too: the server may have applied a request whose response was lost.
     onSettled() {
       void queryClient.invalidateQueries({ queryKey: queryKeys.invoices });

@@ -2,6 +2,7 @@ export const invoices = {
   title: 'Factures',
   search: 'Client, numéro, travaux',
   kinds: { final: 'Facture', deposit: 'Facture d’acompte', credit_note: 'Avoir' },
+  shortKinds: { deposit: 'Acompte', credit_note: 'Avoir' },
   statuses: {
     draft: 'À envoyer',
     sent: 'Envoyée',
@@ -31,8 +32,6 @@ export const invoices = {
     action: 'Voir mes devis',
   },
   row: {
-    deposit: 'Acompte',
-    credit_note: 'Avoir',
     failedDelivery: 'Échec de l’envoi',
     remindersPaused: 'Relances suspendues',
     reminded: 'Relancée le {{date}}',
@@ -43,6 +42,7 @@ export const invoices = {
     overdue: 'Échue depuis le {{date}}',
     paid: 'Payée le {{date}}',
     cancelled: 'Annulée par un avoir',
+    partlyCredited: 'Reste {{amount}} après avoir',
   },
   quoteAction: {
     final: 'Facturer',
@@ -123,6 +123,7 @@ export const invoices = {
   documents: {
     pageCount_one: 'PDF · {{count}} page',
     pageCount_other: 'PDF · {{count}} pages',
+    openPdf: 'Voir le PDF',
     quote: 'Devis d’origine',
     creditedInvoice: 'Facture corrigée',
   },

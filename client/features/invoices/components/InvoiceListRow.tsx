@@ -9,6 +9,7 @@ import { formatRelativeDate, formatShortDate, getParisDate } from '@/lib/dates';
 import { formatMoney } from '@/lib/format';
 
 import { formatInvoiceState } from '../formatInvoiceState';
+import { InvoiceKindChip } from './InvoiceKindChip';
 import { InvoiceStatusChip } from './InvoiceStatusChip';
 
 interface InvoiceListRowProps {
@@ -25,7 +26,7 @@ export const InvoiceListRow = memo(function InvoiceListRow({ invoice }: InvoiceL
     if (invoice.hasFailedDelivery && status !== 'paid' && status !== 'cancelled') {
       return <Chip tone="danger" icon="alert-circle" label={t('row.failedDelivery')} />;
     }
-    return isUnpaid && invoice.remindersPaused && <Chip tone="neutral" icon="pause" label={t('row.remindersPaused')} />;
+    return isUnpaid && invoice.remindersPaused && <Chip icon="pause" label={t('row.remindersPaused')} />;
   }
 
   return (
@@ -41,9 +42,9 @@ export const InvoiceListRow = memo(function InvoiceListRow({ invoice }: InvoiceL
       statusChip={<InvoiceStatusChip invoice={invoice} />}
       notice={
         <>
-          {kind !== 'final' && <Chip tone="neutral" label={t(`row.${kind}`)} />}
+          <InvoiceKindChip kind={kind} />
           {isUnpaid && amountDue < invoice.totalTTC && (
-            <Chip tone="neutral" label={t('row.amountDue', { amount: formatMoney(amountDue) })} />
+            <Chip label={t('row.amountDue', { amount: formatMoney(amountDue) })} />
           )}
           {renderDeliveryChip()}
         </>
