@@ -1,7 +1,8 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { setUpAccount } from './account';
 import { buildQuote } from './builders';
+import { pressButton } from './interactions';
 import { renderScreen } from './render';
 
 /** Opens a draft of the fake API in the editor. `getServerQuote` returns the draft as the API last stored it. */
@@ -11,16 +12,6 @@ export async function openEditor(fields?: Parameters<typeof buildQuote>[0], seed
   const { getCurrentRoute } = await renderScreen(account.services, 'QuoteEditor', { quoteId: quote.id });
   await screen.findByText('Validité et conditions');
   return { ...account, quote, getCurrentRoute, getServerQuote: () => account.backend.quotes.get(quote.id) };
-}
-
-export async function pressButton(name: string | RegExp): Promise<void> {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
-
-export async function fillFields(textsByLabel: Record<string, string>): Promise<void> {
-  for (const [label, text] of Object.entries(textsByLabel)) {
-    await fireEvent.changeText(await screen.findByLabelText(label), text);
-  }
 }
 
 /** Presses "Valider" and waits for the sheet to close. */

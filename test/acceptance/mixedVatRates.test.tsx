@@ -1,6 +1,7 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
-import { fillFields, pressButton, submitSheet } from '../editor';
+import { submitSheet } from '../editor';
+import { fillField, pressButton, selectOption } from '../interactions';
 import { unwrapData } from '../server/client';
 import { launchApp, setUpServer } from './harness';
 
@@ -8,8 +9,9 @@ const server = setUpServer();
 
 async function addLine(label: string, price: string, vatRate: string) {
   await pressButton('Ajouter une ligne');
-  await fillFields({ Désignation: label, 'Prix unitaire HT': price });
-  await userEvent.press(screen.getByRole('radio', { name: vatRate }));
+  await fillField('Désignation', label);
+  await fillField('Prix unitaire HT', price);
+  await selectOption(vatRate);
   await submitSheet();
 }
 

@@ -1,7 +1,8 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { buildLibraryItem, buildLine } from '@test/builders';
-import { fillFields, openEditor, pressButton, submitSheet } from '@test/editor';
+import { openEditor, submitSheet } from '@test/editor';
+import { fillField, pressButton, selectOption } from '@test/interactions';
 
 const buildUnpricedLine = () =>
   buildLine({ label: 'Plinthes', qty: '9', unitPriceHT: 0, reviewReason: 'missing_price' });
@@ -10,7 +11,9 @@ test('a new line accepts a decimal comma and a currency sign', async () => {
   const { getServerQuote } = await openEditor();
   await pressButton('Ajouter une ligne');
 
-  await fillFields({ Désignation: ' Enduit ', Quantité: '1,5', 'Prix unitaire HT': '45,55 €' });
+  await fillField('Désignation', ' Enduit ');
+  await fillField('Quantité', '1,5');
+  await fillField('Prix unitaire HT', '45,55 €');
   await submitSheet();
 
   await waitFor(() => expect(getServerQuote()?.lines[1]).toMatchObject({ label: 'Enduit', qty: '1.5', lineHT: 6833 }));
@@ -20,7 +23,7 @@ test('the submit button shows the total while the price is typed', async () => {
   await openEditor({ lines: [buildUnpricedLine()] });
   await pressButton(/Plinthes/);
 
-  await fillFields({ 'Prix unitaire HT': '10' });
+  await fillField('Prix unitaire HT', '10');
 
   expect(await screen.findByRole('button', { name: 'Valider · 90,00 € HT' })).toBeOnTheScreen();
 });
@@ -29,7 +32,7 @@ test('an ambiguous price is refused with its cause', async () => {
   await openEditor();
   await pressButton(/Peinture des murs/);
 
-  await fillFields({ 'Prix unitaire HT': '1.200' });
+  await fillField('Prix unitaire HT', '1.200');
   await pressButton('Valider');
 
   expect(await screen.findByRole('alert')).toHaveTextContent(/« 1.200 » est ambigu/);
@@ -49,7 +52,7 @@ test('a library suggestion fills the line', async () => {
   const { getServerQuote } = await openEditor({ lines: [] }, { libraryItems: [item] });
   await pressButton('Ajouter une ligne');
 
-  await fillFields({ Désignation: 'oeuvre' });
+  await fillField('Désignation', 'oeuvre');
   await pressButton(/Main d’œuvre/);
   await submitSheet();
 
@@ -62,7 +65,7 @@ test('a line is saved to the library with the selected kind', async () => {
   await pressButton(/Peinture des murs/);
 
   await userEvent.press(await screen.findByRole('switch', { name: 'Enregistrer dans ma bibliothèque' }));
-  await userEvent.press(await screen.findByRole('radio', { name: 'Fourniture' }));
+  await selectOption('Fourniture');
   await submitSheet();
 
   const expectedItem = { label: 'Peinture des murs', unitPriceHT: 2000, kind: 'supply' };
@@ -97,7 +100,8 @@ test('a line that exceeds the total limit is refused and keeps its input', async
   await openEditor();
   await pressButton(/Peinture des murs/);
 
-  await fillFields({ Quantité: '99999', 'Prix unitaire HT': '9999999' });
+  await fillField('Quantité', '99999');
+  await fillField('Prix unitaire HT', '9999999');
   await pressButton(/^Valider/);
 
   expect(await screen.findByText('Le total ne peut pas dépasser 999 999 999,99 €.')).toBeOnTheScreen();
@@ -107,7 +111,7 @@ test('a line that exceeds the total limit is refused and keeps its input', async
 test('closing an edited line asks for confirmation', async () => {
   await openEditor();
   await pressButton(/Peinture des murs/);
-  await fillFields({ Quantité: '12' });
+  await fillField('Quantité', '12');
 
   await pressButton('Fermer');
 

@@ -2,7 +2,10 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { MAX_LINE_COUNT } from '@/sync/draft';
 import { buildLine } from '@test/builders';
-import { fillFields, openEditor } from '@test/editor';
+import { openEditor } from '@test/editor';
+import { fillField } from '@test/interactions';
+
+const MOUNT_WAIT_OPTIONS = { timeout: 90_000, interval: 1000 };
 
 const lines = Array.from({ length: MAX_LINE_COUNT }, (_, index) => buildLine({ label: `Poste ${index}` }));
 
@@ -13,10 +16,11 @@ function listLabelStyles() {
 
 test('editing one line of a 200-line draft renders no other row', async () => {
   const { getServerQuote } = await openEditor({ lines });
+  await screen.findByText(`Poste ${MAX_LINE_COUNT - 1}`, {}, MOUNT_WAIT_OPTIONS);
   const initialStyles = listLabelStyles();
 
   await userEvent.press(screen.getByText('Poste 7'));
-  await fillFields({ Quantité: '3' });
+  await fillField('Quantité', '3');
   await userEvent.press(screen.getByLabelText(/^Valider/));
   await waitFor(() => expect(getServerQuote()?.lines[7]?.qty).toBe('3'));
 

@@ -10,6 +10,7 @@ import { EditableLineRow } from './EditableLineRow';
 import { moveLine } from './lineOrder';
 import { useDeleteLine } from './useDeleteLine';
 import { useEditDraft } from './useEditDraft';
+import { useIncrementalCount } from './useIncrementalCount';
 
 /** The callbacks must be stable: a new reference renders every row again. */
 export interface SortableLinesProps {
@@ -26,6 +27,7 @@ export function SortableLines(props: SortableLinesProps) {
   const { quoteId, lines, showVatRate, scrollViewRef, onScrollEnabledChange, onOpenLine } = props;
   const editDraft = useEditDraft(quoteId);
   const deleteLine = useDeleteLine(quoteId);
+  const mountedRowCount = useIncrementalCount(lines.length);
 
   const renderLine = useCallback<SortableGridRenderItem<DraftLine>>(
     ({ item }) => (
@@ -44,7 +46,7 @@ export function SortableLines(props: SortableLinesProps) {
     <View style={styles.container}>
       <Sortable.Grid
         customHandle
-        data={lines}
+        data={lines.slice(0, mountedRowCount)}
         renderItem={renderLine}
         scrollableRef={scrollViewRef}
         overDrag="none"

@@ -2,13 +2,14 @@ import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { createErrorResponse, setUpAccount } from '@test/account';
 import { buildClient, buildLine, buildQuote, buildSentQuote } from '@test/builders';
-import { fillFields, openEditor, pressButton, submitSheet } from '@test/editor';
+import { openEditor, submitSheet } from '@test/editor';
+import { fillField, pressButton } from '@test/interactions';
 import { setUpPhone } from '@test/phone';
 import { renderScreen } from '@test/render';
 
 async function editQuantity() {
   await pressButton(/Peinture des murs/);
-  await fillFields({ Quantité: '20' });
+  await fillField('Quantité', '20');
   await submitSheet();
 }
 
@@ -39,7 +40,7 @@ describe('client', () => {
     await pressButton(/Choisir le client/);
     await pressButton(/Créer « Paul Renard »/);
 
-    await fillFields({ Téléphone: '00 00 00 00 00' });
+    await fillField('Téléphone', '00 00 00 00 00');
     await pressButton('Créer le client');
 
     expect(await screen.findByRole('alert')).toHaveTextContent('Ce numéro de téléphone n’est pas valide.');
@@ -65,7 +66,8 @@ describe('options', () => {
     const { getServerQuote } = await openEditor();
     await pressButton(/Validité et conditions/);
 
-    await fillFields({ 'Durée de validité': '45', Conditions: 'Eau fournie par le client.' });
+    await fillField('Durée de validité', '45');
+    await fillField('Conditions', 'Eau fournie par le client.');
     await submitSheet();
 
     await waitFor(() =>
@@ -77,7 +79,8 @@ describe('options', () => {
     const { getServerQuote } = await openEditor();
     await pressButton(/Remise et acompte/);
 
-    await fillFields({ Remise: '7,5', Acompte: '30 %' });
+    await fillField('Remise', '7,5');
+    await fillField('Acompte', '30 %');
     await submitSheet();
 
     await waitFor(() => expect(getServerQuote()).toMatchObject({ discountPercent: '7.5', depositPercent: '30' }));
@@ -98,7 +101,8 @@ describe('options', () => {
     const { getServerQuote } = await openEditor();
     await pressButton(/Détails du chantier/);
 
-    await fillFields({ 'Objet du devis': 'Fuite', 'Adresse du chantier': '2 quai Ouest' });
+    await fillField('Objet du devis', 'Fuite');
+    await fillField('Adresse du chantier', '2 quai Ouest');
     await userEvent.press(screen.getByRole('switch', { name: 'Dépannage urgent' }));
     await submitSheet();
 

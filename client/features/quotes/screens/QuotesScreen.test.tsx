@@ -1,8 +1,8 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { createErrorResponse, setUpAccount } from '@test/account';
 import { buildQuote, buildSentQuote } from '@test/builders';
-import { fillFields, pressButton } from '@test/editor';
+import { fillField, pressButton, selectOption } from '@test/interactions';
 import { setUpPhone, waitUntil } from '@test/phone';
 import { renderScreen } from '@test/render';
 
@@ -60,7 +60,7 @@ test.each([
 test('a filter keeps only the quotes of its status', async () => {
   await openQuoteList({ quotes: buildTwoQuotes() });
 
-  await userEvent.press(await screen.findByRole('radio', { name: 'Envoyés 1' }));
+  await selectOption('Envoyés 1');
 
   expect(await screen.findByText('Façade')).toBeOnTheScreen();
   expect(screen.queryByText('Cuisine')).not.toBeOnTheScreen();
@@ -68,7 +68,7 @@ test('a filter keeps only the quotes of its status', async () => {
 
 test('an empty filter offers to show every quote', async () => {
   await openQuoteList({ quotes: buildTwoQuotes() });
-  await userEvent.press(await screen.findByRole('radio', { name: 'Refusés 0' }));
+  await selectOption('Refusés 0');
 
   await pressButton('Tout afficher');
 
@@ -80,7 +80,7 @@ test('a search keeps only the matching quotes', async () => {
   await screen.findByText('Cuisine');
 
   await pressButton('Rechercher');
-  await fillFields({ 'Client, numéro ou travaux': 'facade' });
+  await fillField('Client, numéro ou travaux', 'facade');
 
   await waitFor(() => expect(screen.queryByText('Cuisine')).not.toBeOnTheScreen());
   expect(screen.getByText('Façade')).toBeOnTheScreen();
