@@ -8,7 +8,9 @@ from aussitot.dictation.speech.audio import MAX_AUDIO_SECONDS, PcmResampler
 from aussitot.dictation.speech.types import BYTES_PER_SAMPLE, Transcriber
 from aussitot.errors import ContentTooLargeError, ErrorCode, InvalidInputError
 
-PARTIAL_INTERVAL_SECONDS = 0.4
+MIN_PARTIAL_INTERVAL_SECONDS = 0.4
+MAX_PARTIAL_CPU_SHARE = 0.04
+"""A partial result holds the GIL for a time that grows with the transcript, so long dictations get fewer."""
 
 
 class LiveRecognition:
@@ -31,10 +33,16 @@ class LiveRecognition:
             self._recognition.feed_audio(self._resampler.resample_pcm(pcm, self._sample_rate))
 
     def poll_partial_result(self) -> DictationResult | None:
-        """Return the result so far if its words have changed, at most once per `PARTIAL_INTERVAL_SECONDS`."""
+        """Return the result so far if its words have changed and the previous one is old enough."""
         if time.monotonic() < self._next_partial_time:
             return None
-        self._next_partial_time = time.monotonic() + PARTIAL_INTERVAL_SECONDS
+        start_cpu_time = time.thread_time()
+        result = self._compute_partial_result()
+        interval_seconds = (time.thread_time() - start_cpu_time) / MAX_PARTIAL_CPU_SHARE
+        self._next_partial_time = time.monotonic() + max(interval_seconds, MIN_PARTIAL_INTERVAL_SECONDS)
+        return result
+
+    def _compute_partial_result(self) -> DictationResult | None:
         transcript = self._recognition.get_partial_transcript()
         if transcript.text == self._partial_text:
             return None
