@@ -14,9 +14,11 @@ import { devPush } from './push';
 export function createDevServices(): Services {
   const platformServices =
     Platform.OS === 'web' ? createBrowserServices() : { ...createDeviceServices(), PdfView: PhonePdfView };
+  const { fetch, createWebSocket } = process.env.EXPO_PUBLIC_DEV_FAKE_API ? createFakeApi() : platformServices;
   return {
     ...platformServices,
-    fetch: process.env.EXPO_PUBLIC_DEV_FAKE_API ? createFakeApi().fetch : platformServices.fetch,
+    fetch,
+    createWebSocket,
     config: readDevConfig(),
     identity: devIdentity,
     billing: createDevBilling(),

@@ -21,19 +21,28 @@ interface Credentials {
   onUnauthorized(): void;
 }
 
+type FormFields = Record<string, string | Blob | undefined>;
+
+/** openapi-fetch copies the options that it does not know onto the request. */
+export type ApiRequest = Request & { timeoutMs?: number; formFields?: FormFields };
+
 type FetchResult<Data> = { data?: Data; error?: unknown; response: Response };
 
 function throwNetworkError(cause: unknown): never {
   throw new ApiError(NETWORK_FAILURE, { cause });
 }
 
+function getTimeoutMs({ timeoutMs, formFields = {} }: ApiRequest): number {
+  const hasFile = Object.values(formFields).some((value) => typeof value === 'object');
+  return timeoutMs ?? (hasFile ? TRANSFER_TIMEOUT_MS : REQUEST_TIMEOUT_MS);
+}
+
 export function createApiClient(services: Services, credentials?: Credentials): ApiClient {
   const baseUrl = services.config.apiUrl;
   const headers = credentials && { Authorization: `Bearer ${credentials.sessionToken}` };
 
-  // openapi-fetch copies the options that it does not know, such as `timeoutMs`, onto the request.
-  async function sendRequest(request: Request & { timeoutMs?: number }): Promise<Response> {
-    const signal = AbortSignal.any([request.signal, AbortSignal.timeout(request.timeoutMs ?? REQUEST_TIMEOUT_MS)]);
+  async function sendRequest(request: ApiRequest): Promise<Response> {
+    const signal = AbortSignal.any([request.signal, AbortSignal.timeout(getTimeoutMs(request))]);
     const response = await services.fetch(request, { signal });
     if (response.status === 401) {
       credentials?.onUnauthorized();
@@ -87,7 +96,7 @@ export async function unwrapOptionalResponse<Data>(
 }
 
 /** Returns the request options that send `fields` as multipart form data, with a longer timeout for a file. */
-export function createUploadOptions<const Fields extends Record<string, string | Blob | undefined>>(fields: Fields) {
+export function createUploadOptions<const Fields extends FormFields>(fields: Fields) {
   const formData = new FormData();
   for (const [name, value] of Object.entries(fields)) {
     if (value !== undefined) {
@@ -96,6 +105,5 @@ export function createUploadOptions<const Fields extends Record<string, string |
   }
   // The generated schema types a binary field as a string.
   const body = fields as { [Name in keyof Fields]: Fields[Name] extends Blob ? string : Fields[Name] };
-  const hasFile = Object.values(fields).some((value) => typeof value === 'object');
-  return { body, bodySerializer: () => formData, timeoutMs: hasFile ? TRANSFER_TIMEOUT_MS : REQUEST_TIMEOUT_MS };
+  return { body, bodySerializer: () => formData, formFields: fields };
 }

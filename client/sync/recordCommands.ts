@@ -5,6 +5,7 @@ import { normalizeSearchText } from '@/lib/text';
 
 import { enqueueChange } from './changes';
 import { mergeClients, mergeLibraryItems } from './localCopies';
+import { isRejected } from './operationQueue';
 import { listCachedQuoteRows } from './queryCache';
 import { waitForSync } from './syncState';
 import type { Change, Outbox } from './types';
@@ -43,6 +44,18 @@ async function submitFormChange(outbox: Outbox, change: Change): Promise<void> {
   }
 }
 
+/** The record returns to the server's version, or disappears if the server never had it. */
+export function discardRejectedChange({ store }: Outbox, recordId: string): void {
+  store.setState(({ operations }) => ({
+    operations: operations.filter((operation) => operation.recordId !== recordId || !isRejected(operation)),
+  }));
+}
+
+/** Items with equal keys price the same work. */
+export function getLibraryItemKey({ label, unit }: Pick<LibraryItem, 'label' | 'unit'>): string {
+  return `${unit} ${normalizeSearchText(label)}`;
+}
+
 export function createClientCommands(outbox: Outbox) {
   const { store, services, queryClient } = outbox;
 
@@ -57,18 +70,22 @@ export function createClientCommands(outbox: Outbox) {
     return record;
   }
 
+  function isClientInUse(clientId: string): boolean {
+    return (
+      store.getState().operations.some((queued) => queued.type === 'sendQuote' && queued.clientId === clientId) ||
+      listCachedQuoteRows(queryClient).some((row) => row.clientId === clientId && row.status !== 'draft')
+    );
+  }
+
   /** Throws `client_in_use` when the phone knows of an issued quote. A later refusal by the server becomes a notice. */
   function deleteClient(clientId: string): void {
-    const isInUse =
-      store.getState().operations.some((queued) => queued.type === 'sendQuote' && queued.clientId === clientId) ||
-      listCachedQuoteRows(queryClient).some((row) => row.clientId === clientId && row.status !== 'draft');
-    if (isInUse) {
+    if (isClientInUse(clientId)) {
       throw new ApiError({ status: 409, code: 'client_in_use', fieldErrors: [] });
     }
     enqueueChange(outbox, { type: 'deleteClient', recordId: clientId });
   }
 
-  return { saveClient, deleteClient };
+  return { saveClient, isClientInUse, deleteClient };
 }
 
 export function createLibraryCommands(outbox: Outbox) {
@@ -91,10 +108,8 @@ export function createLibraryCommands(outbox: Outbox) {
 
   /** Updates the item that has the line's label and unit, or creates one. Returns its id. */
   function saveLineToLibrary(line: LibraryItemInput): string {
-    const label = normalizeSearchText(line.label);
-    const matchingItem = listItems().find(
-      (item) => item.unit === line.unit && normalizeSearchText(item.label) === label,
-    );
+    const lineKey = getLibraryItemKey(line);
+    const matchingItem = listItems().find((item) => getLibraryItemKey(item) === lineKey);
     const itemId = matchingItem?.id ?? services.generateId();
     enqueueChange(outbox, createItemChange(line, itemId));
     return itemId;

@@ -38,6 +38,13 @@ function saveDictation(account: FakeAccount, id: string, transcript?: string | n
   });
 }
 
+/** There is no live transcription: the stream closes at once, and the app uploads the recording instead. */
+export function createClosedSocket(): WebSocket {
+  const socket = { onclose() {}, close() {} };
+  setTimeout(() => socket.onclose());
+  return socket as Partial<WebSocket> as WebSocket;
+}
+
 export const dictationRoutes: Routes = {
   '/dictations': {
     post: ({ account, body }) => account.dictations.get(body.id) ?? saveDictation(account, body.id, body.transcript),

@@ -1,8 +1,9 @@
+import type { ApiRequest } from '@/api/client';
 import type { Schemas } from '@/api/types';
 
 import { createFakeAccount, type FakeAccount } from './account';
 import { companyRoutes } from './company';
-import { dictationRoutes } from './dictations';
+import { createClosedSocket, dictationRoutes } from './dictations';
 import { invoiceRoutes } from './invoices';
 import { quoteRoutes } from './quotes';
 import { recordRoutes } from './records';
@@ -17,14 +18,12 @@ function createJsonResponse(json: string | undefined, status = 200): Response {
     : new Response(json, { status, headers: { 'Content-Type': 'application/json' } });
 }
 
-async function readBody(request: Request & { _bodyFormData?: FormData }): Promise<unknown> {
-  const contentType = request.headers.get('Content-Type');
-  if (contentType === 'application/json') {
+async function readBody(request: ApiRequest): Promise<unknown> {
+  if (request.headers.get('Content-Type') === 'application/json') {
     return request.json();
   }
-  // React Native's Request has no public way to read a FormData body back.
-  const formData = request._bodyFormData ?? (contentType ? await request.formData() : []);
-  return Object.fromEntries(formData as Iterable<[string, unknown]>);
+  // React Native's `Request.formData()` throws on a multipart body, so the fields are read before serialization.
+  return Object.fromEntries(Object.entries(request.formFields ?? {}).filter(([, value]) => value !== undefined));
 }
 
 function exportAccount({ clients, quotes }: FakeAccount): Schemas['ExportRead'] {
@@ -106,9 +105,10 @@ export function createFakeApi() {
 
   return {
     signIn,
+    createWebSocket: createClosedSocket,
     async fetch(input: string | Request, init?: RequestInit): Promise<Response> {
       try {
-        return await handleRequest(new Request(input, init));
+        return await handleRequest(typeof input === 'string' ? new Request(input, init) : input);
       } catch (error) {
         if (error instanceof HttpError) {
           return createJsonResponse(JSON.stringify({ code: error.code, detail: error.message }), error.status);

@@ -23,6 +23,14 @@ export function useClients(): DataResult<Client[]> {
   return toDataResult(query, query.data || clients.length > 0 ? clients : undefined);
 }
 
+/** The data is null when the client was deleted. */
+export function useClient(clientId: string): DataResult<Client | null> {
+  const result = useClients();
+  return result.status === 'ready'
+    ? { ...result, data: result.data.find(({ id }) => id === clientId) ?? null }
+    : result;
+}
+
 export function useClientCommands() {
   return useCommands(createClientCommands);
 }

@@ -13,3 +13,9 @@ export const pricedItemSchema = z.object({
 });
 
 export type PricedItemValues = z.input<typeof pricedItemSchema>;
+
+const SINGLE_LINE_LABEL_LENGTH = 36;
+
+export function isMultilineLabel(label: string): boolean {
+  return label.length > SINGLE_LINE_LABEL_LENGTH || label.includes('\n');
+}

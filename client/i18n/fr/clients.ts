@@ -1,5 +1,50 @@
 export const clients = {
   title: 'Clients',
-  detailTitle: 'Client',
-  formTitle: 'Nouveau client',
+  search: 'Nom, ville ou téléphone',
+  add: 'Ajouter un client',
+  businessBadge: 'Pro',
+  filters: { all: 'Tous', person: 'Particuliers', business: 'Pros' },
+  empty: {
+    title: 'Ajoutez votre premier client',
+    message: 'Un nom suffit. Ses coordonnées, ses devis et ses factures seront réunis ici.',
+  },
+  form: {
+    createTitle: 'Nouveau client',
+    editTitle: 'Modifier le client',
+    saved: 'Client enregistré',
+  },
+  detail: {
+    title: 'Client',
+    edit: 'Modifier le client',
+    dictate: 'Dicter un devis',
+    call: 'Appeler',
+    sms: 'SMS',
+    email: 'E-mail',
+    siren: 'SIREN {{value}}',
+    vatNumber: 'TVA {{value}}',
+    add: { phone: 'Ajouter un téléphone', email: 'Ajouter un e-mail', address: 'Ajouter une adresse' },
+  },
+  history: {
+    quotes: { title: 'Devis', empty: 'Aucun devis pour ce client. Dictez le premier en une minute.' },
+    invoices: { title: 'Factures', empty: 'Aucune facture pour ce client. Elles se créent depuis un devis signé.' },
+    offline: 'Ses documents s’afficheront au retour du réseau.',
+  },
+  deletion: {
+    action: 'Supprimer le client',
+    title: 'Supprimer {{name}} ?',
+    message: 'Sa fiche sera effacée. Ses brouillons sont conservés, sans client.',
+    done: 'Client supprimé',
+  },
+  notFound: {
+    title: 'Ce client a été supprimé',
+    message: 'Sa fiche n’existe plus.',
+    back: 'Revenir',
+  },
+  rejection: {
+    title: 'Fiche à corriger',
+    fix: 'Corriger la fiche',
+    discard: 'Abandonner la saisie',
+    discardNew: 'Ce client sera retiré de votre liste et de vos brouillons.',
+    discardEdit: 'La fiche retrouve ses anciennes coordonnées. Un envoi en attente partira à celles-ci.',
+  },
 } as const;

@@ -31,6 +31,12 @@ export const common = {
     noResultsTitle: 'Aucun résultat',
     noResultsMessage: 'Vérifiez l’orthographe ou essayez un autre mot.',
   },
+  list: {
+    emptyFilterTitle: 'Rien pour l’instant',
+    emptyFilterMessage: 'Aucun élément ne correspond à ce filtre.',
+    clearFilter: 'Tout afficher',
+    refreshFailed: 'La liste n’a pas pu être actualisée.',
+  },
   discard: {
     title: 'Abandonner les modifications ?',
     message: 'Ce que vous avez saisi ne sera pas enregistré.',

@@ -10,10 +10,6 @@ export const documents = {
   },
   list: {
     amountSuffix: 'TTC',
-    emptyFilterTitle: 'Rien pour l’instant',
-    emptyFilterMessage: 'Aucun document ne correspond à ce filtre.',
-    clearFilter: 'Tout afficher',
-    refreshFailed: 'La liste n’a pas pu être actualisée.',
   },
   line: {
     flatRate: 'Forfait',

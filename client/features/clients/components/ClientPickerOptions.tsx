@@ -9,14 +9,13 @@ import { Chip } from '@/components/Chip';
 import { DataPlaceholder } from '@/components/DataPlaceholder';
 import { ListGroup } from '@/components/ListGroup';
 import { ListItem } from '@/components/ListItem';
-import { createSearchFilter, joinTextLines } from '@/lib/text';
+import { joinTextLines } from '@/lib/text';
 
+import { createClientFilter } from '../clientSearch';
 import { useClients } from '../queries';
 
 /** A sheet's content is not virtualized. */
 const MAX_VISIBLE_COUNT = 25;
-/** A dictated "Madame Lefèvre" must find "Claire Lefèvre". */
-const HONORIFIC_PATTERN = /^((monsieur|madame|mademoiselle|mme|mlle|mr|m)\.?\s+(et\s+)?)+/i;
 
 interface ClientPickerOptionsProps {
   search: string;
@@ -29,11 +28,8 @@ export function ClientPickerOptions({ search, selectedClient, onSelect, onCreate
   const { t } = useTranslation('clientForm');
   const navigation = useNavigation();
   const clients = useClients();
-  const filterClients = useMemo(
-    () => createSearchFilter(clients.data ?? [], ({ name, address }) => `${name} ${address}`),
-    [clients.data],
-  );
-  const matches = filterClients(search.replace(HONORIFIC_PATTERN, ''));
+  const filterClients = useMemo(() => createClientFilter(clients.data ?? []), [clients.data]);
+  const matches = filterClients(search);
 
   function getHint(): string | null {
     if (matches.length > MAX_VISIBLE_COUNT) {

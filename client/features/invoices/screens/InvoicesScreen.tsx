@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import type { InvoiceStatus } from '@/api/types';
 import { EmptyState } from '@/components/EmptyState';
+import { FilteredList } from '@/components/FilteredList';
 import { TabPage } from '@/components/TabPage';
-import { DocumentList } from '@/features/documents/components/DocumentList';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 
 import { InvoiceFigures } from '../components/InvoiceFigures';
@@ -35,7 +35,7 @@ export function InvoicesScreen() {
       scrollable={false}
       search={{ value: searchText, onChangeText: setSearchText, placeholder: t('search') }}
     >
-      <DocumentList
+      <FilteredList
         list={list}
         renderRow={(invoice) => <InvoiceListRow invoice={invoice} />}
         filters={{ options: filterOptions, value: status, onChange: setStatus }}

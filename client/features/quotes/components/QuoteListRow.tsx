@@ -2,10 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getErrorMessage } from '@/api/errorMessages';
 import type { QuoteRow } from '@/api/types';
 import { Chip } from '@/components/Chip';
-import { PendingConnectionChip } from '@/components/PendingConnectionChip';
+import { SyncStateChip } from '@/components/SyncStateChip';
 import { DocumentRow } from '@/features/documents/components/DocumentRow';
 import { formatRelativeDate, getParisDate } from '@/lib/dates';
 import { useSyncState } from '@/sync/hooks';
@@ -24,11 +23,8 @@ export const QuoteListRow = memo(function QuoteListRow({ quote }: QuoteListRowPr
   const date = formatRelativeDate(quote.issueDate ?? getParisDate(quote.updatedAt));
 
   function renderNotice() {
-    if (syncState.status === 'waiting') {
-      return <PendingConnectionChip />;
-    }
-    if (syncState.status === 'rejected') {
-      return <Chip tone="danger" icon="alert-circle" label={getErrorMessage(syncState.failure)} />;
+    if (syncState.status === 'waiting' || syncState.status === 'rejected') {
+      return <SyncStateChip syncState={syncState} />;
     }
     if (quote.hasUnseenAnswer) {
       return <Chip tone="accent" icon="bell" label={t('row.unseenAnswer')} />;

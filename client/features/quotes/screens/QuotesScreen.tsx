@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 
 import type { QuoteStatus } from '@/api/types';
 import { EmptyState } from '@/components/EmptyState';
+import { FilteredList } from '@/components/FilteredList';
 import { TabPage } from '@/components/TabPage';
 import { TrialBanner } from '@/features/billing/components/TrialBanner';
 import { useEntitledAction } from '@/features/billing/useEntitledAction';
 import { usePendingDictations } from '@/features/dictation/queries';
-import { DocumentList } from '@/features/documents/components/DocumentList';
 import { SetupChecklist } from '@/features/settings/components/SetupChecklist';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 
@@ -54,7 +54,7 @@ export function QuotesScreen() {
         isAccountEmpty ? undefined : { ...dictateAction, label: t('dictate'), accessibilityLabel: dictateAction.label }
       }
     >
-      <DocumentList
+      <FilteredList
         hasFloatingButton
         list={list}
         renderRow={(quote) => <QuoteListRow quote={quote} />}

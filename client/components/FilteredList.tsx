@@ -14,29 +14,31 @@ import { SkeletonList } from '@/components/Skeleton';
 import { spacing } from '@/constants/theme';
 import { useTabContentStyle } from '@/hooks/useTabContentStyle';
 
-interface DocumentListProps<Row, Status> {
-  list: DataResult<Row[]> & { isFetchingNextPage: boolean; fetchNextPage(): void };
+interface FilteredListProps<Row, Status> {
+  list: DataResult<Row[]> & { isFetchingNextPage?: boolean; fetchNextPage?(): void };
   renderRow: (row: Row) => ReactElement;
   /** Scrolls with the list, above the filters. It is hidden during a search. */
   header?: ReactNode;
-  /** The first option selects every document. */
+  /** Scrolls with the list, under the rows. It is hidden during a search. */
+  footer?: ReactNode;
+  /** The first option selects every record. */
   filters: {
     options: readonly { value: Status; label: string; count?: number }[];
     value: Status;
     onChange: (value: Status) => void;
   };
   search: string;
-  /** Shown when the account has no document at all. */
+  /** Shown when the account has no record at all. */
   emptyState: ReactElement | null;
   /** Refetches the data of `header` on a pull to refresh. */
   onRefresh?: () => Promise<unknown>;
   hasFloatingButton?: boolean;
 }
 
-/** A paged list of quotes or invoices, for a `TabPage` with `scrollable={false}`. */
-export function DocumentList<Row extends { id: string }, Status>(props: DocumentListProps<Row, Status>) {
-  const { list, renderRow, header, filters, search, emptyState, onRefresh, hasFloatingButton = false } = props;
-  const { t } = useTranslation(['documents', 'common']);
+/** A virtualized list with its filters and states, for a `TabPage` with `scrollable={false}`. */
+export function FilteredList<Row extends { id: string }, Status>(props: FilteredListProps<Row, Status>) {
+  const { list, renderRow, header, footer, filters, search, emptyState, onRefresh, hasFloatingButton = false } = props;
+  const { t } = useTranslation();
   const contentStyle = useTabContentStyle({ hasFloatingButton });
   const [isRefreshing, setIsRefreshing] = useState(false);
   const listRef = useRef<FlashListRef<Row>>(null);
@@ -45,7 +47,7 @@ export function DocumentList<Row extends { id: string }, Status>(props: Document
   const [defaultFilter] = filters.options;
   const isSearching = search.trim() !== '';
   const isFiltered = defaultFilter !== undefined && filters.value !== defaultFilter.value;
-  const hasNoDocuments = list.data?.length === 0 && !isSearching && !isFiltered;
+  const hasNoRecords = list.data?.length === 0 && !isSearching && !isFiltered;
 
   async function refreshList() {
     setIsRefreshing(true);
@@ -80,18 +82,23 @@ export function DocumentList<Row extends { id: string }, Status>(props: Document
       ListHeaderComponent={
         <View style={styles.header}>
           {!isSearching && header}
-          {!hasNoDocuments && <FilterPills {...filters} />}
+          {!hasNoRecords && <FilterPills {...filters} />}
           {list.data && list.error && (
             <Banner
               tone="warning"
               message={t('list.refreshFailed')}
-              action={{ label: t('common:actions.retry'), icon: 'refresh-cw', onPress: refreshList }}
+              action={{ label: t('actions.retry'), icon: 'refresh-cw', onPress: refreshList }}
             />
           )}
         </View>
       }
       ListEmptyComponent={renderEmptyList()}
-      ListFooterComponent={list.isFetchingNextPage ? <SkeletonList rowCount={1} /> : null}
+      ListFooterComponent={
+        <>
+          {list.isFetchingNextPage && <SkeletonList rowCount={1} />}
+          {!isSearching && footer}
+        </>
+      }
       onEndReached={list.fetchNextPage}
       onEndReachedThreshold={1}
       refreshing={isRefreshing}

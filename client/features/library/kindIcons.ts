@@ -1,0 +1,1 @@
+export const KIND_ICONS = { labour: 'tool', supply: 'package' } as const;
