@@ -8,6 +8,7 @@ from pydantic_core import PydanticCustomError
 from aussitot.api.schemas import ApiModel
 from aussitot.dictation.failure import DictationFailure
 from aussitot.dictation.models import Dictation, DictationState
+from aussitot.dictation.speech.audio import MAX_SAMPLE_RATE, MIN_SAMPLE_RATE
 from aussitot.errors import ErrorCode
 from aussitot.pricing.schemas import Label, Percent, Quantity, UnitPrice, VatRate
 from aussitot.pricing.types import LineKind, ReviewReason, Unit
@@ -69,7 +70,7 @@ class StreamStartMessage(ApiModel):
 
     type: Literal["start"]
     session_token: str
-    sample_rate: int = Field(ge=8_000, le=192_000)
+    sample_rate: int = Field(ge=MIN_SAMPLE_RATE, le=MAX_SAMPLE_RATE)
 
 
 class StreamEndMessage(ApiModel):

@@ -2,6 +2,7 @@ from uuid import uuid4
 
 import pytest
 
+from aussitot.companies.trades import TRADES
 from aussitot.dictation import service
 from tests.factories.clients import create_client
 from tests.factories.dictations import get_dictation, list_amounts, post_transcript
@@ -13,6 +14,13 @@ def test_typed_text_is_structured_in_the_response(api_client):
 
     assert dictation["state"] == "done"
     assert list_amounts(dictation) == [("12", "m²", 4500), ("1", "forfait", 30000)]
+
+
+@pytest.mark.parametrize("trade_code", TRADES)
+def test_example_phrase_of_each_trade_gives_three_lines_without_a_flag(api_client, trade_code):
+    dictation = post_transcript(api_client, TRADES[trade_code].example_phrase).json()
+
+    assert [line["reviewReason"] for line in dictation["lines"]] == [None, None, None]
 
 
 def test_line_without_a_price_takes_the_library_price(api_client):

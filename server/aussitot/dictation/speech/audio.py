@@ -11,6 +11,8 @@ from aussitot.dictation.speech.types import BYTES_PER_SAMPLE, BYTES_PER_SECOND, 
 MAX_AUDIO_BYTES = 20_000_000
 MAX_AUDIO_SECONDS = 185
 """The app's cap of 3 minutes, plus 5 seconds of tolerance."""
+MIN_SAMPLE_RATE = 8_000
+MAX_SAMPLE_RATE = 192_000
 DURATION_TOLERANCE_SECONDS = 0.5
 RIFF_HEADER_BYTES = 8
 MIN_RIFF_PLACEHOLDER_SIZE = 0x7FFF_0000
@@ -77,6 +79,10 @@ def _decode_container(container: InputContainer) -> bytes:
     resampler = PcmResampler()
     pcm = bytearray()
     for frame in container.decode(container.streams.audio[0]):
+        if not MIN_SAMPLE_RATE <= frame.sample_rate <= MAX_SAMPLE_RATE:
+            raise DictationFailedError(
+                DictationFailure.AUDIO_UNSUPPORTED, f"sample_rate={frame.sample_rate} is invalid"
+            )
         pcm += resampler.resample_frame(frame)
         if len(pcm) > MAX_AUDIO_SECONDS * BYTES_PER_SECOND:
             raise DictationFailedError(DictationFailure.AUDIO_TOO_LONG, f"audio exceeds {MAX_AUDIO_SECONDS} seconds")

@@ -72,6 +72,10 @@ def test_other_file_types_are_unsupported(content):
     assert get_failure(content) == "audio_unsupported"
 
 
+def test_sample_rate_that_no_microphone_uses_is_unsupported():
+    assert get_failure(build_silent_wav(sample_rate=1)) == "audio_unsupported"
+
+
 @pytest.mark.parametrize("sample_rate", [8_000, 16_000, 44_100, 48_000])
 def test_streamed_samples_keep_their_duration_at_any_rate(sample_rate):
     resampler = PcmResampler()
