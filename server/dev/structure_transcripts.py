@@ -62,7 +62,7 @@ def build_context(case: JsonObject) -> StructuringContext:
         )
         for item in case["library"]
     )
-    return StructuringContext(case["trade"], Decimal(case["default_vat_rate"]), library=library)
+    return StructuringContext(Decimal(case["default_vat_rate"]), library=library)
 
 
 def serialize_quote(quote: StructuredQuote) -> str:

@@ -48,7 +48,7 @@ def load_analyzer(session: Session, company: Company, structurer: Structurer) ->
     clients = sorted(list_clients(session, company.id), key=lambda client: client.created_at, reverse=True)
     return TranscriptAnalyzer(
         structurer=structurer,
-        structuring_context=StructuringContext(company.trade, company.default_vat_rate, company.vat_exempt, library),
+        structuring_context=StructuringContext(company.default_vat_rate, company.vat_exempt, library),
         client_names={client.id: ParsedName.from_text(client.name) for client in clients},
         recognition_hints=RecognitionHints(
             trade=company.trade,

@@ -26,7 +26,6 @@ class StructuringContext:
     Instances hash by identity and the library is indexed once per instance, so reuse one for all calls of a stream.
     """
 
-    trade_code: str
     default_vat_rate: Decimal
     is_vat_exempt: bool = False
     library: tuple[LibraryEntry, ...] = ()

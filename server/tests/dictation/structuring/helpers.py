@@ -12,7 +12,7 @@ def build_library_entry(label, unit="u", unit_price_ht=5000, vat_rate="10"):
 
 
 def structure_transcript(transcript, library=(), is_vat_exempt=False):
-    context = StructuringContext("handyman", Decimal(10), is_vat_exempt, tuple(library))
+    context = StructuringContext(Decimal(10), is_vat_exempt, tuple(library))
     return RuleBasedStructurer().structure_transcript(transcript, context)
 
 
