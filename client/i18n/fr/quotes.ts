@@ -36,7 +36,7 @@ export const quotes = {
   },
   empty: {
     title: 'Dictez votre premier devis',
-    message: 'Dites les travaux et vos prix : le devis s’écrit pendant que vous parlez.',
+    message: 'Vous parlez, le devis s’écrit.',
   },
   pendingDictation: {
     waiting: 'Dictée enregistrée',
