@@ -1,6 +1,5 @@
 import { createRequestInterceptor } from '../fakes/interceptor';
 import { openPhone, restartPhone, waitUntil } from '../phone';
-import { unwrapData } from '../server/client';
 import { createPhone, setUpServer } from './harness';
 import { createIssuerAccount, listServerQuotes } from './syncSupport';
 
