@@ -7,7 +7,7 @@ BUSINESS_TIME_ZONE = ZoneInfo("Europe/Paris")
 
 class Clock(Protocol):
     def get_time(self) -> datetime:
-        """Return the current time as an aware datetime."""
+        """Return the current time in UTC."""
 
 
 class SystemClock:
@@ -20,4 +20,4 @@ def to_business_date(time: datetime) -> date:
 
 
 def get_day_start(day: date) -> datetime:
-    return datetime(day.year, day.month, day.day, tzinfo=BUSINESS_TIME_ZONE)
+    return datetime(day.year, day.month, day.day, tzinfo=BUSINESS_TIME_ZONE).astimezone(UTC)

@@ -1,5 +1,5 @@
 from dataclasses import dataclass
-from datetime import datetime, timedelta
+from datetime import UTC, datetime, timedelta
 
 from aussitot.clock import BUSINESS_TIME_ZONE
 
@@ -11,4 +11,4 @@ class OffsetClock:
     offset_days: int = 0
 
     def get_time(self) -> datetime:
-        return datetime.now(BUSINESS_TIME_ZONE) + timedelta(days=self.offset_days)
+        return (datetime.now(BUSINESS_TIME_ZONE) + timedelta(days=self.offset_days)).astimezone(UTC)

@@ -13,6 +13,9 @@ class DevPurchaseVerifier:
 
     clock: Clock
 
+    def verify_possession(self, store: Store, transaction_id: str, purchase_token: str | None) -> str:
+        return purchase_token or transaction_id
+
     def fetch_subscription(self, store: Store, purchase_id: str) -> Subscription | None:
         for plan, duration in PLAN_DURATIONS.items():
             if purchase_id.startswith(f"dev:{plan}:"):

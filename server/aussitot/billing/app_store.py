@@ -1,5 +1,6 @@
 """Reads subscriptions from the App Store Server API."""
 
+from contextlib import suppress
 from datetime import UTC, datetime
 from http import HTTPStatus
 
@@ -40,7 +41,7 @@ class AppStoreEnvironment:
             bundle_id=settings.apple_bundle_id,
             environment=environment,
         )
-        # The signed data comes straight from Apple over TLS, so OCSP requests would only add a point of failure.
+        # A subscription's state comes from Apple over TLS, so OCSP requests would only add a point of failure.
         self.data_verifier = SignedDataVerifier(
             root_certificates=[settings.app_store_root_certificate_path.read_bytes()],
             enable_online_checks=False,
@@ -80,6 +81,13 @@ class AppStoreClient:
     def __init__(self, settings: AppStoreSettings) -> None:
         self.production = AppStoreEnvironment(settings, Environment.PRODUCTION)
         self.sandbox = AppStoreEnvironment(settings, Environment.SANDBOX)
+
+    def read_transaction_id(self, signed_transaction: str) -> str | None:
+        """Return None unless Apple signed `signed_transaction` for this app."""
+        for environment in (self.production, self.sandbox):
+            with suppress(VerificationException):
+                return environment.data_verifier.verify_and_decode_signed_transaction(signed_transaction).transactionId
+        return None
 
     def fetch_subscription(self, transaction_id: str) -> Subscription | None:
         try:

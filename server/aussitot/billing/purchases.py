@@ -33,6 +33,9 @@ def select_current_subscription(subscriptions: Iterable[Subscription]) -> Subscr
 
 
 class PurchaseVerifier(Protocol):
+    def verify_possession(self, store: Store, transaction_id: str, purchase_token: str | None) -> str | None:
+        """Return the `purchase_id` to fetch, or None unless `purchase_token` proves that the caller holds it."""
+
     def fetch_subscription(self, store: Store, purchase_id: str) -> Subscription | None:
         """Return the subscription's current state, or None if `purchase_id` is not a Pro purchase of this app.
 

@@ -8,7 +8,7 @@ from aussitot.api.schemas import ApiModel
 from aussitot.billing.purchases import Plan, Store
 
 # The value becomes one path segment of a request to the store.
-PurchaseId = Annotated[str, Field(pattern=r"^[A-Za-z0-9][A-Za-z0-9._:-]*$", max_length=2_000)]
+PurchaseId = Annotated[str, Field(pattern=r"^[A-Za-z0-9][A-Za-z0-9._:-]*$", max_length=20_000)]
 
 
 class EntitlementState(StrEnum):
@@ -21,7 +21,7 @@ class PurchaseCreate(ApiModel):
     store: Store
     transaction_id: PurchaseId
     purchase_token: PurchaseId | None = None
-    """Google Play identifies a purchase by this token."""
+    """The proof of possession: Apple's signed transaction (JWS), or Google Play's purchase token."""
 
 
 class EntitlementRead(ApiModel):

@@ -72,7 +72,8 @@ def require_entitlement(context: RequestContext, verifier: PurchaseVerifier, use
 
 def register_purchase(context: RequestContext, verifier: PurchaseVerifier, user_id: UUID, body: PurchaseCreate) -> None:
     """Give the purchase to `user_id`, and take it from any other account that had it."""
-    subscription = verifier.fetch_subscription(body.store, body.purchase_token or body.transaction_id)
+    purchase_id = verifier.verify_possession(body.store, body.transaction_id, body.purchase_token)
+    subscription = verifier.fetch_subscription(body.store, purchase_id) if purchase_id else None
     if subscription is None:
         raise InvalidInputError(ErrorCode.INVALID_PURCHASE, f"store={body.store} has no such Pro purchase")
     if not subscription.is_active:

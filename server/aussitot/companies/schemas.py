@@ -6,7 +6,7 @@ from uuid import UUID
 from fastapi import UploadFile
 from pydantic import Field
 
-from aussitot.api.schemas import ApiModel, Name, ShortText
+from aussitot.api.schemas import ApiModel, InputDate, Name, ShortText
 from aussitot.companies.identity import IdentityField
 from aussitot.companies.models import ComplianceDocumentType, LegalForm
 from aussitot.companies.trades import TradeCode
@@ -16,6 +16,7 @@ from aussitot.validation.contacts import OptionalEmail, OptionalPhone
 from aussitot.validation.identifiers import OptionalBic, OptionalIban, OptionalSiret, OptionalVatNumber
 
 Conditions = Annotated[str, Field(max_length=10_000)]
+WasteManagement = Annotated[str, Field(max_length=2_000)]
 ValidityDays = Annotated[int, Field(ge=1, le=365)]
 FirstSequence = Annotated[int, Field(ge=1, le=999_999)]
 
@@ -67,7 +68,7 @@ class CompanyUpdate(ApiModel):
     conditions: Conditions = ""
     work_start: ShortText = ""
     work_duration: ShortText = ""
-    waste_management: str = Field(default="", max_length=2_000)
+    waste_management: WasteManagement = ""
     mediator_name: ShortText = ""
     mediator_address: ShortText = ""
     mediator_website: ShortText = ""
@@ -121,7 +122,7 @@ class VatNumberProposal(ApiModel):
 class ComplianceDocumentUpdate(ApiModel):
     """Omitted fields keep their value."""
 
-    expires_at: date | None = None
+    expires_at: InputDate | None = None
     insurer_name: ShortText = ""
     policy_number: ShortText = ""
     coverage_area: ShortText = ""

@@ -24,16 +24,26 @@ def read_upload(upload: UploadFile, max_byte_count: int) -> bytes:
     return content
 
 
-def decode_image(content: bytes, max_pixel_count: int = MAX_PIXEL_COUNT) -> Image.Image:
-    """Return the upright image. Its dimensions are checked before any pixel is decoded."""
+def flatten_image(image: Image.Image, max_side_pixels: int) -> Image.Image:
+    # Pillow resamples palette and 1-bit images without smoothing. Other modes are converted once they are small.
+    if image.mode not in ("L", "RGB", "RGBA"):
+        image = image.convert("RGBA")
+    image.thumbnail((max_side_pixels, max_side_pixels), Image.Resampling.LANCZOS)
+    return Image.alpha_composite(Image.new("RGBA", image.size, "white"), image.convert("RGBA")).convert("RGB")
+
+
+def decode_image(content: bytes, max_side_pixels: int, max_pixel_count: int = MAX_PIXEL_COUNT) -> Image.Image:
+    """Return the image upright, downscaled and on white. Its dimensions are checked before any pixel is decoded."""
     size_error = ContentTooLargeError(ErrorCode.IMAGE_TOO_LARGE, f"image exceeds max_pixel_count={max_pixel_count}")
     try:
         image = Image.open(BytesIO(content), formats=IMAGE_FORMATS)
         if image.width * image.height > max_pixel_count:
             raise size_error
+        # A JPEG is decoded straight at a reduced scale, which saves most of the time and memory.
+        image.draft(None, (max_side_pixels, max_side_pixels))
         ImageOps.exif_transpose(image, in_place=True)
     except Image.DecompressionBombError as error:
         raise size_error from error
     except (OSError, SyntaxError, ValueError) as error:
         raise InvalidInputError(ErrorCode.UNSUPPORTED_FILE, f"content is not a whole {IMAGE_FORMATS} image") from error
-    return image
+    return flatten_image(image, max_side_pixels)

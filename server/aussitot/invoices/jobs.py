@@ -32,12 +32,12 @@ class InvoiceDeliveryHandler(DeliveryHandler):
 
 
 def dequeue_reminder(session: Session, reminder_id: UUID) -> Reminder | None:
-    """Lock the reminder of a job, and return it if it is still scheduled. A payment waits for this lock."""
+    """Lock the reminder of a job, and return it if it is still to send. A payment waits for this lock."""
     reminder = session.get(Reminder, reminder_id, with_for_update=True)
     if reminder is None:
         return None
     reminder.is_queued = False
-    return reminder if reminder.state is ReminderState.SCHEDULED else None
+    return reminder if reminder.state in (ReminderState.SCHEDULED, ReminderState.FAILED) else None
 
 
 def has_reached_client(session: Session, invoice: Invoice) -> bool:

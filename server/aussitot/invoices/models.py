@@ -113,5 +113,5 @@ class Reminder(CompanyRecord, table=True):
     scheduled_for: date
     state: ReminderState = Field(default=ReminderState.SCHEDULED, sa_type=create_enum_type(ReminderState))
     is_queued: bool = False
-    """A job for this reminder is in the queue."""
+    """A job for this reminder is in the queue and has not been reported as failed."""
     sent_at: datetime | None = None

@@ -10,11 +10,12 @@ from aussitot.clients.models import Client
 from aussitot.companies.context import CompanyContext
 from aussitot.errors import ConflictError, ErrorCode, NotFoundError
 from aussitot.invoices.models import Invoice, Reminder, ReminderState
-from aussitot.jobs.queue import JobType, QueueName, enqueue_job
-from aussitot.quotes.deliveries import MAX_MESSAGE_ATTEMPT_COUNT, get_client_email
+from aussitot.jobs.queue import enqueue_job
+from aussitot.messaging.job_types import define_message_job
+from aussitot.quotes.deliveries import get_client_email
 
 DELAYS_BY_LEVEL = {1: timedelta(days=3), 2: timedelta(days=15), 3: timedelta(days=30)}
-SEND_REMINDER_JOB = JobType("send_reminder", QueueName.DEFAULT, MAX_MESSAGE_ATTEMPT_COUNT)
+SEND_REMINDER_JOB = define_message_job("send_reminder", silent_attempt_count=1)
 
 
 def list_reminders(session: Session, invoice: Invoice) -> Sequence[Reminder]:

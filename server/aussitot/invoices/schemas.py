@@ -4,23 +4,23 @@ from uuid import UUID
 
 from pydantic import Field
 
-from aussitot.api.schemas import ApiModel
+from aussitot.api.schemas import ApiModel, InputDate
 from aussitot.clients.schemas import ClientRead
 from aussitot.invoices.models import InvoiceKind, InvoiceStatus, PaymentMethod, ReminderState
 from aussitot.pricing.schemas import Percent, Quantity, TotalsRead, VatRate
-from aussitot.pricing.types import Unit, VatRegime
+from aussitot.pricing.types import MAX_TOTAL_CENTS, Unit, VatRegime
 from aussitot.quotes.models import DeliveryChannel
 from aussitot.quotes.schemas import DeliveryRead, DocumentListQuery
 
 
 class InvoiceCreate(ApiModel):
-    completed_on: date | None = None
+    completed_on: InputDate | None = None
     """Today by default."""
 
 
 class CreditNoteCreate(ApiModel):
     reason: str = Field(min_length=1, max_length=500)
-    amount_ttc: int | None = Field(default=None, gt=0, strict=True)
+    amount_ttc: int | None = Field(default=None, gt=0, le=MAX_TOTAL_CENTS, strict=True)
     """All that remains of the invoice by default."""
 
 
@@ -33,7 +33,7 @@ class InvoiceSend(ApiModel):
 
 
 class PaymentCreate(ApiModel):
-    paid_at: date | None = None
+    paid_at: InputDate | None = None
     """Today by default."""
     method: PaymentMethod | None = None
 

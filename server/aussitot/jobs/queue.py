@@ -25,6 +25,8 @@ class JobType:
     max_attempt_count: int
     delay_seconds: int = 0
     """The wait before the first attempt."""
+    silent_attempt_count: int | None = None
+    """If set, each failure after this many attempts is shown to the user, although the attempts go on."""
 
 
 def enqueue_job(session: Session, job_type: JobType, company_id: UUID, record_id: UUID) -> None:

@@ -1,11 +1,13 @@
 """Registers job handlers and schedules with procrastinate."""
 
 from collections.abc import Callable, Iterable
+from datetime import UTC, datetime
 from typing import Protocol
 from uuid import UUID
 
 import procrastinate
 import structlog
+from procrastinate.jobs import Job
 from sqlalchemy import Engine
 from sqlmodel import Session
 
@@ -14,12 +16,27 @@ from aussitot.jobs.queue import JobType, QueueName
 
 logger = structlog.get_logger(__name__)
 
-# Waits 3, 9, 27, 81... seconds. `run_attempt` bounds the number of attempts.
-RETRY_STRATEGY = procrastinate.RetryStrategy(exponential_wait=3)
+BACKOFF_BASE_SECONDS = 3
+MAX_BACKOFF_SECONDS = 15 * 60
 # The daily job is idempotent, so it repeats through the working day (UTC) and a missed run costs one hour.
 DAILY_JOB_CRON = "0 7-17 * * *"
 # The sixth field is seconds.
 STALLED_JOB_CRON = "* * * * * */15"
+# A worker that loses its connection while it records an outcome leaves the job in `doing`, and keeps its heartbeat.
+TIMED_OUT_JOBS_QUERY = """
+    SELECT id FROM procrastinate_jobs AS job
+    WHERE status = 'doing' AND NOT EXISTS (
+        SELECT FROM procrastinate_events WHERE job_id = job.id AND at > now() - interval '3 minutes'
+    )
+"""
+
+
+class CappedBackoff(procrastinate.BaseRetryStrategy):
+    """Waits 3, 9, 27... seconds, up to `MAX_BACKOFF_SECONDS`. `run_attempt` bounds the number of attempts."""
+
+    def get_retry_decision(self, *, exception: BaseException, job: Job) -> procrastinate.RetryDecision:
+        delay_seconds = min(BACKOFF_BASE_SECONDS ** (job.attempts + 1), MAX_BACKOFF_SECONDS)
+        return procrastinate.RetryDecision(retry_in={"seconds": delay_seconds})
 
 
 class PermanentJobError(Exception):
@@ -35,7 +52,7 @@ class JobHandler(Protocol):
     def run_job(self, session: Session, record_id: UUID) -> None: ...
 
     def mark_failed(self, session: Session, record_id: UUID) -> None:
-        """Make the failure visible to the user once no attempt is left."""
+        """Make the failure visible to the user once no attempt, or no silent attempt, is left."""
 
 
 def run_attempt(engine: Engine, handler: JobHandler, record_id: UUID, attempt_number: int) -> None:
@@ -48,22 +65,26 @@ def run_attempt(engine: Engine, handler: JobHandler, record_id: UUID, attempt_nu
             handler.run_job(session, record_id)
     except Exception as error:
         logger.exception("job_attempt_failed", job=handler.job_type.name, attempt_number=attempt_number)
-        if attempt_number < max_attempt_count and not isinstance(error, PermanentJobError):
+        is_final = attempt_number >= max_attempt_count or isinstance(error, PermanentJobError)
+        if is_final or attempt_number > (handler.job_type.silent_attempt_count or max_attempt_count):
+            with open_transaction(engine) as session:
+                handler.mark_failed(session, record_id)
+        if not is_final:
             raise
-        with open_transaction(engine) as session:
-            handler.mark_failed(session, record_id)
 
 
 def register_handler(app: procrastinate.App, engine: Engine, handler: JobHandler) -> None:
-    @app.task(name=handler.job_type.name, queue=handler.job_type.queue, retry=RETRY_STRATEGY, pass_context=True)
+    @app.task(name=handler.job_type.name, queue=handler.job_type.queue, retry=CappedBackoff(), pass_context=True)
     def run_task(context: procrastinate.JobContext, company_id: str, record_id: str) -> None:
         run_attempt(engine, handler, UUID(record_id), attempt_number=context.job.attempts + 1)
 
 
 async def retry_stalled_jobs(app: procrastinate.App) -> None:
-    """Queue again the jobs whose worker has stopped sending heartbeats."""
+    """Queue again the jobs whose worker has stopped sending heartbeats, and those that have timed out."""
     for job in await app.job_manager.get_stalled_jobs():
         await app.job_manager.retry_job(job)
+    for row in await app.connector.execute_query_all_async(TIMED_OUT_JOBS_QUERY):
+        await app.job_manager.retry_job_by_id_async(row["id"], retry_at=datetime.now(UTC))
 
 
 def create_job_app(database_url: str, engine: Engine, handlers: Iterable[JobHandler]) -> procrastinate.App:

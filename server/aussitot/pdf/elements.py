@@ -2,6 +2,7 @@
 
 import unicodedata
 from collections.abc import Iterable, Sequence
+from functools import lru_cache
 from html import escape
 from io import BytesIO
 from typing import Any
@@ -20,6 +21,7 @@ LINE_BREAK_TAG = "<br/>"
 MISSING_GLYPH = "\N{WHITE SQUARE}"
 
 
+@lru_cache(maxsize=1_024)
 def to_printable_character(character: str) -> str:
     if character == EMOJI_VARIATION_SELECTOR or unicodedata.category(character) in INVISIBLE_CATEGORIES:
         return ""

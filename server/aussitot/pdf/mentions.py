@@ -87,12 +87,13 @@ def format_recipient_identifiers(recipient: Recipient) -> str:
     )
 
 
-def is_for_consumer(document: Document) -> bool:
-    return document.recipient is None or not document.recipient.is_business
+def is_consumer(recipient: Recipient | None) -> bool:
+    """A draft without a client is previewed as a consumer's."""
+    return recipient is None or not recipient.is_business
 
 
-def has_withdrawal_right(quote: QuoteDocument) -> bool:
-    return is_for_consumer(quote) and not quote.is_urgent_repair
+def has_withdrawal_right(recipient: Recipient | None, is_urgent_repair: bool) -> bool:
+    return is_consumer(recipient) and not is_urgent_repair
 
 
 def get_tax_suffix(vat_regime: VatRegime) -> str:
@@ -102,7 +103,7 @@ def get_tax_suffix(vat_regime: VatRegime) -> str:
 
 def format_hourly_rate(document: Document, line: DocumentLine) -> str | None:
     """Without VAT, the unit price column already gives this rate."""
-    is_consumer_quote = isinstance(document, QuoteDocument) and is_for_consumer(document)
+    is_consumer_quote = isinstance(document, QuoteDocument) and is_consumer(document.recipient)
     if not is_consumer_quote or line.unit is not Unit.HOUR or document.vat_regime is not VatRegime.STANDARD:
         return None
     hour = compute_vat_subtotal(line.vat_rate, line.unit_price_ht, document.vat_regime)
@@ -142,7 +143,7 @@ def list_approval_statements(quote: QuoteDocument) -> list[str]:
         f"J’ai lu ce devis et ses conditions, et je l’accepte pour un montant de {total}.",
         format_vat_certification(quote.totals, f"Je soussigné(e) {client_name}", "n’auront pas pour effet"),
     ]
-    if is_for_consumer(quote):
+    if is_consumer(quote.recipient):
         statements.append(URGENT_REPAIR_STATEMENT if quote.is_urgent_repair else WITHDRAWAL_STATEMENT)
     return [statement for statement in statements if statement]
 
@@ -178,10 +179,10 @@ def format_insurance(issuer: Issuer) -> str:
 
 def list_quote_mentions(quote: QuoteDocument) -> list[tuple[str, str]]:
     mentions = []
-    if is_for_consumer(quote) and (mediator := quote.issuer.mediator):
+    if is_consumer(quote.recipient) and (mediator := quote.issuer.mediator):
         contact = join_parts(", ", mediator.name, *mediator.address.splitlines(), mediator.website)
         mentions.append(("Médiateur de la consommation", contact))
-    if has_withdrawal_right(quote):
+    if has_withdrawal_right(quote.recipient, quote.is_urgent_repair):
         mentions.append(("Droit de rétractation", WITHDRAWAL_NOTICE))
     return mentions
 
@@ -190,7 +191,7 @@ def list_invoice_mentions(invoice: InvoiceDocument) -> list[tuple[str, str]]:
     certifier = "Par le règlement de la présente facture, le client"
     return [
         ("Escompte pour paiement anticipé", "néant"),
-        ("Pénalités de retard", "" if is_for_consumer(invoice) else LATE_PAYMENT_TERMS),
+        ("Pénalités de retard", "" if is_consumer(invoice.recipient) else LATE_PAYMENT_TERMS),
         ("TVA à taux réduit", format_vat_certification(invoice.totals, certifier, "n’ont pas eu pour effet")),
     ]
 

@@ -81,13 +81,13 @@ class BaseDocument:
     discount_percent: Decimal = Decimal(0)
     title: str = ""
     site_address: str = ""
-    conditions: str = ""
 
 
 @dataclass(frozen=True, kw_only=True)
 class QuoteDocument(BaseDocument):
     valid_until: date
     deposit_percent: Decimal = Decimal(0)
+    conditions: str = ""
     work_start: str = ""
     work_duration: str = ""
     waste_management: str = ""

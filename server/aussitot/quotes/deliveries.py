@@ -12,17 +12,15 @@ from aussitot.companies.context import CompanyContext
 from aussitot.companies.service import lock_company
 from aussitot.errors import ErrorCode, InvalidInputError, TooManyRequestsError
 from aussitot.invoices.models import Invoice
-from aussitot.jobs.queue import JobType, QueueName, enqueue_job
+from aussitot.jobs.queue import enqueue_job
+from aussitot.messaging.job_types import define_message_job
 from aussitot.quotes.models import Delivery, DeliveryChannel, DeliveryState, Quote
 from aussitot.quotes.schemas import DeliveryRead
 from aussitot.records import insert_record
 
 MAX_DAILY_SEND_COUNT = 200
-# With the queue's backoff, the attempts span 18 minutes.
-MAX_MESSAGE_ATTEMPT_COUNT = 7
-
-DELIVER_QUOTE_JOB = JobType("deliver_quote", QueueName.DEFAULT, MAX_MESSAGE_ATTEMPT_COUNT)
-DELIVER_INVOICE_JOB = JobType("deliver_invoice", QueueName.DEFAULT, MAX_MESSAGE_ATTEMPT_COUNT)
+DELIVER_QUOTE_JOB = define_message_job("deliver_quote", silent_attempt_count=1)
+DELIVER_INVOICE_JOB = define_message_job("deliver_invoice", silent_attempt_count=1)
 
 
 def get_client_email(client: Client) -> str:
@@ -84,9 +82,19 @@ def select_latest_delivery_state(document_condition: ColumnElement[bool]) -> Sca
     return statement.limit(1).scalar_subquery()
 
 
-def lock_pending_delivery(session: Session, delivery_id: UUID) -> Delivery | None:
-    statement = select(Delivery).where(Delivery.id == delivery_id, Delivery.state == DeliveryState.PENDING)
-    return session.exec(statement.with_for_update()).first()
+def lock_unsent_delivery(session: Session, delivery_id: UUID) -> Delivery | None:
+    is_unsent = col(Delivery.state).in_([DeliveryState.PENDING, DeliveryState.FAILED])
+    return session.exec(select(Delivery).where(Delivery.id == delivery_id, is_unsent).with_for_update()).first()
+
+
+def is_retried_manually(session: Session, delivery: Delivery) -> bool:
+    """Return whether `delivery` has failed and a later send of its document on the same channel replaces it."""
+    statement = (
+        select(Delivery.id)
+        .filter_by(quote_id=delivery.quote_id, invoice_id=delivery.invoice_id, channel=delivery.channel)
+        .where(col(Delivery.sequence) > delivery.sequence)
+    )
+    return delivery.state is DeliveryState.FAILED and session.exec(statement).first() is not None
 
 
 class DeliveryHandler(ABC):
@@ -97,9 +105,10 @@ class DeliveryHandler(ABC):
         """Send the message and return the delivery's new state."""
 
     def run_job(self, session: Session, record_id: UUID) -> None:
-        if delivery := lock_pending_delivery(session, record_id):
+        delivery = lock_unsent_delivery(session, record_id)
+        if delivery and not is_retried_manually(session, delivery):
             delivery.state = self.send_message(session, delivery)
 
     def mark_failed(self, session: Session, record_id: UUID) -> None:
-        if delivery := lock_pending_delivery(session, record_id):
+        if delivery := lock_unsent_delivery(session, record_id):
             delivery.state = DeliveryState.FAILED

@@ -61,8 +61,9 @@ def issue_quote(context: CompanyContext, quote: Quote, revision: int) -> None:
     if quote.status is not QuoteStatus.DRAFT:
         return
     session, company = context.session, context.company
-    context.require_entitlement()
+    # Every request locks the company before the entitlement, which a refresh updates.
     lock_company(session, company)
+    context.require_entitlement()
     check_draft_complete(context, quote)
 
     # Allocate inside the transaction so that a rollback leaves no gap in the sequence.

@@ -2,18 +2,15 @@ from dataclasses import dataclass
 from datetime import date
 
 from sqlalchemy import Engine
-from sqlmodel import Session, col, select
+from sqlmodel import Session, col, select, update
 
 from aussitot.config import Settings
-from aussitot.database import open_transaction
 from aussitot.messaging.types import EmailSender, SmsSender
 from aussitot.quotes.deliveries import DELIVER_QUOTE_JOB, DeliveryHandler
 from aussitot.quotes.links import build_sign_url
 from aussitot.quotes.messages import build_quote_email, build_quote_sms
 from aussitot.quotes.models import Delivery, DeliveryChannel, DeliveryState, Quote, QuoteStatus
-from aussitot.quotes.transitions import AWAITING_STATUSES, change_status
-
-EXPIRY_BATCH_SIZE = 500
+from aussitot.quotes.transitions import AWAITING_STATUSES, list_source_statuses
 
 
 @dataclass(frozen=True)
@@ -26,7 +23,8 @@ class QuoteDeliveryHandler(DeliveryHandler):
 
     def send_message(self, session: Session, delivery: Delivery) -> DeliveryState:
         quote = session.get_one(Quote, delivery.quote_id)
-        if quote.revoked_at is not None:
+        is_obsolete_retry = delivery.state is DeliveryState.FAILED and quote.status not in AWAITING_STATUSES
+        if quote.revoked_at is not None or is_obsolete_retry:
             return DeliveryState.CANCELLED
         sign_url = build_sign_url(self.settings, quote)
         if delivery.channel is DeliveryChannel.SMS:
@@ -37,18 +35,12 @@ class QuoteDeliveryHandler(DeliveryHandler):
 
 
 def expire_quotes(engine: Engine, today: date) -> None:
-    """Expire unanswered quotes in batches. A row that a request has locked is left to the next run."""
-    statement = (
-        select(Quote)
-        .where(col(Quote.status).in_(AWAITING_STATUSES), col(Quote.valid_until) < today)
-        .where(col(Quote.revoked_at).is_(None))
-        .limit(EXPIRY_BATCH_SIZE)
+    """A row that a request has locked is left to the next run."""
+    quote_ids = (
+        select(Quote.id)
+        .where(col(Quote.status).in_(list_source_statuses(QuoteStatus.EXPIRED)))
+        .where(col(Quote.valid_until) < today, col(Quote.revoked_at).is_(None))
         .with_for_update(key_share=True, skip_locked=True)
     )
-    while True:
-        with open_transaction(engine) as session:
-            quotes = session.exec(statement).all()
-            for quote in quotes:
-                change_status(quote, QuoteStatus.EXPIRED)
-        if len(quotes) < EXPIRY_BATCH_SIZE:
-            return
+    with engine.begin() as connection:
+        connection.execute(update(Quote).where(col(Quote.id).in_(quote_ids)).values(status=QuoteStatus.EXPIRED))

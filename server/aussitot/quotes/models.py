@@ -20,6 +20,7 @@ from sqlmodel import (
 from aussitot.companies.models import Company
 from aussitot.database import Table, create_enum_type
 from aussitot.json_column import create_json_type
+from aussitot.pdf.mentions import has_withdrawal_right
 from aussitot.pdf.types import Issuer, Recipient
 from aussitot.pricing.totals import Totals, apply_vat_regime, compute_line_total
 from aussitot.pricing.types import LineKind, ReviewReason, Unit, VatRegime
@@ -50,7 +51,7 @@ class Quote(CompanyRecord, table=True):
         Index(None, "company_id", "updated_at", "id"),
         Index(None, "company_id", "status", "updated_at", "id"),
         Index(None, "client_id", "updated_at", "id"),
-        Index(None, "valid_until", postgresql_where=text("status IN ('sent', 'viewed')")),
+        Index(None, "valid_until", postgresql_where=text("status IN ('sent', 'viewed') AND revoked_at IS NULL")),
     )
 
     status: QuoteStatus = Field(default=QuoteStatus.DRAFT, sa_type=create_enum_type(QuoteStatus))
@@ -112,9 +113,7 @@ class Quote(CompanyRecord, table=True):
 
     @property
     def has_withdrawal_right(self) -> bool:
-        """Whether the quote was issued to a consumer for work other than an urgent repair."""
-        is_consumer = self.recipient is not None and not self.recipient.is_business
-        return is_consumer and not self.urgent_repair
+        return has_withdrawal_right(self.recipient, self.urgent_repair)
 
     def get_vat_regime(self, company: Company) -> VatRegime:
         """Return the regime frozen at issue. A draft follows the current `company.vat_exempt`."""
@@ -165,8 +164,9 @@ class DeliveryState(StrEnum):
     PENDING = auto()
     SENT = auto()
     FAILED = auto()
+    """Refused for good, or still being retried: it becomes `SENT` when an outage ends."""
     CANCELLED = auto()
-    """The quote was replaced before the message left."""
+    """The quote was replaced, or could no longer be signed, before the message left."""
 
 
 class Delivery(CompanyRecord, table=True):

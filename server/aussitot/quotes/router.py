@@ -23,6 +23,7 @@ from aussitot.quotes.schemas import (
     QuoteSend,
     QuoteSummary,
     QuoteUpdate,
+    Revision,
 )
 from aussitot.quotes.transitions import record_refusal
 
@@ -55,7 +56,7 @@ def update_quote(id: UUID, body: QuoteUpdate, context: CompanyContextDep, idempo
 
 
 @router.delete("/{id}", status_code=204, responses=describe_errors(409), dependencies=[Depends(claim_idempotency_key)])
-def delete_quote(id: UUID, context: CompanyContextDep, revision: int | None = None) -> None:
+def delete_quote(id: UUID, context: CompanyContextDep, revision: Revision | None = None) -> None:
     drafts.delete_draft(context, id, revision)
 
 

@@ -1,6 +1,7 @@
 from datetime import date, datetime
 from decimal import Decimal
 from enum import StrEnum, auto
+from typing import Annotated
 from uuid import UUID, uuid4
 
 from pydantic import Field, field_validator
@@ -10,10 +11,12 @@ from aussitot.api.pagination import PageQuery
 from aussitot.api.schemas import ApiModel, ShortText
 from aussitot.clients.schemas import ClientRead
 from aussitot.companies.models import ComplianceDocumentType
-from aussitot.companies.schemas import Conditions, ValidityDays
+from aussitot.companies.schemas import Conditions, ValidityDays, WasteManagement
 from aussitot.pricing.schemas import Label, Percent, Quantity, TotalsRead, UnitPrice, VatRate
 from aussitot.pricing.types import MAX_LABEL_LENGTH, MAX_LINE_COUNT, LineKind, ReviewReason, Unit, VatRegime
 from aussitot.quotes.models import DeliveryChannel, DeliveryState, QuoteStatus, SignatureMode
+
+Revision = Annotated[int, Field(ge=0, lt=2**31)]
 
 
 class QuoteLineWrite(ApiModel):
@@ -57,7 +60,7 @@ class DraftContent(ApiModel):
     site_address: ShortText = ""
     work_start: ShortText = Field(default_factory=str)
     work_duration: ShortText = Field(default_factory=str)
-    waste_management: str = Field(default_factory=str, max_length=2_000)
+    waste_management: WasteManagement = Field(default_factory=str)
     urgent_repair: bool = False
     validity_days: ValidityDays = Field(default_factory=int)
     conditions: Conditions = Field(default_factory=str)
@@ -82,12 +85,12 @@ class QuoteCreate(DraftContent):
 class QuoteUpdate(DraftContent):
     """Omitted fields keep their value. `lines` replaces every line."""
 
-    revision: int
+    revision: Revision
 
 
 class QuoteSend(ApiModel):
     channel: DeliveryChannel
-    revision: int
+    revision: Revision
 
 
 class QuoteRefusal(ApiModel):

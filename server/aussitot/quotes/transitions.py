@@ -32,6 +32,10 @@ CONFLICT_CODES = {
 }
 
 
+def list_source_statuses(target_status: QuoteStatus) -> list[QuoteStatus]:
+    return [status for status, target_statuses in TRANSITIONS.items() if target_status in target_statuses]
+
+
 def create_status_error(quote: Quote) -> ConflictError:
     """Return the error of an operation that the quote's current status forbids."""
     return ConflictError(CONFLICT_CODES[quote.status], f"quote_id={quote.id} has status={quote.status}")

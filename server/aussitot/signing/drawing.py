@@ -3,8 +3,6 @@
 from base64 import b64decode
 from io import BytesIO
 
-from PIL import Image
-
 from aussitot.errors import ErrorCode, InvalidInputError
 from aussitot.files.uploads import check_byte_count, decode_image
 
@@ -12,7 +10,7 @@ DRAWING_MEDIA_TYPE = "image/png"
 MAX_DRAWING_BYTES = 1_000_000
 # More than a tablet's whole screen, yet little memory: anyone who holds a signing link can post a drawing.
 MAX_DRAWING_PIXEL_COUNT = 8_000_000
-MAX_DRAWING_SIZE = (1_000, 1_000)
+MAX_DRAWING_SIDE_PIXELS = 1_000
 MAX_INK_LUMINANCE = 200
 # A tap on the pad leaves a dot, which spans less than this share of the pad's longer side.
 MIN_INK_EXTENT_RATIO = 0.04
@@ -29,10 +27,7 @@ def normalize_drawing(image_base64: str) -> bytes:
     """Return a PNG of the ink on white, without its margins. Raise `InvalidInputError` if nothing is drawn."""
     content = decode_base64(image_base64)
     check_byte_count(len(content), MAX_DRAWING_BYTES)
-    image = decode_image(content, MAX_DRAWING_PIXEL_COUNT)
-    image.thumbnail(MAX_DRAWING_SIZE)
-    drawing = Image.alpha_composite(Image.new("RGBA", image.size, "white"), image.convert("RGBA")).convert("L")
-
+    drawing = decode_image(content, MAX_DRAWING_SIDE_PIXELS, MAX_DRAWING_PIXEL_COUNT).convert("L")
     ink_mask = drawing.point(lambda luminance: luminance <= MAX_INK_LUMINANCE)
     ink = drawing.crop(ink_mask.getbbox())
     has_ink_and_background = ink_mask.getextrema() == (0, 1)

@@ -6,8 +6,9 @@ from sqlmodel import Session
 
 from aussitot.clients.models import Client
 from aussitot.config import Settings
-from aussitot.jobs.queue import JobType, QueueName, enqueue_job
+from aussitot.jobs.queue import JobType, enqueue_job
 from aussitot.jobs.runner import JobHandler
+from aussitot.messaging.job_types import define_message_job
 from aussitot.messaging.types import Email, EmailSender, PushNotification, PushSender
 from aussitot.quotes.links import build_sign_url
 from aussitot.quotes.models import Quote
@@ -15,13 +16,11 @@ from aussitot.signing.messages import OwnerEvent, build_signed_copy_email, build
 from aussitot.signing.models import PushToken
 from aussitot.signing.push_tokens import list_push_tokens
 
-# Nobody can send these again by hand, so their retries last about eight hours.
-MAX_ATTEMPT_COUNT = 10
-EMAIL_SIGNED_COPY_JOB = JobType("email_signed_copy", QueueName.DEFAULT, MAX_ATTEMPT_COUNT)
-EMAIL_WITHDRAWAL_RECEIPT_JOB = JobType("email_withdrawal_receipt", QueueName.DEFAULT, MAX_ATTEMPT_COUNT)
-NOTIFY_OWNER_JOBS = {event: JobType(f"notify_{event}", QueueName.DEFAULT, MAX_ATTEMPT_COUNT) for event in OwnerEvent}
+EMAIL_SIGNED_COPY_JOB = define_message_job("email_signed_copy")
+EMAIL_WITHDRAWAL_RECEIPT_JOB = define_message_job("email_withdrawal_receipt")
+NOTIFY_OWNER_JOBS = {event: define_message_job(f"notify_{event}") for event in OwnerEvent}
 # Expo advises reading a receipt 15 minutes after the send.
-CHECK_PUSH_RECEIPT_JOB = JobType("check_push_receipt", QueueName.DEFAULT, MAX_ATTEMPT_COUNT, delay_seconds=15 * 60)
+CHECK_PUSH_RECEIPT_JOB = define_message_job("check_push_receipt", delay_seconds=15 * 60)
 
 
 @dataclass(frozen=True)

@@ -1,9 +1,8 @@
-from datetime import date
-
 from fastapi import UploadFile
 from pydantic import Field
 
-from aussitot.api.schemas import ApiModel, Name, ShortText
+from aussitot.api.schemas import ApiModel, InputDate, Name, ShortText
+from aussitot.quotes.schemas import Revision
 
 
 class RemoteSignatureCreate(ApiModel):
@@ -12,11 +11,11 @@ class RemoteSignatureCreate(ApiModel):
 
 
 class DeviceSignatureCreate(RemoteSignatureCreate):
-    revision: int
+    revision: Revision
 
 
 class PaperSignatureCreate(ApiModel):
-    signed_on: date
+    signed_on: InputDate
     file: UploadFile
 
 

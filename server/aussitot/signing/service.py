@@ -106,7 +106,8 @@ def get_approval_statements(context: CompanyContext, quote_id: UUID) -> Approval
     quote = context.get_record(Quote, quote_id)
     is_draft = quote.status is QuoteStatus.DRAFT
     document = build_draft_document(context, quote) if is_draft else build_quote_document(context.session, quote)
+    can_withdraw = mentions.has_withdrawal_right(document.recipient, document.is_urgent_repair)
     return ApprovalStatementsRead(
         statements=mentions.list_approval_statements(document),
-        withdrawal_notice=mentions.WITHDRAWAL_NOTICE if mentions.has_withdrawal_right(document) else None,
+        withdrawal_notice=mentions.WITHDRAWAL_NOTICE if can_withdraw else None,
     )

@@ -459,7 +459,7 @@ def upgrade() -> None:
         "quotes",
         ["valid_until"],
         unique=False,
-        postgresql_where=sa.text("status IN ('sent', 'viewed')"),
+        postgresql_where=sa.text("status IN ('sent', 'viewed') AND revoked_at IS NULL"),
     )
     op.create_table(
         "invoices",
@@ -789,7 +789,9 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_invoices_client_id_created_at_id"), table_name="invoices")
     op.drop_table("invoices")
     op.drop_index(
-        op.f("ix_quotes_valid_until"), table_name="quotes", postgresql_where=sa.text("status IN ('sent', 'viewed')")
+        op.f("ix_quotes_valid_until"),
+        table_name="quotes",
+        postgresql_where=sa.text("status IN ('sent', 'viewed') AND revoked_at IS NULL"),
     )
     op.drop_index(op.f("ix_quotes_superseded_by_id"), table_name="quotes")
     op.drop_index(op.f("ix_quotes_signed_pdf_file_id"), table_name="quotes")

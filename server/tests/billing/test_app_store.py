@@ -1,10 +1,13 @@
+from dataclasses import replace
 from datetime import UTC, datetime
+from unittest.mock import Mock
 
 import pytest
 from appstoreserverlibrary.models.Status import Status
 
 from aussitot.billing.app_store import AppStoreClient, AppStoreSettings
 from aussitot.billing.purchases import Plan, Subscription
+from aussitot.billing.store_verifier import StorePurchaseVerifier
 from aussitot.errors import ServiceUnavailableError
 from tests.factories.credentials import sign_app_store_payload, write_apple_key, write_root_certificate
 
@@ -31,7 +34,7 @@ def app_store(tmp_path):
     return AppStoreClient(settings)
 
 
-def build_status_body(status=Status.ACTIVE, environment="Production", root_name="root", **overrides):
+def sign_transaction(environment="Production", root_name="root", **overrides):
     transaction = {
         "transactionId": "1002",
         "originalTransactionId": "1001",
@@ -40,11 +43,15 @@ def build_status_body(status=Status.ACTIVE, environment="Production", root_name=
         "expiresDate": int(EXPIRY_TIME.timestamp()) * 1000,
         "environment": environment,
     }
+    return sign_app_store_payload(transaction | overrides, root_name)
+
+
+def build_status_body(status=Status.ACTIVE, environment="Production", root_name="root", **overrides):
     renewal = {"gracePeriodExpiresDate": int(GRACE_PERIOD_EXPIRY_TIME.timestamp()) * 1000, "environment": environment}
     item = {
         "status": status,
         "originalTransactionId": "1001",
-        "signedTransactionInfo": sign_app_store_payload(transaction | overrides, root_name),
+        "signedTransactionInfo": sign_transaction(environment, root_name, **overrides),
         "signedRenewalInfo": sign_app_store_payload(renewal, root_name),
     }
     return {"environment": environment, "data": [{"subscriptionGroupIdentifier": "1", "lastTransactions": [item]}]}
@@ -116,3 +123,36 @@ def test_production_failure_is_an_outage(app_store, transport, status_code):
 def test_unreachable_store_is_an_outage(app_store):
     with pytest.raises(ServiceUnavailableError):
         app_store.fetch_subscription("1002")
+
+
+@pytest.fixture
+def post_purchase(app, api_client, app_store):
+    app.state.services = replace(app.state.services, purchase_verifier=StorePurchaseVerifier(app_store, Mock()))
+    body = {"store": "apple", "transactionId": "1002"}
+    return lambda token: api_client.post("/entitlement/purchases", json=body | {"purchaseToken": token}).json()
+
+
+def test_signed_transaction_activates_the_account(post_purchase, transport):
+    transport.set_response(PRODUCTION_URL, 200, build_status_body())
+
+    assert post_purchase(sign_transaction())["state"] == "active"
+
+
+def test_signed_sandbox_transaction_is_read(app_store):
+    assert app_store.read_transaction_id(sign_transaction(environment="Sandbox")) == "1002"
+
+
+@pytest.mark.parametrize(
+    "purchase_token",
+    [
+        pytest.param(None, id="missing"),
+        pytest.param("1002", id="unsigned"),
+        pytest.param(sign_transaction(transactionId="2002"), id="other-transaction"),
+        pytest.param(sign_transaction(bundleId="com.example.other"), id="other-app"),
+        pytest.param(sign_transaction(root_name="untrusted-root"), id="other-signer"),
+    ],
+)
+def test_transaction_id_without_proof_of_possession_is_refused(post_purchase, transport, purchase_token):
+    transport.set_response(PRODUCTION_URL, 200, build_status_body())
+
+    assert post_purchase(purchase_token)["code"] == "invalid_purchase"

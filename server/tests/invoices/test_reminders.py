@@ -196,6 +196,31 @@ def test_failed_reminder_can_be_retried(api_client, invoice, run_worker, run_job
     assert len(list_invoice_emails(smtp_sink, invoice)) == 1
 
 
+@pytest.fixture
+def ended_outage(invoice, run_worker, run_jobs, smtp_sink):
+    smtp_sink.stop()
+    run_worker(3)
+    run_jobs()
+    smtp_sink.start()
+
+
+def test_outage_marks_the_reminder_failed_after_the_second_attempt(api_client, invoice, ended_outage):
+    assert list_reminder_states(api_client, invoice)[0] == "failed"
+
+
+def test_reminder_recovers_from_an_outage_by_itself(api_client, invoice, ended_outage, run_jobs):
+    run_jobs()
+
+    assert list_reminder_states(api_client, invoice)[0] == "sent"
+
+
+def test_manual_retry_after_an_outage_gives_one_email(api_client, invoice, ended_outage, run_jobs, smtp_sink):
+    retry_first_reminder(api_client, invoice).raise_for_status()
+    run_jobs()
+
+    assert len(list_invoice_emails(smtp_sink, invoice)) == 1
+
+
 def test_scheduled_reminder_cannot_be_retried(api_client, invoice):
     assert get_error(retry_first_reminder(api_client, invoice)) == (409, "reminder_not_retryable")
 

@@ -1,4 +1,6 @@
 import asyncio
+from dataclasses import replace
+from datetime import timedelta
 from uuid import uuid4
 
 import pytest
@@ -7,7 +9,7 @@ from sqlmodel import Session
 
 from aussitot.database import open_transaction
 from aussitot.jobs.queue import JobType, QueueName, enqueue_job
-from aussitot.jobs.runner import PermanentJobError, create_job_app, retry_stalled_jobs
+from aussitot.jobs.runner import MAX_BACKOFF_SECONDS, PermanentJobError, create_job_app, retry_stalled_jobs
 
 JOB_TYPE = JobType("example", QueueName.DEFAULT, max_attempt_count=2)
 
@@ -95,6 +97,33 @@ def test_job_of_a_dead_worker_runs_again(queued_job, handler, recover_from_worke
     run_jobs()
 
     assert handler.calls == ["run_job"]
+
+
+@pytest.mark.parametrize(("elapsed_minutes", "expected_calls"), [(2, []), (4, ["run_job"])])
+def test_job_that_a_live_worker_left_unfinished_runs_again_after_a_timeout(
+    queued_job, engine, handler, recover_from_worker_crash, run_jobs, elapsed_minutes, expected_calls
+):
+    with engine.begin() as connection:
+        worker_id = connection.scalar(text("INSERT INTO procrastinate_workers DEFAULT VALUES RETURNING id"))
+        connection.execute(text("UPDATE procrastinate_jobs SET status = 'doing', worker_id = :id"), {"id": worker_id})
+        connection.execute(text(f"UPDATE procrastinate_events SET at = now() - interval '{elapsed_minutes} minutes'"))
+
+    recover_from_worker_crash()
+    run_jobs()
+
+    assert handler.calls == expected_calls
+
+
+def test_backoff_is_capped(queued_job, engine, handler, run_jobs):
+    handler.job_type, handler.error = replace(JOB_TYPE, max_attempt_count=200), ConnectionError()
+    with engine.begin() as connection:
+        connection.execute(text("UPDATE procrastinate_jobs SET attempts = 100"))
+
+    run_jobs()
+
+    with engine.connect() as connection:
+        delay = connection.scalar(text("SELECT scheduled_at - now() FROM procrastinate_jobs"))
+    assert timedelta(0) < delay <= timedelta(seconds=MAX_BACKOFF_SECONDS)
 
 
 def test_job_that_keeps_killing_its_worker_is_marked_failed(queued_job, handler, recover_from_worker_crash, run_jobs):

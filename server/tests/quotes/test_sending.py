@@ -93,6 +93,41 @@ def test_email_leaves_after_an_smtp_outage(api_client, run_jobs, smtp_sink):
 
 
 @pytest.fixture
+def delayed_quote(api_client, run_jobs, smtp_sink):
+    """A quote whose e-mail has failed twice during an outage that has just ended."""
+    quote = create_sent_quote(api_client, channel="email")
+    smtp_sink.stop()
+    run_jobs()
+    run_jobs()
+    smtp_sink.start()
+    return quote
+
+
+def test_outage_shows_after_the_second_attempt(api_client, delayed_quote):
+    assert list_delivery_states(api_client, delayed_quote) == ["failed"]
+
+
+def test_delivery_shown_as_failed_recovers_by_itself(api_client, delayed_quote, run_jobs, smtp_sink):
+    run_jobs()
+
+    assert (len(smtp_sink.messages), list_delivery_states(api_client, delayed_quote)) == (1, ["sent"])
+
+
+def test_manual_retry_after_an_outage_gives_one_message(api_client, delayed_quote, run_jobs, smtp_sink):
+    send_quote(api_client, delayed_quote, "email")
+    run_jobs()
+
+    assert len(smtp_sink.messages) == 1
+
+
+def test_delayed_message_of_an_answered_quote_is_cancelled(api_client, delayed_quote, run_jobs, smtp_sink):
+    post_json(api_client, f"/quotes/{delayed_quote['id']}/refusal")
+    run_jobs()
+
+    assert (smtp_sink.messages, list_delivery_states(api_client, delayed_quote)) == ([], ["cancelled"])
+
+
+@pytest.fixture
 def undelivered_quote(api_client, run_jobs, smtp_sink):
     quote = create_sent_quote(api_client, channel="email")
     smtp_sink.refusal = "550 No such user"
