@@ -7,6 +7,7 @@ from functools import partial
 
 from sqlalchemy import Engine
 
+from aussitot.account.deletion import AccountPurgeHandler
 from aussitot.auth.jobs import delete_expired_auth_records
 from aussitot.clock import Clock, to_business_date
 from aussitot.config import Settings
@@ -29,6 +30,7 @@ def create_job_handlers(settings: Settings, services: Services) -> list[JobHandl
         TranscriptionHandler(services.transcriber, services.structurer),
         InvoiceDeliveryHandler(services.email_sender),
         ReminderHandler(services.clock, services.email_sender),
+        AccountPurgeHandler(),
     ]
 
 

@@ -18,6 +18,16 @@ def find_free_port() -> int:
         return int(probe.getsockname()[1])
 
 
+def create_sink_settings(port: int) -> SmtpSettings:
+    return SmtpSettings(
+        smtp_host=HOST,
+        smtp_port=port,
+        smtp_security="none",
+        smtp_username=None,
+        smtp_sender_address="envoi@example.com",
+    )
+
+
 def read_body(message: EmailMessage, subtype: str = "plain") -> str:
     body = message.get_body((subtype,))
     return body.get_content().replace("\r\n", "\n") if body else ""
@@ -33,13 +43,7 @@ class SmtpSink:
         self.refusal: str | None = None
         """An SMTP reply, such as `550 No such user`, given instead of accepting a message."""
         self.controller: Controller | None = None
-        self.settings = SmtpSettings(
-            smtp_host=HOST,
-            smtp_port=find_free_port(),
-            smtp_security="none",
-            smtp_username=None,
-            smtp_sender_address="envoi@example.com",
-        )
+        self.settings = create_sink_settings(find_free_port())
 
     def __enter__(self) -> Self:
         self.start()

@@ -39,7 +39,7 @@ def shared_engine(database_url):
 def engine(shared_engine):
     """An engine on an empty database. Every application row cascades from `users`."""
     with shared_engine.begin() as connection:
-        connection.execute(text("DELETE FROM users; DELETE FROM procrastinate_jobs"))
+        connection.execute(text("DELETE FROM users; DELETE FROM procrastinate_jobs; DELETE FROM procrastinate_workers"))
     return shared_engine
 
 

@@ -21,7 +21,7 @@ jest.mock('expo-iap', () => ({
 const store = jest.mocked(Iap);
 
 const EXPECTED_PURCHASE = Platform.select<object>({
-  ios: { store: 'apple', transactionId: '1001', purchaseToken: null },
+  ios: { store: 'apple', transactionId: '1001', purchaseToken: 'token' },
   android: { store: 'google', transactionId: '1001', purchaseToken: 'token' },
 });
 

@@ -34,9 +34,9 @@ export function createBillingService(): BillingService {
 
   function registerPurchase(purchase: Iap.Purchase): StorePurchase {
     nativePurchases.set(purchase.id, purchase);
-    return Platform.OS === 'ios'
-      ? { store: 'apple', transactionId: purchase.id, purchaseToken: null }
-      : { store: 'google', transactionId: purchase.id, purchaseToken: purchase.purchaseToken ?? null };
+    // On iOS the token is the signed transaction, which the server requires as proof of possession.
+    const store = Platform.OS === 'ios' ? 'apple' : 'google';
+    return { store, transactionId: purchase.id, purchaseToken: purchase.purchaseToken ?? null };
   }
 
   // The store answers through these two listeners, whether or not a request is in progress.

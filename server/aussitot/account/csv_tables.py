@@ -1,10 +1,10 @@
 """The CSV files of the export."""
 
-from uuid import UUID
+from collections.abc import Iterable
 
-from sqlalchemy.orm import class_mapper, defer
+from sqlalchemy.orm import class_mapper, load_only
 from sqlalchemy.orm.interfaces import LoaderOption
-from sqlmodel import col, select
+from sqlmodel import String, cast, col, func, literal_column, select
 
 from aussitot.account import csv_labels
 from aussitot.account.csv_format import Cell, format_cell, format_csv, to_euros
@@ -14,22 +14,33 @@ from aussitot.companies.context import CompanyContext
 from aussitot.formatting import format_phone
 from aussitot.invoices.models import Invoice
 from aussitot.library.models import LibraryItem
-from aussitot.pricing.totals import Totals
+from aussitot.pricing.totals import Totals, compute_line_total
 from aussitot.pricing.types import VAT_RATES, VatRegime
 from aussitot.quotes.models import Quote, QuoteLine
 
 # Rows are read in batches, so only the CSV text grows with the account.
 BATCH_ROW_COUNT = 1_000
+# A draft has no number, yet its lines must refer to it.
+DRAFT_REFERENCE = func.concat(literal_column("'Brouillon-'"), func.right(cast(Quote.id, String), 8))
+QUOTE_REFERENCE = func.coalesce(Quote.number, DRAFT_REFERENCE).label("quote_reference")
 QUOTE_ORDER = (col(Quote.number), col(Quote.id))
+QUOTE_COLUMN_NAMES = (
+    *("number", "status", "revoked_at", "withdrawn_at", "recipient", "title", "site_address", "issue_date"),
+    *("valid_until", "signed_at", "discount_percent", "deposit_percent", "vat_regime", "reverse_charge", "totals"),
+)
+INVOICE_COLUMN_NAMES = (
+    *("number", "kind", "status", "recipient", "credited_invoice_id", "issue_date", "due_date", "vat_regime"),
+    *("totals", "total_ttc", "credited_ttc", "paid_at", "payment_method"),
+)
 TOTALS_HEADER = [
     *(f"{name} {format_cell(rate)} %" for rate in VAT_RATES for name in ("Base HT", "TVA")),
     *("Total HT", "Total TVA", "Total TTC"),
 ]
 
 
-def defer_columns(model: type, *column_names: str) -> list[LoaderOption]:
-    """Skip JSON and array columns that the file does not print, since they are slow to decode."""
-    return [defer(class_mapper(model).attrs[name].class_attribute, raiseload=True) for name in column_names]
+def load_columns(model: type, column_names: Iterable[str]) -> LoaderOption:
+    """Decoding the columns that a file does not print would take most of the export's time."""
+    return load_only(*(class_mapper(model).attrs[name].class_attribute for name in column_names), raiseload=True)
 
 
 def list_totals_cells(totals: Totals, vat_regime: VatRegime) -> list[Cell]:
@@ -39,11 +50,6 @@ def list_totals_cells(totals: Totals, vat_regime: VatRegime) -> list[Cell]:
     for rate in VAT_RATES:
         amounts += (subtotals[rate].base, subtotals[rate].vat) if rate in subtotals else (0, 0)
     return [to_euros(cents) for cents in (*amounts, totals.total_ht, totals.total_vat, totals.total_ttc)]
-
-
-def get_quote_reference(quote_id: UUID, number: str | None) -> str:
-    """A draft has no number, yet its lines must refer to it."""
-    return number or f"Brouillon-{quote_id.hex[-8:]}"
 
 
 def build_clients_csv(context: CompanyContext) -> str:
@@ -84,8 +90,8 @@ def build_library_csv(context: CompanyContext) -> str:
 def build_quotes_csv(context: CompanyContext) -> str:
     company = context.company
     statement = (
-        select(Quote, Client.name)
-        .options(*defer_columns(Quote, "issuer", "first_labels", "attachment_ids"))
+        select(Quote, QUOTE_REFERENCE, Client.name)
+        .options(load_columns(Quote, QUOTE_COLUMN_NAMES))
         .outerjoin(Client)
         .where(Quote.company_id == company.id)
         .order_by(*QUOTE_ORDER)
@@ -97,7 +103,7 @@ def build_quotes_csv(context: CompanyContext) -> str:
     ]
     rows = (
         (
-            get_quote_reference(quote.id, quote.number),
+            quote_reference,
             csv_labels.get_quote_status_label(quote),
             quote.recipient.name if quote.recipient else client_name,
             quote.title,
@@ -110,32 +116,33 @@ def build_quotes_csv(context: CompanyContext) -> str:
             csv_labels.VAT_REGIME_LABELS[quote.get_vat_regime(company)],
             *list_totals_cells(quote.get_totals(company), quote.get_vat_regime(company)),
         )
-        for quote, client_name in context.session.exec(statement)
+        for quote, quote_reference, client_name in context.session.exec(statement)
     )
     return format_csv(header, rows)
 
 
 def build_lines_csv(context: CompanyContext) -> str:
     statement = (
-        select(QuoteLine, Quote.number)
-        .join(Quote)
-        .where(Quote.company_id == context.company.id)
+        select(QUOTE_REFERENCE, col(QuoteLine.label), col(QuoteLine.kind), col(QuoteLine.unit))
+        .add_columns(col(QuoteLine.qty), col(QuoteLine.unit_price_ht), col(QuoteLine.vat_rate))
+        .join_from(QuoteLine, Quote)
+        .where(col(Quote.company_id) == context.company.id)
         .order_by(*QUOTE_ORDER, col(QuoteLine.position))
         .execution_options(yield_per=BATCH_ROW_COUNT)
     )
     header = ["Devis", "Désignation", "Type", "Quantité", "Unité", "Prix unitaire HT", "Taux de TVA", "Total HT"]
     rows = (
         (
-            get_quote_reference(line.quote_id, quote_number),
+            line.quote_reference,
             line.label,
             csv_labels.LINE_KIND_LABELS[line.kind],
             line.qty.normalize(),
             line.unit,
             to_euros(line.unit_price_ht),
             line.vat_rate.normalize(),
-            to_euros(line.line_ht),
+            to_euros(compute_line_total(line)),
         )
-        for line, quote_number in context.session.exec(statement)
+        for line in context.session.connection().execute(statement)
     )
     return format_csv(header, rows)
 
@@ -145,7 +152,7 @@ def build_invoices_csv(context: CompanyContext) -> str:
     numbers_by_id = dict(context.session.exec(select(Invoice.id, Invoice.number).where(is_company_invoice)).all())
     statement = (
         select(Invoice, Quote.number)
-        .options(*defer_columns(Invoice, "issuer", "attachment_ids"))
+        .options(load_columns(Invoice, INVOICE_COLUMN_NAMES))
         .join(Quote)
         .where(is_company_invoice)
         .order_by(col(Invoice.issue_date), Invoice.number)

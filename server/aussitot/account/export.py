@@ -1,9 +1,5 @@
-from collections.abc import Iterator
-from datetime import date
-from typing import NamedTuple
-from uuid import UUID
-
-from sqlmodel import col, select
+from sqlalchemy import ColumnElement
+from sqlmodel import String, cast, col, select
 
 from aussitot.account.csv_tables import CSV_BUILDERS
 from aussitot.account.schemas import ExportCsvFile, ExportDocument, ExportRead
@@ -14,56 +10,38 @@ from aussitot.quotes.models import Quote, SignatureMode
 from aussitot.signing.models import Signature
 
 
-class DocumentFile(NamedTuple):
-    file_id: UUID
-    file_name: str
-    issue_date: date
-
-
-def list_quote_files(context: CompanyContext) -> Iterator[DocumentFile]:
+def list_files(
+    context: CompanyContext, model: type[Quote] | type[Invoice], name_pattern: str, *conditions: ColumnElement[bool]
+) -> list[ExportDocument]:
+    """Return the files that `conditions` join to `model`. The document's number fills `name_pattern`."""
     statement = select(
-        col(Quote.number), col(Quote.issue_date), col(Quote.pdf_file_id), col(Quote.signed_pdf_file_id)
-    ).where(Quote.company_id == context.company.id)
-    for number, issue_date, pdf_file_id, signed_pdf_file_id in context.session.exec(statement):
-        if issue_date and pdf_file_id:
-            yield DocumentFile(pdf_file_id, f"Devis/{number}.pdf", issue_date)
-        if issue_date and signed_pdf_file_id:
-            yield DocumentFile(signed_pdf_file_id, f"Devis/{number}-signe.pdf", issue_date)
-
-
-def list_paper_signature_files(context: CompanyContext) -> Iterator[DocumentFile]:
-    statement = (
-        select(col(Quote.number), col(Quote.issue_date), Signature.image_file_id)
-        .join(Signature)
-        .where(Signature.company_id == context.company.id, Signature.mode == SignatureMode.PAPER)
-    )
-    for number, issue_date, image_file_id in context.session.exec(statement):
-        if issue_date:
-            yield DocumentFile(image_file_id, f"Devis/{number}-signature-papier.jpg", issue_date)
-
-
-def list_invoice_files(context: CompanyContext) -> Iterator[DocumentFile]:
-    statement = select(Invoice.number, col(Invoice.issue_date), Invoice.pdf_file_id, col(Invoice.kind)).where(
-        Invoice.company_id == context.company.id
-    )
-    for number, issue_date, pdf_file_id, kind in context.session.exec(statement):
-        directory = "Avoirs" if kind is InvoiceKind.CREDIT_NOTE else "Factures"
-        yield DocumentFile(pdf_file_id, f"{directory}/{number}.pdf", issue_date)
+        col(model.number), col(model.issue_date), cast(StoredFile.id, String), col(StoredFile.byte_count)
+    ).where(col(model.company_id) == context.company.id, *conditions)
+    return [
+        ExportDocument(
+            path=f"/export/files/{file_id}",
+            file_name=name_pattern.format(number),
+            year=issue_date.year,
+            byte_count=byte_count,
+        )
+        for number, issue_date, file_id, byte_count in context.session.exec(statement)
+        if issue_date
+    ]
 
 
 def list_documents(context: CompanyContext) -> list[ExportDocument]:
-    files = [*list_quote_files(context), *list_paper_signature_files(context), *list_invoice_files(context)]
-    statement = select(StoredFile.id, StoredFile.byte_count).where(StoredFile.company_id == context.company.id)
-    byte_counts = dict(context.session.exec(statement).all())
-    documents = (
-        ExportDocument(
-            path=f"/export/files/{file.file_id}",
-            file_name=file.file_name,
-            year=file.issue_date.year,
-            byte_count=byte_counts[file.file_id],
-        )
-        for file in files
-    )
+    file_id = col(StoredFile.id)
+    is_paper_signature = (col(Signature.quote_id) == Quote.id) & (col(Signature.mode) == SignatureMode.PAPER)
+    is_credit_note = col(Invoice.kind) == InvoiceKind.CREDIT_NOTE
+    documents = [
+        *list_files(context, Quote, "Devis/{}.pdf", file_id == Quote.pdf_file_id),
+        *list_files(context, Quote, "Devis/{}-signe.pdf", file_id == Quote.signed_pdf_file_id),
+        *list_files(
+            context, Quote, "Devis/{}-signature-papier.jpg", file_id == Signature.image_file_id, is_paper_signature
+        ),
+        *list_files(context, Invoice, "Factures/{}.pdf", file_id == Invoice.pdf_file_id, ~is_credit_note),
+        *list_files(context, Invoice, "Avoirs/{}.pdf", file_id == Invoice.pdf_file_id, is_credit_note),
+    ]
     return sorted(documents, key=lambda document: (document.year, document.file_name))
 
 

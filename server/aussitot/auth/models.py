@@ -13,7 +13,8 @@ class User(Table, table=True):
 
     id: UUID = Field(default_factory=uuid4, primary_key=True)
     provider: IdentityProvider = Field(sa_type=create_enum_type(IdentityProvider))
-    subject: str
+    subject: str | None
+    """None from the deletion of the account until the worker has purged its records."""
     email: str | None
     apple_refresh_token: str | None = None
     created_at: datetime

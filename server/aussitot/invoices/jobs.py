@@ -1,21 +1,24 @@
+from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import date
 from uuid import UUID
 
 from sqlalchemy import Engine
-from sqlmodel import Session, and_, col, select, tuple_, update
+from sqlmodel import Session, and_, col, select, update
 
 from aussitot.clients.models import Client
 from aussitot.clock import Clock, to_business_date
 from aussitot.database import open_transaction
 from aussitot.invoices.messages import build_invoice_email, get_delivery_text, get_reminder_text
 from aussitot.invoices.models import Invoice, InvoiceStatus, Reminder, ReminderState
-from aussitot.invoices.reminders import SEND_REMINDER_JOB, enqueue_reminder, is_superseded, list_reminders
+from aussitot.invoices.reminders import SEND_REMINDER_JOB, is_superseded, list_reminders
+from aussitot.jobs.queue import enqueue_jobs
 from aussitot.messaging.types import EmailSender
 from aussitot.quotes.deliveries import DELIVER_INVOICE_JOB, DeliveryHandler, list_deliveries
 from aussitot.quotes.models import Delivery, DeliveryState
 
 REMINDER_BATCH_SIZE = 500
+IS_UNQUEUED = and_(col(Reminder.state) == ReminderState.SCHEDULED, ~col(Reminder.is_queued))
 
 
 @dataclass(frozen=True)
@@ -86,28 +89,30 @@ def mark_overdue_invoices(engine: Engine, today: date) -> None:
         connection.execute(statement)
 
 
+def enqueue_reminder_batch(engine: Engine, reminder_ids: Sequence[UUID]) -> None:
+    """Skip the reminders that another worker or a request has locked or changed since they were read."""
+    locked_ids = (
+        select(Reminder.id).where(col(Reminder.id).in_(reminder_ids), IS_UNQUEUED).with_for_update(skip_locked=True)
+    )
+    statement = (
+        update(Reminder)
+        .where(col(Reminder.id).in_(locked_ids))
+        .values(is_queued=True)
+        .returning(col(Reminder.company_id), col(Reminder.id))
+    )
+    with open_transaction(engine) as session:
+        if targets := [(row.company_id, row.id) for row in session.connection().execute(statement)]:
+            enqueue_jobs(session, SEND_REMINDER_JOB, targets)
+
+
 def enqueue_due_reminders(engine: Engine, today: date) -> None:
-    """Queue one job for each due reminder, in batches that each resume the index scan where the last one ended."""
+    """Queue one job for each due reminder, reading them in one scan through a server-side cursor."""
     is_deliverable = (
         select(and_(~col(Invoice.reminders_paused), col(Client.email).is_not(None)))
         .where(Invoice.id == Reminder.invoice_id, Client.id == Invoice.client_id)
         .scalar_subquery()
     )
-    sort_columns = (col(Reminder.scheduled_for), col(Reminder.id))
-    statement = (
-        select(Reminder)
-        .where(Reminder.state == ReminderState.SCHEDULED, ~col(Reminder.is_queued))
-        .where(Reminder.scheduled_for <= today, is_deliverable)
-        .order_by(*sort_columns)
-        .limit(REMINDER_BATCH_SIZE)
-        .with_for_update(skip_locked=True)
-    )
-    last_sort_key = (date.min, UUID(int=0))
-    while True:
-        with open_transaction(engine) as session:
-            reminders = session.exec(statement.where(tuple_(*sort_columns) > last_sort_key)).all()
-            for reminder in reminders:
-                enqueue_reminder(session, reminder)
-        if len(reminders) < REMINDER_BATCH_SIZE:
-            return
-        last_sort_key = (reminders[-1].scheduled_for, reminders[-1].id)
+    statement = select(Reminder.id).where(IS_UNQUEUED, Reminder.scheduled_for <= today, is_deliverable)
+    with engine.connect().execution_options(yield_per=REMINDER_BATCH_SIZE) as connection:
+        for reminder_ids in connection.scalars(statement).partitions():
+            enqueue_reminder_batch(engine, reminder_ids)

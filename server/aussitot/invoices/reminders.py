@@ -54,11 +54,6 @@ def restore_reminders(session: Session, invoice: Invoice, today: date) -> None:
             reminder.state = ReminderState.SCHEDULED
 
 
-def enqueue_reminder(session: Session, reminder: Reminder) -> None:
-    reminder.is_queued = True
-    enqueue_job(session, SEND_REMINDER_JOB, reminder.company_id, reminder.id)
-
-
 def retry_reminder(context: CompanyContext, invoice_id: UUID, reminder_id: UUID) -> Invoice:
     invoice = context.get_record(Invoice, invoice_id, lock=True)
     reminder = context.get_record(Reminder, reminder_id, lock=True)
@@ -69,5 +64,6 @@ def retry_reminder(context: CompanyContext, invoice_id: UUID, reminder_id: UUID)
         raise ConflictError(ErrorCode.REMINDER_NOT_RETRYABLE, detail)
     get_client_email(context.get_record(Client, invoice.client_id))
     reminder.state = ReminderState.SCHEDULED
-    enqueue_reminder(context.session, reminder)
+    reminder.is_queued = True
+    enqueue_job(context.session, SEND_REMINDER_JOB, reminder.company_id, reminder.id)
     return invoice

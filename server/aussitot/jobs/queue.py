@@ -1,5 +1,6 @@
 """Adds jobs to the PostgreSQL queue inside the caller's transaction."""
 
+from collections.abc import Sequence
 from dataclasses import dataclass
 from enum import StrEnum, auto
 from uuid import UUID
@@ -30,7 +31,11 @@ class JobType:
 
 
 def enqueue_job(session: Session, job_type: JobType, company_id: UUID, record_id: UUID) -> None:
-    """Queue a job on one record. `company_id` lets account deletion find the job."""
+    enqueue_jobs(session, job_type, [(company_id, record_id)])
+
+
+def enqueue_jobs(session: Session, job_type: JobType, targets: Sequence[tuple[UUID, UUID]]) -> None:
+    """Queue one job for each pair of a company id, by which account deletion finds the job, and a record id."""
     connection = session.connection().connection.driver_connection
     deferrer = producer.configure_task(
         job_type.name,
@@ -38,7 +43,9 @@ def enqueue_job(session: Session, job_type: JobType, company_id: UUID, record_id
         connection=connection,
         schedule_in={"seconds": job_type.delay_seconds} if job_type.delay_seconds else None,
     )
-    deferrer.defer(company_id=str(company_id), record_id=str(record_id))
+    deferrer.batch_defer(
+        *({"company_id": str(company_id), "record_id": str(record_id)} for company_id, record_id in targets)
+    )
 
 
 def delete_company_jobs(session: Session, company_id: UUID) -> None:

@@ -4,7 +4,7 @@ from decimal import Decimal
 from typing import Annotated
 
 from pydantic import AfterValidator, Field, PlainSerializer, WithJsonSchema
-from pydantic_core import PydanticCustomError
+from pydantic_core import PydanticCustomError, PydanticKnownError
 
 from aussitot.api.schemas import ApiModel
 from aussitot.pricing.types import MAX_LABEL_LENGTH, MAX_QUANTITY, MAX_UNIT_PRICE_CENTS, VAT_RATES
@@ -17,8 +17,15 @@ def validate_vat_rate(rate: Decimal) -> Decimal:
 
 
 def fix_decimal_scale(decimal_place_count: int) -> AfterValidator:
-    """`decimal_places` ignores trailing zeros, of which PostgreSQL accepts a limited number."""
-    return AfterValidator(lambda value: round(value, decimal_place_count))
+    """Pydantic's `decimal_places` lets through any number of trailing zeros, and exponents that underflow."""
+
+    def rescale_decimal(value: Decimal) -> Decimal:
+        rescaled_value = abs(round(value, decimal_place_count))
+        if rescaled_value != value:
+            raise PydanticKnownError("decimal_max_places", {"decimal_places": decimal_place_count})
+        return rescaled_value
+
+    return AfterValidator(rescale_decimal)
 
 
 def format_decimal(value: Decimal) -> str:
@@ -32,14 +39,14 @@ Label = Annotated[str, Field(min_length=1, max_length=MAX_LABEL_LENGTH)]
 UnitPrice = Annotated[int, Field(ge=0, le=MAX_UNIT_PRICE_CENTS, strict=True)]
 Quantity = Annotated[
     Decimal,
-    Field(gt=0, le=MAX_QUANTITY, decimal_places=3),
+    Field(gt=0, le=MAX_QUANTITY),
     fix_decimal_scale(3),
     DECIMAL_STRING_SERIALIZER,
     WithJsonSchema({"type": "string", "pattern": r"^[0-9]{1,5}(\.[0-9]{1,3})?$"}),
 ]
 Percent = Annotated[
     Decimal,
-    Field(ge=0, le=100, decimal_places=2),
+    Field(ge=0, le=100),
     fix_decimal_scale(2),
     DECIMAL_STRING_SERIALIZER,
     WithJsonSchema({"type": "string", "pattern": r"^[0-9]{1,3}(\.[0-9]{1,2})?$"}),

@@ -4,9 +4,11 @@ import re
 from datetime import date
 from enum import StrEnum, auto
 
-from sqlmodel import Session, select
+from sqlmodel import Session, col, select
 
 from aussitot.api.dependencies import RequestContext
+from aussitot.auth.models import User
+from aussitot.companies.models import Company
 from aussitot.errors import ConflictError, ErrorCode, NotFoundError
 from aussitot.jobs.queue import enqueue_job
 from aussitot.quotes.models import Quote, QuoteStatus, SignatureMode
@@ -53,8 +55,9 @@ def get_link_state(quote: Quote, today: date) -> LinkState:
 def find_linked_quote(session: Session, token: str, *, lock: bool = False) -> Quote | None:
     if not TOKEN_PATTERN.fullmatch(token):
         return None
-    statement = select(Quote).where(Quote.sign_link_token == token)
-    return session.exec(statement.with_for_update(key_share=True) if lock else statement).first()
+    is_account_open = col(User.subject).is_not(None)
+    statement = select(Quote).join(Company).join(User).where(Quote.sign_link_token == token, is_account_open)
+    return session.exec(statement.with_for_update(key_share=True, of=Quote) if lock else statement).first()
 
 
 def get_linked_quote(session: Session, token: str, *, lock: bool = False) -> Quote:

@@ -14,6 +14,11 @@ UNINDEXED_FOREIGN_KEYS_QUERY = """
 """
 
 
+def set_job_statuses(engine, status):
+    with engine.begin() as connection:
+        connection.execute(text("UPDATE procrastinate_jobs SET status = :status"), {"status": status})
+
+
 def test_populated_account_has_a_row_in_every_table(api_client, engine):
     populate_account(api_client)
 
@@ -22,14 +27,16 @@ def test_populated_account_has_a_row_in_every_table(api_client, engine):
     assert empty_table_names <= WORKER_TABLE_NAMES
 
 
-def test_deletion_leaves_every_table_as_it_was_before_the_account(other_api_client, sign_in, engine):
+def test_deletion_leaves_every_table_as_it_was_before_the_account(other_api_client, sign_in, engine, run_jobs):
     populate_account(other_api_client)
+    set_job_statuses(engine, "doing")
     expected_rows = dump_rows(engine)
     api_client = sign_in("owner")
     post_json(api_client, "/company", {"name": "Atelier Test", "trade": "painter"})
     populate_account(api_client)
 
     api_client.delete("/account")
+    run_jobs()
 
     assert dump_rows(engine) == expected_rows
 
@@ -38,6 +45,16 @@ def test_deletion_revokes_the_sessions_of_other_phones(api_client, sign_in):
     sign_in("owner").delete("/account")
 
     assert api_client.get("/company").status_code == 401
+
+
+def test_sign_in_before_the_purge_opens_a_new_account(api_client, sign_in, run_jobs):
+    api_client.delete("/account")
+
+    new_client = sign_in("owner")
+    post_json(new_client, "/company", {"name": "Nouvel Atelier", "trade": "mason"})
+    run_jobs()
+
+    assert new_client.get("/company").json()["name"] == "Nouvel Atelier"
 
 
 def test_deletion_revokes_signing_links(api_client, anonymous_client):
@@ -58,11 +75,10 @@ def test_account_without_a_company_is_deleted(sign_in, engine):
 
 def test_jobs_taken_before_the_deletion_send_nothing_and_disappear(api_client, engine, run_jobs, smtp_sink):
     populate_account(api_client)
-    with engine.begin() as connection:
-        connection.execute(text("UPDATE procrastinate_jobs SET status = 'doing'"))
+    set_job_statuses(engine, "doing")
     api_client.delete("/account")
-    with engine.begin() as connection:
-        connection.execute(text("UPDATE procrastinate_jobs SET status = 'todo'"))
+    run_jobs()
+    set_job_statuses(engine, "todo")
 
     run_jobs()
 

@@ -7,7 +7,7 @@ from uuid import uuid4
 
 import pytest
 
-from tests.factories.accounts import dump_rows, populate_account
+from tests.factories.accounts import dump_rows, fill_path_parameters, get_ids_by_resource, populate_account
 from tests.factories.companies import build_image, upload_logo
 from tests.factories.library import build_library_item
 from tests.factories.quotes import build_line, create_draft, create_sent_quote
@@ -113,26 +113,14 @@ def records(api_client):
 
 @pytest.fixture
 def ids_by_resource(records):
-    return {
-        "clients": records.client["id"],
-        "compliance-documents": records.document["id"],
-        "attachments": records.document["id"],
-        "dictations": records.dictation["id"],
-        "files": records.logo_file_id,
-        "invoices": records.invoice["id"],
-        "reminders": records.invoice["reminders"][0]["id"],
-        "library-items": records.library_item["id"],
-        "quotes": records.sent_quote["id"],
-    }
+    return get_ids_by_resource(records)
 
 
 def send_record_requests(client, ids_by_resource):
-    """Fill each path parameter with the id of the resource that precedes it."""
-    responses = {}
-    for operation, options in RECORD_OPERATIONS.items():
-        request_line = re.sub(r"([a-z-]+)/\{\w+\}", lambda match: f"{match[1]}/{ids_by_resource[match[1]]}", operation)
-        responses[operation] = client.request(*request_line.split(), **options)
-    return responses
+    return {
+        operation: client.request(*fill_path_parameters(operation, ids_by_resource).split(), **options)
+        for operation, options in RECORD_OPERATIONS.items()
+    }
 
 
 def read_account(client):

@@ -1,3 +1,4 @@
+import re
 from dataclasses import dataclass
 from uuid import uuid4
 
@@ -66,3 +67,22 @@ def dump_rows(engine):
             for table_name in list_table_names(engine)
             for row_text in connection.scalars(text(f"SELECT CAST(record AS text) FROM {table_name} AS record"))
         }
+
+
+def get_ids_by_resource(records):
+    return {
+        "clients": records.client["id"],
+        "compliance-documents": records.document["id"],
+        "attachments": records.document["id"],
+        "dictations": records.dictation["id"],
+        "files": records.logo_file_id,
+        "invoices": records.invoice["id"],
+        "reminders": records.invoice["reminders"][0]["id"],
+        "library-items": records.library_item["id"],
+        "quotes": records.sent_quote["id"],
+    }
+
+
+def fill_path_parameters(operation, ids_by_resource):
+    """Fill each path parameter with the id of the resource that precedes it."""
+    return re.sub(r"([a-z-]+)/\{\w+\}", lambda match: f"{match[1]}/{ids_by_resource[match[1]]}", operation)
