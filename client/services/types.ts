@@ -108,7 +108,7 @@ export type Plan = { id: PlanId; displayPrice: string; priceCents: number; curre
 export type StorePurchase = {
   store: 'apple' | 'google';
   transactionId: string;
-  /** The token that Google Play verifies; null on the App Store. */
+  /** The proof of possession that the server verifies: Apple's signed transaction, or Google Play's token. */
   purchaseToken: string | null;
 };
 

@@ -6,6 +6,7 @@ from enum import StrEnum, auto
 from uuid import UUID
 
 import procrastinate
+from procrastinate.types import JSONDict
 from sqlmodel import Session, text
 
 # Never opened: each job is inserted through the connection of the caller's session.
@@ -43,9 +44,10 @@ def enqueue_jobs(session: Session, job_type: JobType, targets: Sequence[tuple[UU
         connection=connection,
         schedule_in={"seconds": job_type.delay_seconds} if job_type.delay_seconds else None,
     )
-    deferrer.batch_defer(
-        *({"company_id": str(company_id), "record_id": str(record_id)} for company_id, record_id in targets)
-    )
+    job_arguments: list[JSONDict] = [
+        {"company_id": str(company_id), "record_id": str(record_id)} for company_id, record_id in targets
+    ]
+    deferrer.batch_defer(*job_arguments)
 
 
 def delete_company_jobs(session: Session, company_id: UUID) -> None:

@@ -7,6 +7,7 @@ from uuid import UUID
 from aussitot.clients.models import Client, ClientKind
 from aussitot.companies.context import CompanyContext
 from aussitot.companies.documents import list_current_documents
+from aussitot.companies.models import Company
 from aussitot.companies.service import lock_company
 from aussitot.errors import ErrorCode, InvalidInputError
 from aussitot.library.service import increment_usage_counts
@@ -46,12 +47,11 @@ def check_reverse_charge_client(client: Client) -> None:
         raise InvalidInputError(ErrorCode.CLIENT_VAT_NUMBER_REQUIRED, detail)
 
 
-def check_draft_complete(context: CompanyContext, quote: Quote) -> None:
-    client = get_quote_client(context, quote)
+def check_draft_complete(company: Company, client: Client, quote: Quote) -> None:
     if not quote.first_labels:
         raise InvalidInputError(ErrorCode.LINES_REQUIRED, f"quote_id={quote.id} has no line")
-    check_company_identity(context.company)
-    if quote.get_vat_regime(context.company) is VatRegime.REVERSE_CHARGE:
+    check_company_identity(company)
+    if quote.get_vat_regime(company) is VatRegime.REVERSE_CHARGE:
         check_reverse_charge_client(client)
 
 
@@ -64,7 +64,8 @@ def issue_quote(context: CompanyContext, quote: Quote, revision: int) -> None:
     # Every request locks the company before the entitlement, which a refresh updates.
     lock_company(session, company)
     context.require_entitlement()
-    check_draft_complete(context, quote)
+    client = get_quote_client(context, quote)
+    check_draft_complete(company, client, quote)
 
     # Allocate inside the transaction so that a rollback leaves no gap in the sequence.
     number = allocate_number(session, company.id, NumberSeries.QUOTE, context.today.year, company.first_quote_sequence)

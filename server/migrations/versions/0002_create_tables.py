@@ -17,7 +17,7 @@ def upgrade() -> None:
             sa.Enum("apple", "google", name="identityprovider", native_enum=False, create_constraint=True, length=40),
             nullable=False,
         ),
-        sa.Column("subject", sa.String(), nullable=False),
+        sa.Column("subject", sa.String(), nullable=True),
         sa.Column("email", sa.String(), nullable=True),
         sa.Column("apple_refresh_token", sa.String(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
