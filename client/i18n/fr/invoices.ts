@@ -46,6 +46,7 @@ export const invoices = {
   },
   quoteAction: {
     final: 'Facturer',
+    fullAmount: 'Facturer la totalité',
     balance: 'Facturer le solde',
     deposit: 'Facturer l’acompte',
     depositTooEarly: 'Acompte facturable dès le {{date}}, après le délai légal de 7 jours.',
@@ -57,7 +58,7 @@ export const invoices = {
     quoteTotal: 'Total du devis',
     invoicedDeposit: 'Acompte déjà facturé',
     amount: 'À facturer TTC',
-    depositAmount: 'Acompte de {{percent}} TTC',
+    depositAmount: 'Acompte TTC ({{percent}})',
     depositSkipped: 'L’acompte n’a pas été facturé : cette facture porte sur la totalité du devis.',
     irreversible: 'Une fois créée, une facture ne se modifie plus : elle se corrige par un avoir.',
     submit: 'Créer la facture',

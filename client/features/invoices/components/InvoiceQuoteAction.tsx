@@ -25,6 +25,13 @@ export function InvoiceQuoteAction({ quote }: InvoiceQuoteActionProps) {
   const { invoiceId, depositInvoiceId, depositInvoiceAllowedFrom } = quote;
   const openInvoice = (id: string) => navigation.navigate('InvoiceDetail', { invoiceId: id });
 
+  function getFinalInvoiceLabel() {
+    if (depositInvoiceId) {
+      return t('quoteAction.balance');
+    }
+    return t(depositInvoiceAllowedFrom ? 'quoteAction.fullAmount' : 'quoteAction.final');
+  }
+
   function renderDepositAction() {
     if (depositInvoiceId) {
       return (
@@ -57,7 +64,7 @@ export function InvoiceQuoteAction({ quote }: InvoiceQuoteActionProps) {
       {!invoiceId && !quote.withdrawnAt && (
         <OnlineActionFooter
           icon="credit-card"
-          label={t(depositInvoiceId ? 'quoteAction.balance' : 'quoteAction.final')}
+          label={getFinalInvoiceLabel()}
           onPress={() => setKindToIssue('final')}
         />
       )}

@@ -46,7 +46,13 @@ export function InvoiceDetail({ invoice, notice, onOpenInvoice }: InvoiceDetailP
   const closeSheet = () => setSheet(null);
   const deletePayment = () => actions.deletePayment.mutate();
 
-  const remindersSection = <RemindersSection invoice={invoice} pauseMutation={actions.setRemindersPaused} />;
+  // They come first while there is an amount to collect, and after the history otherwise.
+  const paymentSections = kind !== 'credit_note' && (
+    <>
+      <PaymentSection invoice={invoice} />
+      <RemindersSection invoice={invoice} pauseMutation={actions.setRemindersPaused} />
+    </>
+  );
   const captionLines = [
     isUnpaid && amountDue < totalTTC && t('state.partlyCredited', { amount: formatMoney(amountDue) }),
     formatInvoiceState(invoice),
@@ -106,11 +112,10 @@ export function InvoiceDetail({ invoice, notice, onOpenInvoice }: InvoiceDetailP
       />
       <InvoiceNotices invoice={invoice} actions={actions} onCredit={() => setSheet('creditNote')} />
       <ClientCard client={client} onPress={() => navigation.navigate('ClientDetail', { clientId: client.id })} />
-      {isUnpaid && <PaymentSection invoice={invoice} />}
-      {isUnpaid && remindersSection}
+      {isUnpaid && paymentSections}
       <DocumentsSection invoice={invoice} onOpenInvoice={onOpenInvoice} />
       <HistorySection invoice={invoice} />
-      {!isUnpaid && remindersSection}
+      {!isUnpaid && paymentSections}
       <InvoiceLinesSection invoice={invoice} />
 
       <ActionMenuSheet visible={sheet === 'menu'} title={number} actions={menuActions} onClose={closeSheet} />
