@@ -62,11 +62,7 @@ export function InvoiceQuoteAction({ quote }: InvoiceQuoteActionProps) {
     <>
       {!invoiceId && renderDepositAction()}
       {!invoiceId && !quote.withdrawnAt && (
-        <OnlineActionFooter
-          icon="credit-card"
-          label={getFinalInvoiceLabel()}
-          onPress={() => setKindToIssue('final')}
-        />
+        <OnlineActionFooter icon="credit-card" label={getFinalInvoiceLabel()} onPress={() => setKindToIssue('final')} />
       )}
       {invoiceId ? (
         <Button icon="credit-card" label={t('quoteAction.openFinal')} onPress={() => openInvoice(invoiceId)} />
