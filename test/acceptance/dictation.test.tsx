@@ -218,6 +218,7 @@ describeSpeech(IS_SPEECH_TEST_SKIPPED ? `real audio (${SPEECH_SKIP_REASON})` : '
     await screen.findByRole('timer');
     await act(() => services.recorder.emitSamples(readSpeechSamples('client')));
     await tapButton('Terminer la dictée');
+    await findEditor();
     await tapButton('Envoyer');
     await tapButton(/^SMS/);
 

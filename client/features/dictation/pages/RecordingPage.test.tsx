@@ -85,6 +85,14 @@ test('a full server does not disturb the recording', async () => {
   expect(screen.getByRole('timer', { name: '0:02 sur 3:00' })).toBeOnTheScreen();
 });
 
+test('a lost network is reported before the socket closes', async () => {
+  const { services } = await setUpRecording();
+
+  await act(() => services.connectivity.setOnline(false));
+
+  expect(screen.getByText('Continuez, tout est enregistré')).toBeOnTheScreen();
+});
+
 test('a missing result uploads the file under the id of the stream', async () => {
   const { backend, socket } = await setUpRecording();
 

@@ -7,6 +7,7 @@ import { Banner } from '@/components/Banner';
 import { useConfirm } from '@/components/ConfirmDialog';
 import { EmptyState } from '@/components/EmptyState';
 import { spacing } from '@/constants/theme';
+import { useIsOnline } from '@/hooks/useIsOnline';
 
 import { AnalysisPanel } from '../components/AnalysisPanel';
 import { DictationPage } from '../components/DictationPage';
@@ -26,7 +27,9 @@ export function RecordingPage({ session, onDiscard }: RecordingPageProps) {
   const { t } = useTranslation(['dictation', 'common']);
   const confirm = useConfirm();
   const partialResult = useStore(session.store, (state) => state.partialResult);
-  const isLive = useStore(session.store, (state) => state.isLive);
+  // A socket can stay open long after the phone has lost the network.
+  const isOnline = useIsOnline();
+  const isLive = useStore(session.store, (state) => state.isLive) && isOnline;
   const isStopped = useStore(session.store, (state) => state.isStopped);
   const notLiveNotice = { title: t('recording.notLiveTitle'), message: t('recording.notLiveMessage') };
 

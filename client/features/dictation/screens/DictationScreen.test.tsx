@@ -4,7 +4,7 @@ import { createSilence, findEditor, recordSamples, submitText, typeTranscript } 
 import { createFakeSocket } from '@test/fakes/socket';
 import { pressButton } from '@test/interactions';
 import { renderScreen } from '@test/render';
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import type { Dictation } from '@/api/types';
 
@@ -96,6 +96,37 @@ describe('target', () => {
     expect(await screen.findByText(DICTATED_LABEL)).toBeOnTheScreen();
     expect(screen.getByText('Peinture des murs')).toBeOnTheScreen();
     expect(getCurrentRoute()?.key).toBe(editorKey);
+  });
+});
+
+describe('offline', () => {
+  async function setUpPendingDictation() {
+    const testContext = await setUpAccount();
+    await renderScreen(testContext.services, 'Dictation');
+    await screen.findByText('Par exemple');
+    await act(() => testContext.services.connectivity.setOnline(false));
+    await submitText(TEXT);
+    return testContext;
+  }
+
+  test('a pending dictation opened from the list leads to the editor on reconnection', async () => {
+    const { services } = await setUpPendingDictation();
+    await pressButton('Terminé');
+    await pressButton(/Dictée enregistrée/);
+
+    await act(() => services.connectivity.setOnline(true));
+
+    expect(await findEditor()).toBeOnTheScreen();
+  });
+
+  test('a pending dictation and its continuation give one draft', async () => {
+    const { services, backend } = await setUpPendingDictation();
+    await pressButton('Dicter la suite');
+    await submitText(TEXT);
+
+    await act(() => services.connectivity.setOnline(true));
+
+    await waitFor(() => expect([...backend.quotes.values()].map(({ lines }) => lines.length)).toEqual([4]));
   });
 });
 
