@@ -53,6 +53,12 @@ test.describe('complete draft', () => {
     await captureScreen('quote-detail/sent');
   });
 
+  test('send sheet on a small phone', async ({ page }) => {
+    await page.setViewportSize({ width: 320, height: 568 });
+    await clickButton(page, 'Envoyer');
+    await expect(page.getByRole('button', { name: /^WhatsApp/ })).toBeInViewport({ ratio: 0.9 });
+  });
+
   test('send while offline', async ({ page, context, captureScreen }) => {
     await context.setOffline(true);
     await clickButton(page, 'Aperçu');
@@ -111,8 +117,8 @@ test('send with warnings', async ({ page, server, openApp, captureScreen }) => {
   await openFirstDraft(page);
   await clickButton(page, 'Envoyer');
   await captureScreen('sending/warnings');
-  await page.getByRole('button', { name: 'Votre médiateur' }).scrollIntoViewIfNeeded();
-  await captureScreen('sending/mentions');
+  await clickButton(page, /^WhatsApp/);
+  await captureScreen('sending/unpriced-line');
 });
 
 test.describe('detail', () => {

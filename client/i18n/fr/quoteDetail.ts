@@ -10,7 +10,7 @@ export const quoteDetail = {
     signed: 'Signé',
     refused: 'Devis refusé',
     expired: 'Validité dépassée',
-    superseded: 'Remplacé par une nouvelle version',
+    superseded: 'Devis remplacé',
     deposit_invoiced: 'Acompte facturé',
     invoiced: 'Facture émise',
     withdrawn: 'Rétractation du client',
@@ -54,7 +54,7 @@ export const quoteDetail = {
   actions: {
     resend: 'Renvoyer le devis',
     retry: 'Réessayer l’envoi',
-    editContact: { sms: 'Corriger le numéro', email: 'Corriger l’adresse' },
+    editContact: { sms: 'Corriger le numéro', email: 'Corriger l’adresse e-mail' },
     copyLink: 'Copier le lien',
     sign: 'Signer ici',
     signOnPaper: 'Signé sur papier',

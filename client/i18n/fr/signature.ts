@@ -4,6 +4,7 @@ export const signature = {
   heading: 'Devis {{number}} pour {{name}}',
   fullDocument: 'Lire le devis complet',
   fullDocumentDetail: 'Paiement, assurance et mentions légales',
+  statements: 'Ce que vous approuvez',
   approval: 'Bon pour accord',
   signerName: 'Nom du signataire',
   signerNamePlaceholder: 'Prénom et nom',

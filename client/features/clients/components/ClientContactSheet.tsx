@@ -44,6 +44,7 @@ export function ClientContactSheet({ client, field, submitLabel, onSaved, onClos
       visible
       title={client.name}
       dirty={isDirty}
+      onOpened={() => form.setFocus(field)}
       onClose={onClose}
       footer={
         <Button label={submitLabel ?? t('common:actions.continue')} loading={isSubmitting} onPress={submitForm} />
@@ -56,7 +57,6 @@ export function ClientContactSheet({ client, field, submitLabel, onSaved, onClos
         label={t(field)}
         help={t('contactHelp')}
         keyboardType={KEYBOARD_TYPES[field]}
-        autoFocus
         autoCapitalize="none"
         autoComplete="off"
         autoCorrect={false}

@@ -9,7 +9,7 @@ import { useIsOnline } from '@/hooks/useIsOnline';
 import { useTheme } from '@/hooks/useTheme';
 import { formatPhoneNumber } from '@/lib/phone';
 
-import type { DeliveryChannel } from './channels';
+import { isContactMissing, type DeliveryChannel } from './channels';
 
 interface ChannelListProps {
   client: Client;
@@ -50,7 +50,7 @@ export function ChannelList({ client, pendingChannel, onSelect }: ChannelListPro
             channel === pendingChannel ? (
               <ActivityIndicator color={colors.accent} aria-label={t('common:states.loading')} />
             ) : (
-              <Icon name="send" tone="accent" />
+              <Icon name={isContactMissing(client, channel) ? 'plus' : 'send'} tone="accent" />
             )
           }
           disabled={pendingChannel !== null || (channel === 'share' && !isOnline)}

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getErrorMessage } from '@/api/errorMessages';
@@ -11,6 +11,7 @@ import { useConfirm } from '@/components/ConfirmDialog';
 import { ListGroup } from '@/components/ListGroup';
 import { ListItem } from '@/components/ListItem';
 import { Sheet } from '@/components/Sheet';
+import { useToast } from '@/components/Toast';
 import { ClientContactSheet } from '@/features/clients/components/ClientContactSheet';
 import { registerPushToken } from '@/features/notifications/pushRegistration';
 import { formatMoney } from '@/lib/format';
@@ -20,7 +21,7 @@ import type { SendChannel } from '@/sync/types';
 
 import type { QuoteView } from '../queries';
 import { ChannelList } from './ChannelList';
-import { CONTACT_FIELDS, type DeliveryChannel } from './channels';
+import { CONTACT_FIELDS, isContactMissing, type DeliveryChannel } from './channels';
 import { formatDocumentNames } from './documentNames';
 import { SendResult } from './SendResult';
 import { useSendQuote } from './useSendQuote';
@@ -40,13 +41,29 @@ export function SendSheet({ quote, client, lineWarnings, complianceWarnings, onC
   const { t } = useTranslation(['sending', 'common']);
   const navigation = useNavigation();
   const confirm = useConfirm();
+  const showToast = useToast();
   const api = useApi();
   const { push } = useServices();
   const { data: currentDocuments } = useComplianceDocuments();
   const sendMutation = useSendQuote(quote);
   const [channelWithoutContact, setChannelWithoutContact] = useState<SendChannel | null>(null);
+  const isDismissedRef = useRef(false);
   const isDraft = quote.status === 'draft';
   const attachments = (isDraft ? currentDocuments : quote.serverQuote?.attachments) ?? [];
+
+  function sendQuote(channel: DeliveryChannel) {
+    sendMutation.mutateAsync(channel).catch((error) => {
+      // The banner cannot report a failure that arrives after the sheet was dismissed.
+      if (isDismissedRef.current) {
+        showToast({ message: `${t('failureTitle')}. ${getErrorMessage(error)}`, tone: 'danger' });
+      }
+    });
+  }
+
+  function dismissSheet() {
+    isDismissedRef.current = true;
+    onClose();
+  }
 
   async function confirmUnpricedLines(): Promise<boolean> {
     const count = quote.draft.lines.filter(({ reviewReason }) => reviewReason === 'missing_price').length;
@@ -65,10 +82,10 @@ export function SendSheet({ quote, client, lineWarnings, complianceWarnings, onC
     if (!(await confirmUnpricedLines())) {
       return;
     }
-    if (channel === 'share' || client[CONTACT_FIELDS[channel]]) {
-      sendMutation.mutate(channel);
-    } else {
+    if (isContactMissing(client, channel)) {
       setChannelWithoutContact(channel);
+    } else {
+      sendQuote(channel);
     }
   }
 
@@ -87,7 +104,7 @@ export function SendSheet({ quote, client, lineWarnings, complianceWarnings, onC
         onClose={() => setChannelWithoutContact(null)}
         onSaved={() => {
           setChannelWithoutContact(null);
-          sendMutation.mutate(channelWithoutContact);
+          sendQuote(channelWithoutContact);
         }}
       />
     );
@@ -100,7 +117,7 @@ export function SendSheet({ quote, client, lineWarnings, complianceWarnings, onC
     );
   }
   return (
-    <Sheet visible title={t('title')} onClose={onClose}>
+    <Sheet visible title={t('title')} onClose={dismissSheet}>
       {sendMutation.isError && (
         <Banner tone="danger" title={t('failureTitle')} message={getErrorMessage(sendMutation.error)} />
       )}

@@ -11,9 +11,11 @@ import { getErrorMessage } from '@/api/errorMessages';
 import { hasErrorCode } from '@/api/errors';
 import type { Quote, Schemas } from '@/api/types';
 import { AppText } from '@/components/AppText';
+import { Card } from '@/components/Card';
 import { FormTextField } from '@/components/FormFields';
 import { Icon } from '@/components/Icon';
 import { OnlineActionFooter } from '@/components/OnlineActionFooter';
+import { SectionTitle } from '@/components/SectionTitle';
 import { StackPage } from '@/components/StackPage';
 import { spacing } from '@/constants/theme';
 import { useIssuingAction } from '@/features/quotes/sending/useIssuingAction';
@@ -93,10 +95,8 @@ export function SignatureForm({ quote, approval }: SignatureFormProps) {
       }
     >
       <QuoteOverview quote={quote} />
-      <View style={styles.approval}>
-        <AppText variant="title" role="heading">
-          {t('approval')}
-        </AppText>
+      <SectionTitle>{t('statements')}</SectionTitle>
+      <Card style={styles.statements}>
         {approval.statements.map((statement) => (
           <View key={statement} style={styles.statement}>
             <Icon name="check" tone="success" />
@@ -110,6 +110,11 @@ export function SignatureForm({ quote, approval }: SignatureFormProps) {
             {approval.withdrawalNotice}
           </AppText>
         ) : null}
+      </Card>
+      <View style={styles.approval}>
+        <AppText variant="title" role="heading">
+          {t('approval')}
+        </AppText>
         <FormTextField
           control={control}
           name="signerName"
@@ -132,6 +137,7 @@ export function SignatureForm({ quote, approval }: SignatureFormProps) {
 
 const styles = StyleSheet.create({
   approval: { gap: spacing.lg, marginTop: spacing.lg },
+  statements: { gap: spacing.md },
   statement: { flexDirection: 'row', gap: spacing.sm },
   statementText: { flex: 1 },
 });
