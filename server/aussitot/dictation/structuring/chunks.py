@@ -80,6 +80,8 @@ SENTENCE_BOUNDARY_TAGS = frozenset({Tag.PERIOD, Tag.TRANSITION, Tag.LINE_BREAK, 
 BOUNDARY_TAGS = SENTENCE_BOUNDARY_TAGS | {Tag.COMMA}
 FUNCTION_TAGS = LINK_TAGS | {Tag.SUBJECT, Tag.STOPWORD, Tag.FILLER, Tag.INSTRUCTION}
 AMOUNT_TAGS = frozenset({Tag.NUMBER, Tag.MEASURE, Tag.AREA, Tag.PRICE})
+# Bounds every search around a chunk, which keeps the rules linear in the length of the transcript.
+MAX_LOOKAROUND = 40
 
 
 @dataclass(frozen=True, slots=True)
@@ -100,6 +102,8 @@ class Chunk:
     """Whether `unit` stands for a unit that lines lack: kilograms, litres, tonnes, weeks or months."""
     is_total: bool = False
     """Whether a price covers the whole line, or a VAT rate the whole quote."""
+    item_count: Decimal = Decimal(1)
+    """The quantity that a price states itself, as in "170 euros les 2"."""
     includes_vat: bool | None = None
 
 
@@ -108,6 +112,10 @@ TEXT_EDGE = Chunk(Tag.LINE_BREAK, "", "", 0, 0)
 
 def join_text(chunks: Iterable[Chunk]) -> str:
     return "".join(chunk.prefix + chunk.text for chunk in chunks).lstrip(" -")
+
+
+def join_keys(chunks: Iterable[Chunk]) -> str:
+    return " ".join(chunk.key for chunk in chunks)
 
 
 class Cursor:
@@ -126,9 +134,15 @@ class Cursor:
     def peek_behind(self, distance: int = 1) -> Chunk:
         return self.peek(self.start_index - self.index - distance)
 
+    def list_preceding(self, count: int = MAX_LOOKAROUND) -> Sequence[Chunk]:
+        """List up to `count` chunks before `first`, nearest first."""
+        return self.chunks[max(self.start_index - count, 0) : self.start_index][::-1]
+
+    def list_consumed(self) -> Sequence[Chunk]:
+        return self.chunks[self.start_index : self.index]
+
     def find_previous(self, skipped_tags: Container[Tag]) -> Chunk:
-        preceding = (self.chunks[index] for index in reversed(range(self.start_index)))
-        return next((chunk for chunk in preceding if chunk.tag not in skipped_tags), TEXT_EDGE)
+        return next((chunk for chunk in self.list_preceding() if chunk.tag not in skipped_tags), TEXT_EDGE)
 
     def find_next(self, skipped_tags: Container[Tag]) -> Chunk:
         return self.peek(self._count_skipped(skipped_tags))
@@ -152,11 +166,11 @@ class Cursor:
 
     def merge_as(self, tag: Tag, value: Decimal | None = None, unit: Unit | None = None) -> Chunk:
         """Return one chunk for everything consumed. `value` defaults to that of `first`."""
-        consumed = self.chunks[self.start_index : self.index]
+        consumed = self.list_consumed()
         return Chunk(
             tag=tag,
             text=join_text(consumed),
-            key=" ".join(chunk.key for chunk in consumed),
+            key=join_keys(consumed),
             start=self.first.start,
             end=consumed[-1].end,
             prefix=self.first.prefix,
@@ -166,8 +180,9 @@ class Cursor:
         )
 
     def _count_skipped(self, skipped_tags: Container[Tag]) -> int:
+        max_offset = min(MAX_LOOKAROUND, len(self.chunks) - self.index)
         offset = 0
-        while self.index + offset < len(self.chunks) and self.peek(offset).tag in skipped_tags:
+        while offset < max_offset and self.peek(offset).tag in skipped_tags:
             offset += 1
         return offset
 
@@ -181,12 +196,15 @@ def apply_rules(chunks: Sequence[Chunk], rules: RuleTable) -> list[Chunk]:
     output: list[Chunk] = []
     index = 0
     while index < len(chunks):
-        chunk, next_index = chunks[index], index + 1
-        for rule in rules.get(chunk.tag, ()):
-            cursor = Cursor(chunks, index)
-            if merged := rule(cursor):
-                chunk, next_index = merged, cursor.index
-                break
+        chunk = chunks[index]
+        chunk, index = _apply_first_rule(Cursor(chunks, index), rules) if chunk.tag in rules else (chunk, index + 1)
         output.append(chunk)
-        index = next_index
     return output
+
+
+def _apply_first_rule(cursor: Cursor, rules: RuleTable) -> tuple[Chunk, int]:
+    for rule in rules[cursor.first.tag]:
+        if merged := rule(cursor):
+            return merged, cursor.index
+        cursor.index = cursor.start_index + 1
+    return cursor.first, cursor.index

@@ -1,7 +1,7 @@
 """Finds the library item that a dictated description names."""
 
 import re
-from collections import defaultdict
+from collections import Counter, defaultdict
 from collections.abc import Sequence
 from functools import lru_cache
 from itertools import chain, combinations
@@ -19,6 +19,7 @@ from aussitot.dictation.structuring.vocabulary.tables import (
     ACTION_STEMS,
     BULK_UNIT_STEMS,
     GENERIC_STEMS,
+    MATERIAL_STEMS,
     PACKAGE_STEMS,
     PHRASE_TAGS,
     PLACE_STEMS,
@@ -39,6 +40,7 @@ MAX_LONGER_ITEM_COUNT = 30
 SUPPLY_ACTIONS = frozenset({"pos", "remplacement", "location", "passag", "application", "creation", "realisation"})
 DEFAULT_LABOUR_LABEL = "Main d’œuvre"
 LABOUR_STEM = "oeuvr"
+OPTIONAL_STEMS = GENERIC_STEMS | SUPPLY_ACTIONS
 NEUTRAL_STEMS = PLACE_STEMS | PACKAGE_STEMS
 
 
@@ -58,14 +60,15 @@ class LibraryIndex:
     def __init__(self, entries: Sequence[LibraryEntry]) -> None:
         # Shortest first, so that a search for one common word compares only the closest labels.
         self._entries = sorted(entries, key=lambda entry: len(entry.label))
-        self._indexes_by_stem: dict[str, set[int]] = defaultdict(set)
-        self._indexes_by_item: dict[frozenset[str], list[int]] = defaultdict(list)
-        for index, entry in enumerate(self._entries):
-            stems = frozenset(chain.from_iterable(map(_extract_stems, entry.label.split())))
-            stems = stems - GENERIC_STEMS or stems
-            self._indexes_by_item[stems - SUPPLY_ACTIONS or stems].append(index)
-            for stem in stems:
-                self._indexes_by_stem[stem].add(index)
+        self._indexes_by_stem = _index_stems(self._entries)
+        noun_postings = (indexes for stem, indexes in self._indexes_by_stem.items() if stem not in OPTIONAL_STEMS)
+        stem_counts = Counter(chain.from_iterable(noun_postings))
+        self._indexes_by_stem_count: dict[int, set[int]] = defaultdict(set)
+        for index in range(len(self._entries)):
+            self._indexes_by_stem_count[stem_counts[index]].add(index)
+        # A generic word finds only the items that have no other word, such as "Fournitures".
+        for stem in GENERIC_STEMS.intersection(self._indexes_by_stem):
+            self._indexes_by_stem[stem] &= self._indexes_by_stem_count[0]
         self._matches: dict[tuple[str, Unit | None], LibraryMatch | None] = {}
 
     def find_match(self, description: str, unit: Unit | None) -> LibraryMatch | None:
@@ -95,11 +98,14 @@ class LibraryIndex:
 
         Where each side has a word that the other lacks ("cuivre", "PVC"), they are different items.
         """
-        known_stems = [stem for stem in dict.fromkeys(query.stems) if stem in self._indexes_by_stem][
-            :MAX_QUERY_STEM_COUNT
-        ]
-        subsets = (subset for size in range(len(known_stems), 0, -1) for subset in combinations(known_stems, size))
-        indexes = {index for subset in subsets for index in self._indexes_by_item.get(frozenset(subset), ())}
+        known_stems = [stem for stem in dict.fromkeys(query.stems) if stem in self._indexes_by_stem]
+        noun_postings = [self._indexes_by_stem[stem] for stem in known_stems if stem not in OPTIONAL_STEMS]
+        indexes: set[int] = set()
+        for stem in OPTIONAL_STEMS.intersection(known_stems):
+            indexes |= self._indexes_by_stem_count[0] & self._indexes_by_stem[stem]
+        for stem_count in range(1, min(len(noun_postings), MAX_QUERY_STEM_COUNT) + 1):
+            for subset in combinations(noun_postings[:MAX_QUERY_STEM_COUNT], stem_count):
+                indexes |= self._indexes_by_stem_count[stem_count].intersection(*subset)
         postings = sorted((self._indexes_by_stem.get(stem, set()) for stem in required_stems), key=len)
         longer_indexes = set.intersection(*postings) if postings else set()
         indexes.update(sorted(longer_indexes)[:MAX_LONGER_ITEM_COUNT])
@@ -133,6 +139,19 @@ class LibraryIndex:
         return LibraryMatch(entry, not (differing_stems or has_other_unit or has_other_number), is_certain)
 
 
+def _index_stems(entries: Sequence[LibraryEntry]) -> dict[str, set[int]]:
+    """Map each stem to the indexes of the entries that have it. Each distinct word is stemmed once."""
+    indexes_by_word: dict[str, list[int]] = defaultdict(list)
+    for index, entry in enumerate(entries):
+        for word in entry.label.split():
+            indexes_by_word[word].append(index)
+    indexes_by_stem: dict[str, set[int]] = defaultdict(set)
+    for word, indexes in indexes_by_word.items():
+        for stem in _extract_stems(word):
+            indexes_by_stem[stem].update(indexes)
+    return indexes_by_stem
+
+
 @lru_cache(maxsize=5_000)
 def extract_search_terms(text: str) -> SearchTerms:
     stems = tuple(chain.from_iterable(map(_extract_stems, text.split())))
@@ -145,7 +164,8 @@ def _extract_stems(word: str) -> tuple[str, ...]:
     key = normalize_word(word)
     spelling = ACTION_NOUNS_BY_VERB[key] if is_action_infinitive(key) else SPELLINGS.get(key.rstrip("."), key)
     parts = LETTERS_PATTERN.findall(normalize_word(spelling))
-    stems = (stem_word(part) for part in parts if PHRASE_TAGS.get(part, Tag.WORD) is Tag.WORD)
+    # "Sous" tells "sous-toiture" from "toiture", and is all that "sous-couche" has besides a unit.
+    stems = (stem_word(part) for part in parts if PHRASE_TAGS.get(part, Tag.WORD) is Tag.WORD or part == "sous")
     return tuple(SYNONYM_STEMS.get(stem, stem) for stem in stems if stem not in BULK_UNIT_STEMS)
 
 
@@ -165,5 +185,7 @@ def _is_same_item(query: SearchTerms, entry: SearchTerms) -> bool:
     if any(terms.stems[0] in ACTION_STEMS and terms.stems[0] not in SUPPLY_ACTIONS for terms in (query, entry)):
         # "Vitres" may stand for "Nettoyage des vitres", but never for their removal.
         return not query_actions and entry.stems[0] != "depos" and _find_head_noun(query) in entry.stems
-    # "Robinet de radiateur" is not a "Radiateur".
-    return all(_find_head_noun(first) in (*second.stems, None) for first, second in ((query, entry), (entry, query)))
+    # "Radiateur" is not a "Robinet de radiateur", but "stratifié" is a "Parquet stratifié".
+    query_noun = _find_head_noun(query)
+    names_entry = _find_head_noun(entry) in (*query.stems, None) or query_noun in MATERIAL_STEMS
+    return names_entry and query_noun in (*entry.stems, None)

@@ -15,13 +15,14 @@ MAX_WRONG_QUOTE_RATE = 0.15
 MAX_UNFLAGGED_WRONG_QUOTE_RATE = 0.02
 
 
-@pytest.fixture(params=BATCH_PATHS, ids=lambda path: path.stem)
+@pytest.fixture(scope="module", params=BATCH_PATHS, ids=lambda path: path.stem)
 def cases(request):
     return [json.loads(line) for line in request.param.read_text(encoding="utf-8").splitlines()]
 
 
-def list_quotes_with_wrong_amounts(cases):
-    wrong_quotes = []
+@pytest.fixture(scope="module")
+def wrong_quotes(cases):
+    quotes = []
     for case in cases:
         quote = RuleBasedStructurer().structure_transcript(Transcript(case["transcript"]), build_context(case))
         actual = [(line.qty, line.unit_price_ht, line.vat_rate) for line in quote.lines]
@@ -30,18 +31,14 @@ def list_quotes_with_wrong_amounts(cases):
             for line in case["expected"]["lines"]
         ]
         if actual != expected:
-            wrong_quotes.append(quote)
-    return wrong_quotes
+            quotes.append(quote)
+    return quotes
 
 
-def test_most_quotes_have_every_amount_right(cases):
-    wrong_quotes = list_quotes_with_wrong_amounts(cases)
-
+def test_most_quotes_have_every_amount_right(cases, wrong_quotes):
     assert len(wrong_quotes) <= MAX_WRONG_QUOTE_RATE * len(cases)
 
 
-def test_quotes_with_a_wrong_amount_are_flagged(cases):
-    wrong_quotes = list_quotes_with_wrong_amounts(cases)
-
+def test_quotes_with_a_wrong_amount_are_flagged(cases, wrong_quotes):
     unflagged = [quote.display_text for quote in wrong_quotes if not any(line.review_reason for line in quote.lines)]
     assert len(unflagged) <= MAX_UNFLAGGED_WRONG_QUOTE_RATE * len(cases)

@@ -124,3 +124,33 @@ def test_item_after_plutot_replaces_the_previous_line():
     quote = structure_text("une sonnette à 60 euros, non, plutôt un interphone à 200 euros")
 
     assert list_labels(quote) == ["Interphone"]
+
+
+def test_removal_covers_coordinated_items():
+    quote = structure_text("Siphon 20 euros. Robinet 40 euros. Pose 50 euros. Enlève le siphon et le robinet.")
+
+    assert list_labels(quote) == ["Pose"]
+
+
+def test_price_restated_in_a_removal_goes_to_no_line():
+    quote = structure_text("un évier 200 euros, enlève l'évier à 200 euros, un siphon 20")
+
+    assert list_amounts(quote) == [("1", "u", 2000)]
+
+
+def test_quantity_is_corrected_before_its_item():
+    quote = structure_text("12 m² enfin 15 de faïence à 50 euros")
+
+    assert list_amounts(quote) == [("15", "m²", 5000)]
+
+
+def test_item_after_non_replaces_the_previous_line():
+    quote = structure_text("un lavabo à 150, non une vasque à 200")
+
+    assert list_labels(quote) == ["Vasque"]
+
+
+def test_une_seule_corrects_the_count():
+    quote = structure_text("2 trappes à 45 euros. Non, une seule trappe.")
+
+    assert list_amounts(quote) == [("1", "u", 4500)]

@@ -54,3 +54,24 @@ def test_kind_tells_work_from_supplies():
     quote = structure_text("un lavabo à 160 euros, pose du lavabo 90 euros, 2 heures à 50 euros")
 
     assert [line.kind for line in quote.lines] == ["supply", "labour", "labour"]
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"), [("12 PC x 52", "PC"), ("CE 520e", "CE"), ("montant 48, 30 à 4 euros", "Montant 48")]
+)
+def test_item_spelled_like_a_function_word_is_kept(text, expected):
+    quote = structure_text(text)
+
+    assert list_labels(quote) == [expected]
+
+
+def test_line_with_no_item_takes_it_from_the_talk_before():
+    quote = structure_text("Son mur, il est tombé. Ensuite à remonter, je prends 900 euros.")
+
+    assert list_labels(quote) == ["Remontage du mur"]
+
+
+def test_unknown_object_of_an_action_verb_stays_in_the_label():
+    quote = structure_text("Son escalier, je refais le gelcoat, c'est 680 euros.")
+
+    assert "gelcoat" in quote.lines[0].label

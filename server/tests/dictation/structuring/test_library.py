@@ -126,3 +126,54 @@ def test_item_that_is_discussed_and_then_dictated_makes_one_line():
     quote = structure_text("le mitigeur, il est mort, donc je mets un mitigeur", library=library)
 
     assert list_labels(quote) == ["Mitigeur"]
+
+
+def test_library_items_with_no_word_between_them_are_separate_lines():
+    library = [build_library_entry("Siphon"), build_library_entry("Flexible")]
+
+    quote = structure_text("siphon flexible", library=library)
+
+    assert list_labels(quote) == ["Siphon", "Flexible"]
+
+
+def test_noun_that_qualifies_a_library_item_starts_no_line():
+    library = [build_library_entry("Mitigeur")]
+
+    quote = structure_text("mitigeur douche cent euros", library=library)
+
+    assert list_amounts(quote) == [("1", "forfait", 10000)]
+
+
+def test_material_alone_matches_its_item():
+    library = [build_library_entry("Parquet stratifié", "m²")]
+
+    quote = structure_text("stratifié 42 m2", library=library)
+
+    assert list_labels(quote) == ["Parquet stratifié"]
+
+
+def test_compound_with_sous_matches_its_item():
+    library = [build_library_entry("Sous-couche acoustique", "m²")]
+
+    quote = structure_text("sous couche 42 m2", library=library)
+
+    assert list_labels(quote) == ["Sous-couche acoustique"]
+
+
+def test_talk_about_an_item_before_its_line_takes_no_library_price():
+    library = [build_library_entry("Pompe")]
+
+    quote = structure_text(
+        "La pompe elle fait un bruit pas possible, les roulements sont morts. Je lui mets une pompe à 540 euros.",
+        library=library,
+    )
+
+    assert list_amounts(quote) == [("1", "u", 54000)]
+
+
+def test_small_number_after_a_counted_item_is_its_quantity():
+    library = [build_library_entry("Lavage de vitres")]
+
+    quote = structure_text("Vitres 10.", library=library)
+
+    assert list_amounts(quote) == [("10", "u", 5000)]

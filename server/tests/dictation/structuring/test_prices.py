@@ -117,3 +117,19 @@ def test_cents_are_read_without_the_currency_word():
     quote = structure_text("trente mètres de câble à deux cinquante")
 
     assert list_amounts(quote) == [("30", "ml", 250)]
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [("jambages 240 les deux", [("2", "u", 12000)]), ("profilés, 130 euros pour les 5 mètres", [("5", "ml", 2600)])],
+)
+def test_total_that_names_its_quantity_is_divided(text, expected):
+    quote = structure_text(text)
+
+    assert list_amounts(quote) == expected
+
+
+def test_same_price_repeats_a_price_with_no_currency():
+    quote = structure_text("doublage 34 m2 à 43\nplafond 16 m2 même prix")
+
+    assert quote.lines[1].unit_price_ht == 4300

@@ -162,3 +162,41 @@ def test_doors_are_a_feature_only_of_furniture(text, expected):
     quote = structure_text(text)
 
     assert list_amounts(quote) == expected
+
+
+@pytest.mark.parametrize("text", ["dalles 60 x 60, 12 m² à 34 euros", "dalles 6x8 : 12 m² à 34 euros"])
+def test_format_before_the_quantity_is_not_a_product(text):
+    quote = structure_text(text)
+
+    assert list_amounts(quote) == [("12", "m²", 3400)]
+
+
+def test_duration_after_a_copula_is_not_a_crew_size():
+    quote = structure_text("la pose, on sera dessus 2 jours à 480 euros")
+
+    assert list_amounts(quote) == [("2", "j", 48000)]
+
+
+def test_package_with_no_plural_ending_is_counted():
+    quote = structure_text("pouzzolane 2 big bag 140")
+
+    assert list_amounts(quote) == [("2", "u", 14000)]
+
+
+def test_measure_after_the_pronoun_un_is_a_size():
+    quote = structure_text("le ballon, j'en remets un de 200 litres à 640")
+
+    assert list_amounts(quote) == [("1", "forfait", 64000)]
+
+
+def test_parts_of_one_built_item_are_not_its_quantity():
+    quote = structure_text("création d'un escalier de 5 marches pour 1300 euros")
+
+    assert list_amounts(quote) == [("1", "u", 130000)]
+
+
+@pytest.mark.parametrize("text", ["Plan de travail, 3 mètres 10, 140 le mètre.", "Plan de travail, 3 mètres 10, 140."])
+def test_centimetres_before_a_bare_price_belong_to_the_length(text):
+    quote = structure_text(text)
+
+    assert list_amounts(quote) == [("3.1", "ml", 14000)]

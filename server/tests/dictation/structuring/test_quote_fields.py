@@ -69,3 +69,28 @@ def test_discount_in_euros_is_flagged_and_makes_no_line():
 
     assert quote.discount_percent is None
     assert list_review_reasons(quote) == ["unused_number"]
+
+
+@pytest.mark.parametrize("text", ["pose 100 euros, et je lui fais 5 %", "pose 100\n-5%"])
+def test_discount_needs_no_discount_word(text):
+    quote = structure_text(text)
+
+    assert quote.discount_percent == 5
+
+
+def test_organization_that_opens_the_text_is_the_client():
+    quote = structure_text("Syndic Foncière du Port\nlavage 100")
+
+    assert quote.client_name == "Syndic Foncière du Port"
+
+
+def test_note_after_the_client_name_makes_no_line():
+    quote = structure_text("Mme Roy (portail vert)\ntonte 50")
+
+    assert list_labels(quote) == ["Tonte"]
+
+
+def test_spoken_phone_number_may_contain_un():
+    quote = structure_text("zéro six trente neuf quatre vingt dix huit zéro un zéro deux trois prises à quarante euros")
+
+    assert list_amounts(quote) == [("3", "u", 4000)]

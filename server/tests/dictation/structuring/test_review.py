@@ -112,3 +112,69 @@ def test_number_words_that_may_be_two_numbers_are_flagged(text):
     quote = structure_text(text)
 
     assert list_review_reasons(quote) == ["uncertain_number"]
+
+
+def test_count_of_another_noun_is_flagged():
+    quote = structure_text("y a deux chiens dans le jardin tonte cinquante euros")
+
+    assert list_review_reasons(quote) == ["uncertain_number"]
+
+
+def test_item_directly_after_the_measure_of_another_item_is_flagged():
+    quote = structure_text("plinthes douze mètres seuil vingt euros")
+
+    assert list_review_reasons(quote) == ["uncertain_number"]
+
+
+def test_price_after_an_equals_sign_is_flagged():
+    quote = structure_text("prise x3 = 135e")
+
+    assert list_review_reasons(quote) == ["uncertain_number"]
+
+
+def test_format_that_may_hide_the_quantity_is_flagged():
+    quote = structure_text("rail 48 x 14 3,9")
+
+    assert list_review_reasons(quote) == ["uncertain_number"]
+
+
+def test_large_count_at_a_large_price_is_flagged():
+    quote = structure_text("60 fenêtres à 900 euros")
+
+    assert list_review_reasons(quote) == ["uncertain_number"]
+
+
+def test_length_of_one_item_with_a_bare_price_is_flagged():
+    quote = structure_text("montage d'un muret de 8 m : 180 €")
+
+    assert list_review_reasons(quote) == ["uncertain_number"]
+
+
+def test_bare_price_of_an_unknown_item_in_talk_is_flagged():
+    quote = structure_text("Je suis passé, il était là. Le bidule, c'est 45.")
+
+    assert list_review_reasons(quote) == ["uncertain_number"]
+
+
+def test_amounts_beyond_the_capacity_of_a_quote_flag_the_last_line():
+    quote = structure_text("tube de 16, 2 m à 10 euros\n" * (MAX_LINE_COUNT + 1))
+
+    assert list_review_reasons(quote)[-1] == "unused_number"
+
+
+def test_late_quantity_with_no_link_to_its_price_is_flagged():
+    quote = structure_text("silicone 15 euros, 3 mètres")
+
+    assert list_review_reasons(quote) == ["uncertain_number"]
+
+
+def test_amount_that_a_third_party_charged_is_flagged():
+    quote = structure_text("la toiture, il a pris 300 euros")
+
+    assert list_review_reasons(quote) == ["uncertain_number"]
+
+
+def test_size_that_may_be_the_quantity_is_flagged():
+    quote = structure_text("linteau, 3m a 140")
+
+    assert list_review_reasons(quote) == ["uncertain_number"]

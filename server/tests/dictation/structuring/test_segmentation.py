@@ -1,6 +1,7 @@
 import pytest
 
 from tests.dictation.structuring.helpers import (
+    build_library_entry,
     list_amounts,
     list_labels,
     structure_text,
@@ -101,3 +102,72 @@ def test_spoken_line_number_is_split_only_from_a_quantity(text, expected):
     quote = structure_text(text)
 
     assert list_amounts(quote) == expected
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "Le code, c'est le 4512. Tonte 50 euros.",
+        "C'est au 3e. Tonte 50 euros.",
+        "Devis numéro 42. Tonte 50 euros.",
+        "La maison date de 1975. Tonte 50 euros.",
+        "Le plombier passe le 20. Tonte 50 euros.",
+        "Il est 18 heures. Tonte 50 euros.",
+        "C'est à 30 kilomètres. Tonte 50 euros.",
+        "C'est trois fois rien. Tonte 50 euros.",
+    ],
+)
+def test_number_in_small_talk_is_neither_quantity_nor_price(text):
+    quote = structure_text(text)
+
+    assert list_amounts(quote) == [("1", "forfait", 5000)]
+
+
+@pytest.mark.parametrize(
+    "text", ["montage lit montage armoire quarante euros", "montage lit trois heures montage armoire quarante euros"]
+)
+def test_unpriced_task_does_not_merge_into_the_next_task(text):
+    quote = structure_text(text)
+
+    assert list_labels(quote) == ["Montage lit", "Montage armoire"]
+
+
+def test_description_of_the_site_before_the_first_price_makes_no_line():
+    quote = structure_text("Je suis passé, il y a 3 pins malades. Ensuite je fais la tonte, 50 euros.")
+
+    assert list_amounts(quote) == [("1", "forfait", 5000)]
+
+
+@pytest.mark.parametrize(
+    "text", ["1/ dépose 100\n2/ pose 200", "a) dépose 100\nb) pose 200", "N° 1 - dépose 100\nN° 2 - pose 200"]
+)
+def test_typed_list_markers_stay_out_of_lines(text):
+    quote = structure_text(text)
+
+    assert list_labels(quote) == ["Dépose", "Pose"]
+
+
+def test_coordinated_infinitives_make_one_line():
+    quote = structure_text("poutres à sabler puis blanchir, 9 à 75 euros")
+
+    assert list_amounts(quote) == [("9", "u", 7500)]
+
+
+def test_adverb_does_not_start_a_line():
+    quote = structure_text("Plinthes, 17 mètres, exceptionnellement à 8 euros.")
+
+    assert list_labels(quote) == ["Plinthes"]
+
+
+def test_hours_in_their_own_sentence_are_a_labour_line():
+    library = [build_library_entry("Main d'œuvre", "h")]
+
+    quote = structure_text("Silicone 15. 3 heures.", library=library)
+
+    assert list_amounts(quote) == [("1", "forfait", 1500), ("3", "h", 5000)]
+
+
+def test_prices_after_the_whole_list_go_to_their_items():
+    quote = structure_text("Il y a 6 prises et 8 spots. Les prises, je les fais à 40. Les spots, à 30.")
+
+    assert list_amounts(quote) == [("6", "u", 4000), ("8", "u", 3000)]

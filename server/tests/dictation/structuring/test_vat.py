@@ -133,3 +133,24 @@ def test_rate_said_later_sets_the_line_that_it_names():
     quote = structure_text("Isolation 900 euros, placo 500 euros. TVA 5,5 sur l'isolation.")
 
     assert list_vat_rates(quote) == ["5.5", "10"]
+
+
+@pytest.mark.parametrize(
+    "text", ["fenêtre sept cents euros en cinq cinq", "Fenêtre, 700 euros, 5,5 aussi.", "Fenêtre 700 à 5,5."]
+)
+def test_reduced_rate_needs_no_vat_word(text):
+    quote = structure_text(text)
+
+    assert list_vat_rates(quote) == ["5.5"]
+
+
+def test_exception_to_the_quote_rate_sets_its_line():
+    quote = structure_text("isolation 50 m2 à 30 euros, placo 50 m2 à 40, tout à 20 sauf l'isolation à 5,5")
+
+    assert list_vat_rates(quote) == ["5.5", "20"]
+
+
+def test_heat_pump_that_replaces_a_boiler_keeps_the_default_rate():
+    quote = structure_text("remplacement chaudière fioul par pompe à chaleur 9000 euros")
+
+    assert list_vat_rates(quote) == ["10"]

@@ -5,11 +5,10 @@ from dataclasses import replace
 from decimal import Decimal
 
 from aussitot.dictation.structuring.chunks import LINK_TAGS, Chunk, Cursor, RuleTable, Tag, apply_rules
+from aussitot.dictation.structuring.lexing.separators import tag_separators
 from aussitot.dictation.structuring.lexing.verbs import WORKER_SUBJECTS, tag_verbs
 from aussitot.dictation.structuring.vocabulary.tables import (
     COLLECTIVE_NUMBERS,
-    LINE_NOUNS,
-    ORDINALS,
     QUOTE_NOUNS,
 )
 from aussitot.dictation.structuring.vocabulary.words import (
@@ -18,83 +17,25 @@ from aussitot.dictation.structuring.vocabulary.words import (
     OF_PREPOSITIONS,
     is_plural,
     is_trade_term,
+    may_be_infinitive,
 )
 
 COPULAS = frozenset({"est", "sont", "sommes", "etait", "etaient", "sera", "seront", "etre"})
 AUXILIARIES = frozenset({"a", "ai", "ont", "avons", "avait", "avais", "tout"})
 COMMON_HUNDREDTHS = frozenset({"20", "30", "40", "50", "60", "70", "80", "90"})
+ADVERB_ENDINGS = ("ellement", "alement", "iquement", "eusement", "ivement", "airement", "blement", "erement", "mment")
 MAX_CREW_SIZE = 4
 APPROXIMATION_ADJECTIVES = ("bon", "bons", "bonne", "bonnes", "petit", "petite", "petites", "gros", "grosse", "grosses")
 
 
 def disambiguate_chunks(chunks: Sequence[Chunk]) -> list[Chunk]:
-    return tag_verbs(apply_rules(chunks, RULES))
+    return tag_verbs(apply_rules(tag_separators(chunks), RULES))
 
 
-def _accept_spoken_colon(cursor: Cursor) -> None:
-    if cursor.peek().key == "2" and cursor.peek(1).key == "points":
-        cursor.advance(2)
-
-
-def _read_ordinal_heading(cursor: Cursor) -> Chunk | None:
-    """Match "premier poste" and "dernière ligne"."""
-    if cursor.first.key not in ORDINALS or not cursor.accept_key(*LINE_NOUNS):
-        return None
-    _accept_spoken_colon(cursor)
-    return cursor.merge_as(Tag.LINE_BREAK, Decimal(ORDINALS[cursor.first.key]))
-
-
-def _read_numbered_heading(cursor: Cursor) -> Chunk | None:
-    """Match "poste 2" and "ligne numéro 3"."""
-    if cursor.first.key not in LINE_NOUNS - {"point"} or cursor.peek_behind().key in INDEFINITE_ARTICLES:
-        return None
-    cursor.accept_key("numero", "n")
-    cursor.accept_key("°")
-    if not (cursor.accept_tag(Tag.NUMBER) or cursor.accept_key(*INDEFINITE_ARTICLES)):
-        return None
-    if cursor.peek().tag in (Tag.UNIT, Tag.SPECIFICATION_UNIT, Tag.CURRENCY) or cursor.peek().key == "a":
-        return None
-    line_number = cursor.peek(-1).value or Decimal(1)
-    _accept_spoken_colon(cursor)
-    return cursor.merge_as(Tag.LINE_BREAK, line_number)
-
-
-def _read_list_marker(cursor: Cursor) -> Chunk | None:
-    """Match "1." and "2)" at the start of a typed line, and "1er poste"."""
-    if cursor.peek_behind().key in ("", "\n") and cursor.accept_key(".", ")", "-"):
-        return cursor.merge_as(Tag.LINE_BREAK)
-    is_heading = cursor.accept_key("er", "ere", "e", "eme") and cursor.accept_key(*LINE_NOUNS)
-    return cursor.merge_as(Tag.LINE_BREAK) if is_heading else None
-
-
-def _read_spoken_list_marker(cursor: Cursor) -> Chunk | None:
-    """Match the "Deux," or "En deux," that opens a sentence, once an earlier sentence has opened with "Un,"."""
-    if not _opens_enumerated_sentence(cursor):
-        return None
-    earlier_cursors = (Cursor(cursor.chunks, index) for index in range(cursor.start_index))
-    is_list = any(earlier.first.key == "un" and _opens_enumerated_sentence(earlier) for earlier in earlier_cursors)
-    return cursor.merge_as(Tag.LINE_BREAK) if is_list else None
-
-
-def _opens_enumerated_sentence(cursor: Cursor) -> bool:
-    return cursor.peek().tag is Tag.COMMA and cursor.find_previous({Tag.PREPOSITION}).tag in (
-        Tag.PERIOD,
-        Tag.LINE_BREAK,
-    )
-
-
-def _read_spoken_colon(cursor: Cursor) -> Chunk | None:
-    """Tell the punctuation "deux points" from "verrou 2 points" and "2 points d'eau"."""
-    if cursor.first.key != "2" or not cursor.accept_key("points"):
-        return None
-    is_noun = cursor.peek().tag is Tag.PREPOSITION or cursor.peek_behind().key.startswith(("serrure", "verrou"))
-    return None if is_noun else cursor.merge_as(Tag.COMMA)
-
-
-def _read_spoken_period(cursor: Cursor) -> Chunk | None:
-    previous = cursor.peek_behind()
-    is_noun = previous.tag in LINK_TAGS or previous.key == "1" or cursor.peek().key in OF_PREPOSITIONS
-    return cursor.merge_as(Tag.TRANSITION) if cursor.first.key == "point" and not is_noun else None
+def _read_adverb(cursor: Cursor) -> Chunk | None:
+    word = cursor.first
+    is_noun = is_trade_term(word.key) or cursor.peek_behind().tag in LINK_TAGS
+    return cursor.merge_as(Tag.FILLER) if word.key.endswith(ADVERB_ENDINGS) and not is_noun else None
 
 
 def _read_collective_number(cursor: Cursor) -> Chunk | None:
@@ -108,9 +49,11 @@ def _read_collective_number(cursor: Cursor) -> Chunk | None:
     return replace(cursor.merge_as(Tag.NUMBER, Decimal(value)), text=str(value))
 
 
-def _read_approximate_number(cursor: Cursor) -> Chunk | None:
-    """Match the number of "3 bonnes heures" and "une grosse journée"."""
+def _read_qualified_number(cursor: Cursor) -> Chunk | None:
+    """Match the number of "3 bonnes heures", "une grosse journée" and "une seule trappe"."""
     is_article = cursor.first.key in INDEFINITE_ARTICLES
+    if is_article and cursor.accept_key("seul", "seule"):
+        return cursor.merge_as(Tag.NUMBER, Decimal(1))
     if not (is_article or cursor.first.tag is Tag.NUMBER) or not cursor.accept_key(*APPROXIMATION_ADJECTIVES):
         return None
     return (
@@ -121,12 +64,12 @@ def _read_approximate_number(cursor: Cursor) -> Chunk | None:
 
 
 def _read_spoken_decimal(cursor: Cursor) -> Chunk | None:
-    """Match the "deux cinquante" that stands for 2,50 in "à deux cinquante" and "4 mètres sur deux cinquante"."""
+    """Match a decimal said without "virgule": "à deux cinquante", "4 mètres sur deux cinquante", "en cinq cinq"."""
     previous, hundredths, following = cursor.peek_behind(), cursor.peek(), cursor.peek(1)
     is_introduced = previous.key in ("a", "sur", "par") or (previous.tag is Tag.UNIT and cursor.first.value < 10)
-    if not (
-        is_introduced and cursor.first.key.isdigit() and cursor.first.value < 20 and hundredths.key in COMMON_HUNDREDTHS
-    ):
+    is_decimal = cursor.first.key.isdigit() and cursor.first.value < 20 and hundredths.key in COMMON_HUNDREDTHS
+    is_reduced_vat_rate = previous.key in ("a", "en", "du") and cursor.first.key == hundredths.key == "5"
+    if not ((is_introduced and is_decimal) or is_reduced_vat_rate):
         return None
     if following.tag in (Tag.UNIT, Tag.CURRENCY, Tag.SPECIFICATION_UNIT) or (
         following.tag is Tag.WORD and is_plural(following.key)
@@ -134,7 +77,7 @@ def _read_spoken_decimal(cursor: Cursor) -> Chunk | None:
         return None
     cursor.advance()
     text = f"{cursor.first.key},{hundredths.key}"
-    return replace(cursor.merge_as(Tag.NUMBER, cursor.first.value + hundredths.value / 100), text=text, key=text)
+    return replace(cursor.merge_as(Tag.NUMBER, Decimal(text.replace(",", "."))), text=text, key=text)
 
 
 def _read_approximation(cursor: Cursor) -> Chunk | None:
@@ -148,7 +91,7 @@ def _read_crew_size(cursor: Cursor) -> Chunk | None:
     number = cursor.accept_tag(Tag.NUMBER) if cursor.first.key == "a" else None
     if number is None or number.value not in range(2, MAX_CREW_SIZE + 1):
         return None
-    follows_quantity = any(cursor.peek_behind(distance).tag is Tag.NUMBER for distance in range(1, 6))
+    follows_quantity = any(chunk.tag is Tag.NUMBER for chunk in cursor.list_preceding(5))
     is_crew = cursor.find_next({Tag.COMMA}).key in ("on", "nous") and not follows_quantity
     return cursor.merge_as(Tag.FILLER) if is_crew else None
 
@@ -171,7 +114,8 @@ def _read_predicate(cursor: Cursor) -> Chunk | None:
         return None
     is_crew = cursor.peek_behind().key in ("on", "nous", "faut") and cursor.peek().value <= MAX_CREW_SIZE
     predicate = cursor.accept_tag(Tag.NUMBER if is_crew else Tag.WORD, skipping={Tag.FILLER, Tag.WHOLE_QUOTE})
-    return cursor.merge_as(Tag.STOPWORD) if predicate else None
+    is_amount = is_crew and cursor.peek().tag in (Tag.UNIT, Tag.CURRENCY, Tag.FRACTION)
+    return cursor.merge_as(Tag.STOPWORD) if predicate and not is_amount else None
 
 
 def _read_participle(cursor: Cursor) -> Chunk | None:
@@ -202,6 +146,20 @@ def _read_quote_scope(cursor: Cursor) -> Chunk | None:
     return cursor.merge_as(Tag.WHOLE_QUOTE) if is_match else None
 
 
+def _read_verb_coordination(cursor: Cursor) -> Chunk | None:
+    """Match the "puis" of "poutres à sabler puis blanchir", which starts no line."""
+    verbs = (cursor.peek_behind(), cursor.peek())
+    is_match = may_be_infinitive(verbs[0].key) and verbs[1].key.endswith(INFINITIVE_ENDINGS)
+    return cursor.merge_as(Tag.CONJUNCTION) if is_match and all(verb.tag is Tag.WORD for verb in verbs) else None
+
+
+def _read_stud(cursor: Cursor) -> Chunk | None:
+    """Tell the item that opens "montant 48, 30 à 4 euros" from the field name "montant"."""
+    is_match = cursor.first.key == "montant" and cursor.peek_behind().tag is Tag.LINE_BREAK
+    is_field_name = cursor.peek().tag in (Tag.COMMA, Tag.EXCLUDING_VAT, Tag.INCLUDING_VAT)
+    return cursor.merge_as(Tag.WORD) if is_match and not is_field_name else None
+
+
 def _read_reduction(cursor: Cursor) -> Chunk | None:
     """Tell the work in "réduction du tilleul" from a discount."""
     following = cursor.find_next(LINK_TAGS)
@@ -209,18 +167,14 @@ def _read_reduction(cursor: Cursor) -> Chunk | None:
 
 
 RULES: RuleTable = {
-    Tag.WORD: (_read_ordinal_heading, _read_numbered_heading, _read_spoken_period),
-    Tag.NUMBER: (
-        _read_list_marker,
-        _read_spoken_list_marker,
-        _read_spoken_colon,
-        _read_spoken_decimal,
-        _read_approximate_number,
-    ),
-    Tag.ARTICLE: (_read_collective_number, _read_approximate_number),
+    Tag.WORD: (_read_adverb,),
+    Tag.NUMBER: (_read_spoken_decimal, _read_qualified_number),
+    Tag.ARTICLE: (_read_collective_number, _read_qualified_number),
     Tag.PREPOSITION: (_read_approximation, _read_crew_size, _read_participle),
     Tag.STOPWORD: (_read_predicate, _read_participle),
     Tag.WHOLE_QUOTE: (_read_participle,),
+    Tag.TRANSITION: (_read_verb_coordination,),
+    Tag.PRICE_CUE: (_read_stud,),
     Tag.REMOVAL: (_read_removal_homonym,),
     Tag.TOTAL: (_read_quote_scope,),
     Tag.UNIT: (_read_abbreviated_title,),

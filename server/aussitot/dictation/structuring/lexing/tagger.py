@@ -6,7 +6,7 @@ from decimal import Decimal
 
 from aussitot.dictation.structuring.chunks import Chunk, Tag
 from aussitot.dictation.structuring.tokenizer import Token, split_keys
-from aussitot.dictation.structuring.vocabulary.tables import PHRASE_TAGS, SPECIFICATION_NAMES, SPELLINGS
+from aussitot.dictation.structuring.vocabulary.tables import ACRONYMS, PHRASE_TAGS, SPECIFICATION_NAMES, SPELLINGS
 from aussitot.dictation.structuring.vocabulary.words import is_trade_term
 
 MAX_ABBREVIATION_LENGTH = 5
@@ -58,6 +58,8 @@ def _read_phrase(tokens: Sequence[Token], start_index: int) -> tuple[Chunk, int]
         ):
             tag, end_index = PHRASE_TAGS[phrase], index + 1
     chunk = _build_chunk(tag, tokens[start_index:end_index])
+    if chunk.key in ACRONYMS and chunk.text.isupper():
+        chunk = replace(chunk, tag=Tag.WORD)
     if _has_abbreviation_dot(chunk, tokens[end_index : end_index + 2]):
         end_index += 1
     if spelling := SPELLINGS.get(chunk.key):

@@ -37,7 +37,8 @@ def _is_aside(element: Element, segment: Segment) -> bool:
         return True
     if any(other in preceding for other in stated_items):
         return not _is_newly_introduced(element) and element.governor.key not in PRESENTING_VERBS
-    return any(map(_is_self_contained, stated_items))
+    is_proposed = element.governor.key in ("fais", "faire") and _is_newly_introduced(element)
+    return not is_proposed and any(map(_is_self_contained, stated_items))
 
 
 def _is_newly_introduced(description: Element) -> bool:
@@ -64,8 +65,10 @@ def _is_remark(element: Element, segment: Segment) -> bool:
     if not is_amid_talk or not any(other.names_work for other in segment.descriptions):
         return False
     is_topic = element is segment.descriptions[0] and bool(element.link_keys)
-    is_attached = element.has_specification or element.is_complement or not element.lead
-    return not (is_topic or is_attached or _is_newly_introduced(element))
+    is_object = element.governor.tag in (Tag.ACTION_VERB, Tag.INSTRUCTION) and bool(element.link_keys)
+    is_attached = element.has_specification or element.is_complement or is_object or not element.lead
+    is_coordinated = [chunk.tag for chunk in element.lead] == [Tag.CONJUNCTION, Tag.ARTICLE]
+    return not (is_topic or is_attached or is_coordinated or _is_newly_introduced(element))
 
 
 def _is_repeated(element: Element, descriptions: Sequence[Element]) -> bool:

@@ -38,10 +38,12 @@ def build_lines(
     """A number outside every line flags the line before it, or the first line, and joins its source text."""
     line_segments = [segment for segment in segments if segment.is_line][:MAX_LINE_COUNT]
     groups = [[segment] for segment in line_segments]
+    quantities = {segment.quantity.chunk.key for segment in line_segments if segment.quantity}
     line_count = 0
     for segment in segments if groups else ():
         line_count += segment.is_line
-        if line_count > MAX_LINE_COUNT or (not segment.is_line and has_unused_number(segment)):
+        is_restated = segment.quantity is not None and not segment.price and segment.quantity.chunk.key in quantities
+        if line_count > MAX_LINE_COUNT or (not (segment.is_line or is_restated) and has_unused_number(segment)):
             groups[min(max(line_count, 1), MAX_LINE_COUNT) - 1].append(segment)
     lines: list[StructuredLine] = []
     for group in groups:
@@ -86,7 +88,7 @@ def _build_line(segment: Segment, fields: QuoteFields, context: StructuringConte
     is_labour = unit in TIME_UNITS or LABOUR_STEM in label_terms.stems or any(map(is_action, label_terms.stems[:1]))
     line = StructuredLine(
         label=label,
-        qty=_round_quantity(segment.quantity.chunk.value) if segment.quantity else Decimal(1),
+        qty=_resolve_quantity(segment),
         unit=unit,
         unit_price_ht=match.entry.unit_price_ht if match else 0,
         vat_rate=_resolve_vat_rate(segment, label, fields, context),
@@ -103,8 +105,10 @@ def _build_line(segment: Segment, fields: QuoteFields, context: StructuringConte
     return _apply_price(line, segment, round_cents(price.value * 100 / divisor), price.is_total)
 
 
-def _round_quantity(quantity: Decimal) -> Decimal:
-    """Round to 3 decimals, with no trailing zeros."""
+def _resolve_quantity(segment: Segment) -> Decimal:
+    """Return the quantity with at most 3 decimals and no trailing zeros."""
+    implied_quantity = segment.price.chunk.item_count if segment.price else Decimal(1)
+    quantity = segment.quantity.chunk.value if segment.quantity else implied_quantity
     return Decimal(int((quantity * 1000).to_integral_value(ROUND_HALF_UP))) / 1000
 
 
@@ -118,7 +122,8 @@ def _resolve_unit(segment: Segment) -> Unit:
     quantity_unit = segment.quantity.element.head.unit if segment.quantity else None
     price_unit = segment.price.chunk.unit if segment.price else None
     library_unit = segment.library_match.entry.unit if segment.library_match else None
-    is_counted = segment.quantity is not None or any(element.is_single_item for element in segment.descriptions)
+    is_single_item = any(element.is_single_item for element in segment.descriptions)
+    is_counted = segment.quantity is not None or is_single_item or _resolve_quantity(segment) != 1
     return quantity_unit or price_unit or library_unit or (Unit.PIECE if is_counted else Unit.FLAT_RATE)
 
 
@@ -133,7 +138,7 @@ def _resolve_vat_rate(segment: Segment, label: str, fields: QuoteFields, context
 
 def _is_new_fossil_fuel_boiler(label: str) -> bool:
     """Supplying or fitting such a boiler has no reduced rate; servicing or removing one does."""
-    new_equipment = label.rpartition(" par une ")[2]
+    new_equipment = label.rpartition(" par ")[2]
     phrase_stems = (extract_search_terms(phrase).stems for phrase in new_equipment.split(", "))
     subjects = [next((stem for stem in stems if stem not in SUPPLY_ACTIONS), "") for stems in phrase_stems]
     burns_fossil_fuel = not FOSSIL_FUEL_STEMS.isdisjoint(extract_search_terms(new_equipment).stems)

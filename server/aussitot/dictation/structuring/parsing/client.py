@@ -6,6 +6,7 @@ from dataclasses import replace
 from aussitot.dictation.structuring.chunks import (
     BOUNDARY_TAGS,
     LINK_TAGS,
+    MAX_LOOKAROUND,
     Chunk,
     Cursor,
     RuleTable,
@@ -77,6 +78,8 @@ def _accept_proper_name(cursor: Cursor) -> bool:
         _is_unknown_word(cursor.peek()) or cursor.peek().key in NAME_PARTICLES or cursor.peek(1).tag in BOUNDARY_TAGS
     ):
         cursor.advance()
+    if cursor.peek().key in ("du", "des") and _is_capitalized(cursor.peek(1)):
+        cursor.advance(2)
     return True
 
 
@@ -101,11 +104,14 @@ def _read_titled_name(cursor: Cursor) -> Chunk | None:
 
 
 def _follows_number(cursor: Cursor) -> bool:
-    return any(chunk.tag is Tag.NUMBER for chunk in cursor.chunks[: cursor.start_index])
+    return any(chunk.tag is Tag.NUMBER for chunk in cursor.list_preceding())
 
 
 def _read_company_name(cursor: Cursor) -> Chunk | None:
-    is_match = cursor.first.key in (*LEGAL_FORMS, "ste", "societe") and _accept_proper_name(cursor)
+    is_letterhead = (
+        cursor.start_index == 0 and cursor.first.key in ORGANIZATIONS and _is_capitalized(cursor.find_next(LINK_TAGS))
+    )
+    is_match = (is_letterhead or cursor.first.key in (*LEGAL_FORMS, "ste", "societe")) and _accept_proper_name(cursor)
     return _merge_name(cursor, cursor.start_index) if is_match else None
 
 
@@ -132,7 +138,7 @@ def _read_beneficiary(cursor: Cursor) -> Chunk | None:
     """Match "pour Dupont", "pour la société Verdalis" and "chantier Dupont", before any number."""
     if cursor.first.key not in ("pour", "chantier") or cursor.start_index > MAX_BENEFICIARY_INDEX:
         return None
-    if any(chunk.tag in (Tag.NUMBER, Tag.WORD) for chunk in cursor.chunks[: cursor.start_index]):
+    if any(chunk.tag in (Tag.NUMBER, Tag.WORD) for chunk in cursor.list_preceding()):
         return None
     word = cursor.find_next({Tag.ARTICLE})
     is_organization = word.key in ORGANIZATIONS and stem_word(word.key) not in PLACE_STEMS
@@ -145,8 +151,34 @@ def _read_phone_number(cursor: Cursor) -> Chunk | None:
         return None
     digit_count = sum(char.isdigit() for char in cursor.first.key) - is_international
     while digit_count < PHONE_DIGIT_COUNT and (group := cursor.accept_tag(Tag.NUMBER, skipping={Tag.COMMA})):
-        digit_count += len(group.key)
+        digit_count += len(group.key) + (group.key == "0" and cursor.accept_key("un"))
     return cursor.merge_as(Tag.CONTACT_DETAIL) if digit_count >= MIN_PHONE_DIGIT_COUNT else None
+
+
+def _read_access_code(cursor: Cursor) -> Chunk | None:
+    """Match "code 4512" and "le code du portail, c'est le 45 12"."""
+    if cursor.first.key != "code":
+        return None
+    if cursor.peek().tag is Tag.PREPOSITION:
+        cursor.accept_tag(Tag.WORD, skipping=LINK_TAGS)
+    if not cursor.accept_tag(Tag.NUMBER, skipping={Tag.ARTICLE, Tag.COMMA, Tag.SUBJECT, Tag.STOPWORD}):
+        return None
+    if len(cursor.peek(-1).key) == 2:
+        cursor.accept_tag(Tag.NUMBER)
+    is_item = cursor.peek().tag is Tag.CURRENCY or len(cursor.peek(-1).key) == 3 or cursor.peek_behind().key == "a"
+    return None if is_item else cursor.merge_as(Tag.CONTACT_DETAIL)
+
+
+def _read_quote_number(cursor: Cursor) -> Chunk | None:
+    """Match "devis numéro 42"."""
+    is_match = cursor.accept_key("numero", "n") and cursor.accept_tag(Tag.NUMBER, skipping={Tag.SPECIFICATION_UNIT})
+    return cursor.merge_as(Tag.CONTACT_DETAIL) if is_match else None
+
+
+def _read_floor_number(cursor: Cursor) -> Chunk | None:
+    """Match "au 3e", which is otherwise a price of 3 euros."""
+    is_floor = cursor.peek_behind().key in ("au", "du") and cursor.first.value < 10 and cursor.accept_key("e")
+    return cursor.merge_as(Tag.SPECIFICATION) if is_floor else None
 
 
 def _read_email_address(cursor: Cursor) -> Chunk | None:
@@ -200,8 +232,13 @@ def _read_unnumbered_address(cursor: Cursor) -> Chunk | None:
     return _read_street_name(cursor) if is_address else None
 
 
-def _read_town_after_name(cursor: Cursor) -> Chunk:
+def _read_details_after_name(cursor: Cursor) -> Chunk:
+    """Consume a town, and a note in parentheses that holds no price."""
     _accept_town(cursor)
+    keys = [chunk.key for chunk in cursor.chunks[cursor.index : cursor.index + MAX_LOOKAROUND]]
+    note_length = keys.index(")") + 1 if keys[:1] == ["("] and ")" in keys else 0
+    if all(cursor.peek(offset).tag is not Tag.CURRENCY for offset in range(note_length)):
+        cursor.advance(note_length)
     return cursor.first
 
 
@@ -212,8 +249,9 @@ NAME_RULES: RuleTable = {
     Tag.WORD: (_read_beneficiary, _read_company_name),
 }
 CONTACT_RULES: RuleTable = {
-    Tag.NUMBER: (_read_phone_number, _read_numbered_address),
+    Tag.NUMBER: (_read_phone_number, _read_numbered_address, _read_floor_number),
     Tag.SPECIFICATION: (_read_phone_number,),
-    Tag.WORD: (_read_unnumbered_address, _read_email_address),
-    Tag.CLIENT_NAME: (_read_town_after_name,),
+    Tag.WORD: (_read_unnumbered_address, _read_access_code, _read_email_address),
+    Tag.CLIENT_CUE: (_read_quote_number,),
+    Tag.CLIENT_NAME: (_read_details_after_name,),
 }

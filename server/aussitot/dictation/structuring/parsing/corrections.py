@@ -49,7 +49,7 @@ def apply_corrections(chunks: Sequence[Chunk]) -> list[Chunk]:
 def _read_negated_value(cursor: Cursor) -> Chunk | None:
     """In "c'est pas 6, c'est 8", "pas 6" is a correction whose value names its target."""
     negated = cursor.accept_tag(*AMOUNT_TAGS) if cursor.first.key == "pas" else None
-    was_dictated = negated and any(chunk.value == negated.value for chunk in cursor.chunks[: cursor.start_index])
+    was_dictated = negated and any(chunk.value == negated.value for chunk in cursor.list_preceding())
     return cursor.merge_as(Tag.CORRECTION, negated.value) if negated and was_dictated else None
 
 
@@ -82,11 +82,14 @@ def _correct_value(output: list[Chunk], cursor: Cursor) -> int | None:
         )
     )
     is_priced = any(chunk.tag is Tag.PRICE for chunk in output[target_index:])
-    cues = cursor.chunks[cursor.start_index : cursor.index]
+    cues = cursor.list_consumed()
     is_addition = all(cue.key in WEAK_CORRECTIONS for cue in cues if cue.tag is Tag.CORRECTION) or any(
         "oubli" in cue.key for cue in cues
     )
-    if introduces_item and is_addition and (is_priced or cursor.first.key != "non"):
+    is_awaiting_item = (
+        output[target_index].tag is Tag.MEASURE and new_value.tag is Tag.NUMBER and cursor.peek().key in OF_PREPOSITIONS
+    )
+    if introduces_item and is_addition and (is_priced or not (cursor.first.key == "non" or is_awaiting_item)):
         return None
     if introduces_item and output[target_index].tag is new_value.tag and _may_be_quantity(Cursor(output, target_index)):
         # "3 prises à 40 euros, pardon, 3 interrupteurs" starts the line again.
@@ -123,7 +126,7 @@ def _merge_values(target: Chunk, new_value: Chunk) -> Chunk:
 
 
 def _find_target_index(output: Sequence[Chunk], cursor: Cursor, new_value: Chunk) -> int | None:
-    cues = cursor.chunks[cursor.start_index : cursor.index]
+    cues = cursor.list_consumed()
     if negated_value := max(cue.value for cue in cues if cue.tag is Tag.CORRECTION):
         return next((index for index in reversed(range(len(output))) if output[index].value == negated_value), None)
     candidates = _list_candidate_indexes(output)
@@ -189,17 +192,17 @@ def _count_repeated_words(output: Sequence[Chunk], cursor: Cursor) -> int:
 
 def _correct_word(output: list[Chunk], cursor: Cursor) -> int | None:
     """Drop the word replaced in "un lavabo, pardon, une vasque" or "en chêne, non, en hêtre"."""
-    while cursor.accept_tag(Tag.CORRECTION, Tag.COMMA):
-        pass
     word_index = len(output) - 1 - (bool(output) and output[-1].tag is Tag.COMMA)
     if word_index < 0 or output[word_index].tag is not Tag.WORD:
         return None
+    while cursor.accept_tag(Tag.CORRECTION, Tag.COMMA):
+        pass
     start_index = word_index
     while start_index and output[start_index - 1].tag in LINK_TAGS:
         start_index -= 1
     replacement = cursor.peek()
     is_recount = replacement.tag is Tag.NUMBER and stem_word(cursor.peek(1).key) == stem_word(output[word_index].key)
-    cue_keys = {chunk.key for chunk in cursor.chunks[cursor.start_index : cursor.index] if chunk.tag is Tag.CORRECTION}
+    cue_keys = {chunk.key for chunk in cursor.list_consumed() if chunk.tag is Tag.CORRECTION}
     is_parallel = (replacement.tag in LINK_TAGS) == (start_index < word_index) and cursor.find_next(
         LINK_TAGS
     ).tag is Tag.WORD

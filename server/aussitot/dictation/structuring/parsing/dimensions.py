@@ -42,8 +42,8 @@ def _read_dimensions(cursor: Cursor) -> Chunk | None:
     if operator.key == "sur" and is_format and width.unit and cursor.peek_behind().key in OF_PREPOSITIONS:
         return None  # "tube de 100 sur 12 mètres" is a diameter and then a length.
     if operator.key == "x" and width.tag is Tag.NUMBER:
-        has_later_amount = cursor.find_next(LINK_TAGS | CONTENT_TAGS).tag in AMOUNT_TAGS
-        if not has_later_amount and (operator.prefix or length.unit or length.value <= MAX_UNITLESS_SIDE_METRES):
+        may_be_product = operator.prefix or length.unit or length.value <= MAX_UNITLESS_SIDE_METRES
+        if may_be_product and not _precedes_own_amount(Cursor(cursor.chunks, cursor.index - 1)):
             return None
     has_depth = cursor.peek().key == operator.key and cursor.peek().prefix == "" and cursor.peek(1).tag is Tag.NUMBER
     cursor.advance(2 * has_depth)
@@ -51,6 +51,14 @@ def _read_dimensions(cursor: Cursor) -> Chunk | None:
     if has_depth or width.tag is Tag.SPECIFICATION or (is_format and width.unit is None and operator.key != "sur"):
         return cursor.merge_as(Tag.SPECIFICATION)
     return cursor.merge_as(Tag.AREA, length.value * width.value, Unit.SQUARE_METRE)
+
+
+def _precedes_own_amount(cursor: Cursor) -> bool:
+    """Tell the format in "dalles 60 x 60, 25 m² à 40" from the price in "prises 6 x 60, 25 m de câble"."""
+    if cursor.find_next(LINK_TAGS | CONTENT_TAGS).tag in AMOUNT_TAGS:
+        return True
+    amount = cursor.accept_tag(Tag.MEASURE, Tag.PRICE, Tag.QUANTITY_CUE, Tag.NUMBER, skipping={Tag.COMMA})
+    return amount is not None and cursor.peek().key not in OF_PREPOSITIONS and cursor.peek().tag is not Tag.WORD
 
 
 def _read_grain_size(cursor: Cursor) -> Chunk | None:
@@ -68,6 +76,7 @@ def _read_named_size(cursor: Cursor) -> Chunk | None:
         name.key in SPECIFICATION_NAMES
         and cursor.peek_behind(2).key not in ("/", "l'")
         and cursor.first.unit in (None, Unit.LINEAR_METRE, Unit.CUBIC_METRE)
+        and not cursor.first.key.endswith(" ml")
     )
     return (
         cursor.merge_as(Tag.SPECIFICATION) if extent or (is_named and cursor.peek().tag is not Tag.CURRENCY) else None

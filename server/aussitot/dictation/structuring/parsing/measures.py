@@ -38,6 +38,9 @@ from aussitot.pricing.types import Unit
 HALF = Decimal("0.5")
 QUARTER = Decimal("0.25")
 MINUTES_PER_HOUR = 60
+MAX_DAY_OF_MONTH = 31
+MIN_YEAR = 1800
+MAX_YEAR = 2099
 MAX_INTRODUCED_FEATURE_COUNT = 9
 PRICE_INTRODUCTION_TAGS = frozenset({Tag.PREPOSITION, Tag.PRICE_CUE, Tag.SUBJECT})
 TIME_PREPOSITIONS = frozenset({"dans", "depuis", "vers", "avant", "dès", "sous", "tous les"})
@@ -124,7 +127,9 @@ def _is_separate_amount(cursor: Cursor) -> bool:
 def _precedes_price(cursor: Cursor) -> bool:
     """Whether the line goes on after the number, which therefore is not its price."""
     if cursor.accept_tag(Tag.COMMA):
-        return cursor.peek().tag in PRICE_INTRODUCTION_TAGS or cursor.peek(1).tag is Tag.CURRENCY
+        is_unit_price = cursor.peek(1).tag in LINK_TAGS and Tag.UNIT in (cursor.peek(2).tag, cursor.peek(3).tag)
+        is_price = cursor.peek().tag is Tag.NUMBER and cursor.peek(1).tag in (Tag.CURRENCY, Tag.PERIOD, Tag.LINE_BREAK)
+        return cursor.peek().tag in PRICE_INTRODUCTION_TAGS or is_price or is_unit_price
     is_next_quantity = cursor.peek(1).tag is Tag.UNIT or (
         cursor.peek(1).tag is Tag.WORD and is_plural(cursor.peek(1).key)
     )
@@ -162,19 +167,23 @@ def _read_unit_before_quantity(cursor: Cursor) -> Chunk | None:
 
 
 def _merge_unless_small_talk(cursor: Cursor, value: Decimal, unit: Unit) -> Chunk:
-    is_distance = (
-        unit is Unit.LINEAR_METRE and cursor.peek_behind().key == "a" and cursor.peek_behind(2).key in ("est", "sont")
-    )
-    if is_distance or (unit in (Unit.HOUR, Unit.DAY) and _is_time_reference(cursor)):
+    if (unit is Unit.LINEAR_METRE and _is_distance(cursor)) or (
+        unit in (Unit.HOUR, Unit.DAY) and _is_time_reference(cursor)
+    ):
         return cursor.merge_as(Tag.STOPWORD)
     return cursor.merge_as(Tag.MEASURE, value, unit)
+
+
+def _is_distance(cursor: Cursor) -> bool:
+    return cursor.peek_behind().key == "a" and cursor.peek_behind(2).key in ("est", "sont", "habite")
 
 
 def _is_time_reference(cursor: Cursor) -> bool:
     """Tell a billed duration from "dans 10 minutes", "demain à 8 heures" and "ça fait 3 jours que"."""
     previous = cursor.peek_behind()
     is_clock_time = cursor.peek_behind(2 if previous.key == "a" else 1).key in APPOINTMENT_WORDS
-    return previous.key in TIME_PREPOSITIONS or cursor.peek().key in ("que", "qu'") or is_clock_time
+    is_current_time = (cursor.peek_behind(2).key, previous.key) == ("il", "est")
+    return previous.key in TIME_PREPOSITIONS or cursor.peek().key in ("que", "qu'") or is_clock_time or is_current_time
 
 
 def _read_piece_count(cursor: Cursor) -> Chunk | None:
@@ -192,7 +201,8 @@ def _read_bulk_measure(cursor: Cursor) -> Chunk | None:
         return None
     cursor.advance()
     value = cursor.first.value + _accept_added_fraction(cursor)
-    if unit.tag is Tag.CALENDAR_UNIT and (_is_time_reference(cursor) or cursor.peek_behind().key == "y a"):
+    is_date = unit.tag is Tag.CALENDAR_UNIT and (_is_time_reference(cursor) or cursor.peek_behind().key == "y a")
+    if is_date or _is_distance(cursor):
         return cursor.merge_as(Tag.STOPWORD)
     return replace(cursor.merge_as(Tag.MEASURE, value, Unit.PIECE), is_bulk=True)
 
@@ -201,13 +211,24 @@ def _read_date(cursor: Cursor) -> Chunk | None:
     if cursor.accept_key(*MONTHS):
         cursor.advance(cursor.peek().tag is Tag.NUMBER and len(cursor.peek().key) == 4)
         return cursor.merge_as(Tag.STOPWORD)
-    return cursor.merge_as(Tag.STOPWORD) if cursor.peek_behind().key in ("annees", "depuis") else None
+    previous = cursor.peek_behind()
+    is_year = MIN_YEAR <= cursor.first.value <= MAX_YEAR and cursor.peek().tag not in (
+        Tag.CURRENCY,
+        Tag.SPECIFICATION_UNIT,
+    )
+    is_dated = previous.key == "en" or (
+        previous.key == "de" and stem_word(cursor.peek_behind(2).key) in PLACE_STEMS | {"dat", "datent"}
+    )
+    ends_clause = cursor.peek().tag in BOUNDARY_TAGS | {Tag.FILLER, Tag.SUBJECT}
+    is_day = previous.key == "le" and cursor.first.value <= MAX_DAY_OF_MONTH and ends_clause
+    is_date = previous.key in ("annees", "depuis") or (is_dated and is_year) or is_day
+    return cursor.merge_as(Tag.STOPWORD) if is_date else None
 
 
 def _read_frequency(cursor: Cursor) -> Chunk | None:
-    """Tell "il est venu 2 fois" from "2 fois 120 euros" and "4 fois à 45"."""
-    is_past = cursor.peek_behind().text.rstrip("es").endswith(("é", "venu"))
-    is_match = is_past and cursor.accept_key("fois") and cursor.find_next(LINK_TAGS | {Tag.COMMA}).tag is not Tag.NUMBER
+    """Tell "il est venu 2 fois" and "3 fois rien" from "2 fois 120 euros" and "4 fois à 45"."""
+    is_talk = cursor.peek_behind().text.rstrip("es").endswith(("é", "venu")) or cursor.peek(1).tag is Tag.STOPWORD
+    is_match = is_talk and cursor.accept_key("fois") and cursor.find_next(LINK_TAGS | {Tag.COMMA}).tag is not Tag.NUMBER
     return cursor.merge_as(Tag.STOPWORD) if is_match else None
 
 

@@ -3,6 +3,7 @@
 from collections.abc import Sequence
 from dataclasses import replace
 from decimal import Decimal
+from itertools import pairwise
 
 from aussitot.dictation.structuring.chunks import (
     AMOUNT_TAGS,
@@ -10,6 +11,7 @@ from aussitot.dictation.structuring.chunks import (
     CONTENT_TAGS,
     FUNCTION_TAGS,
     LINK_TAGS,
+    TEXT_EDGE,
     Chunk,
     Cursor,
     RuleTable,
@@ -22,6 +24,7 @@ from aussitot.pricing.types import VAT_RATES, Unit
 
 PER_UNIT_WORDS = ("le", "la", "l'", "du", "au", "par", "/", "chaque")
 COUNTED_NOUN_SEARCH_DISTANCE = 25
+MIN_BARE_PRICE = 100
 
 
 def merge_prices(chunks: Sequence[Chunk]) -> list[Chunk]:
@@ -84,7 +87,7 @@ def _read_vat_rate(cursor: Cursor) -> Chunk | None:
     is_spelled_in_two_numbers = rate.value == 5 and cursor.accept_key("5", "50")
     cursor.accept_tag(Tag.PERCENT_SIGN)
     merged = cursor.merge_as(Tag.VAT_RATE, Decimal("5.5") if is_spelled_in_two_numbers else rate.value)
-    consumed_tags = {chunk.tag for chunk in cursor.chunks[cursor.start_index : cursor.index]}
+    consumed_tags = {chunk.tag for chunk in cursor.list_consumed()}
     return replace(merged, is_total=not consumed_tags.isdisjoint({Tag.WHOLE_QUOTE, Tag.TOTAL}))
 
 
@@ -120,11 +123,9 @@ def _accept_per_unit(cursor: Cursor) -> Unit | None:
 
 
 def _was_counted(cursor: Cursor, stem: str) -> bool:
-    for distance in range(1, COUNTED_NOUN_SEARCH_DISTANCE):
-        chunk = cursor.peek_behind(distance)
-        if is_plural(chunk.key) and stem_word(chunk.key) == stem:
-            return True
-    return False
+    """Whether `stem` occurs in the plural before the price, or just after it as in "15 euros le lit, 24 lits"."""
+    neighbours = (*cursor.list_preceding(COUNTED_NOUN_SEARCH_DISTANCE), cursor.peek(3), cursor.peek(4))
+    return any(is_plural(chunk.key) and stem_word(chunk.key) == stem for chunk in neighbours)
 
 
 def _accept_group_total(cursor: Cursor) -> bool:
@@ -142,7 +143,7 @@ def _accept_qualifier(cursor: Cursor, price: Chunk) -> Chunk | None:
     if unit := _accept_per_unit(cursor):
         return replace(price, unit=unit, is_bulk=stem_word(cursor.peek(-1).key) in BULK_UNIT_STEMS)
     if _accept_group_total(cursor):
-        return replace(price, is_total=True)
+        return replace(price, is_total=True, item_count=cursor.peek(-1).value)
     if (
         cursor.peek().key == "la"
         and cursor.peek(1).key.startswith("demi")
@@ -189,9 +190,20 @@ def _read_purchase_cost(cursor: Cursor) -> Chunk | None:
     return cursor.merge_as(Tag.UNKNOWN_PRICE) if is_cost and not is_count else None
 
 
+def _read_total_before_quantity(cursor: Cursor) -> Chunk | None:
+    """Match the price of "130 euros pour les 5 mètres", unless that quantity has a price of its own."""
+    lookahead = Cursor(cursor.chunks, cursor.start_index)
+    if cursor.first.unit or not (lookahead.accept_key("pour") and lookahead.accept_key("les")):
+        return None
+    quantity = lookahead.accept_tag(Tag.NUMBER, Tag.MEASURE)
+    has_own_price = lookahead.find_next(CONTENT_TAGS | FUNCTION_TAGS | {Tag.COMMA}).tag in (Tag.NUMBER, Tag.PRICE)
+    return replace(cursor.first, is_total=True) if quantity and not has_own_price else None
+
+
 def _read_implicit_vat_rate(cursor: Cursor) -> Chunk | None:
     """Match a rate said without "TVA", after a price ("à 90 euros, à 5,5") or a scope ("tout à 10")."""
-    if cursor.first.value not in VAT_RATES or cursor.peek_behind().key not in ("a", "en", "du"):
+    stands_alone = cursor.first.key == "5,5" and cursor.find_next({Tag.FILLER}).tag in BOUNDARY_TAGS
+    if cursor.first.value not in VAT_RATES or not (stands_alone or cursor.peek_behind().key in ("a", "en", "du")):
         return None
     previous = cursor.find_previous(FUNCTION_TAGS | {Tag.COMMA, Tag.CONJUNCTION, Tag.PERIOD})
     is_scoped = Tag.WHOLE_QUOTE in (previous.tag, cursor.find_next(LINK_TAGS).tag) and previous.tag is not Tag.MEASURE
@@ -199,9 +211,18 @@ def _read_implicit_vat_rate(cursor: Cursor) -> Chunk | None:
     is_reduced_rate = cursor.first.key == "5,5" and (
         cursor.peek_behind().key == "en"
         or "ca" in (cursor.peek_behind(3).key, cursor.peek_behind(4).key)
-        or (previous.tag is Tag.NUMBER and "a" in (cursor.peek_behind(3).key, cursor.peek_behind(4).key))
+        or (
+            previous.tag is Tag.NUMBER and any(chunk.key == "a" or chunk.unit for chunk in cursor.list_preceding(5)[2:])
+        )
     )
-    return cursor.merge_as(Tag.VAT_RATE) if previous.tag is Tag.PRICE or is_scoped or is_reduced_rate else None
+    is_exception = any(chunk.key == "sauf" for chunk in cursor.list_preceding(5)) and previous.tag is Tag.WORD
+    if previous.tag is Tag.PRICE or is_scoped or is_reduced_rate or is_exception:
+        return cursor.merge_as(Tag.VAT_RATE)
+    # "Thermostat 160 à 5,5" is more likely a price and a rate than a count and a price.
+    item = cursor.peek_behind(3)
+    follows_bare_price = previous.tag is Tag.NUMBER and previous.value >= MIN_BARE_PRICE and not is_plural(item.key)
+    is_likely_rate = cursor.first.key == "5,5" and follows_bare_price and item.tag in CONTENT_TAGS
+    return replace(cursor.merge_as(Tag.VAT_RATE), is_uncertain=True) if is_likely_rate else None
 
 
 def _read_price_mention(cursor: Cursor) -> Chunk | None:
@@ -216,11 +237,19 @@ def _read_price_mention(cursor: Cursor) -> Chunk | None:
     return cursor.merge_as(Tag.UNKNOWN_PRICE) if amount is None or is_count else None
 
 
+def _introduces_price(chunk: Chunk) -> bool:
+    return chunk.tag is Tag.PREPOSITION and chunk.key in ("a", "x")
+
+
 def _read_repeated_value(cursor: Cursor) -> Chunk | None:
     """Replace "même surface" and "même prix" with the last value of that kind."""
     tags = (Tag.PRICE,) if cursor.first.tag is Tag.SAME_PRICE else (Tag.MEASURE, Tag.AREA)
-    source = cursor.find_previous(frozenset(Tag).difference(tags))
-    if source.tag not in tags or cursor.find_next(FUNCTION_TAGS | {Tag.COMMA}).tag in tags:
+    values = (
+        replace(chunk, tag=Tag.PRICE) if chunk.tag is Tag.NUMBER and _introduces_price(link) else chunk
+        for chunk, link in pairwise([*cursor.list_preceding(), TEXT_EDGE])
+    )
+    source = next((value for value in values if value.tag in tags), None)
+    if source is None or cursor.find_next(FUNCTION_TAGS | {Tag.COMMA}).tag in tags:
         return None
     return replace(source, start=cursor.first.start, end=cursor.first.end)
 
@@ -233,7 +262,7 @@ VALUE_RULES: RuleTable = {
 QUALIFIER_RULES: RuleTable = dict.fromkeys((Tag.NUMBER, Tag.PRICE), (_read_qualified_price,))
 CONTEXT_RULES: RuleTable = {
     Tag.NUMBER: (_read_purchase_cost, _read_implicit_vat_rate),
-    Tag.PRICE: (_read_purchase_cost,),
+    Tag.PRICE: (_read_purchase_cost, _read_total_before_quantity),
     Tag.PRICE_CUE: (_read_price_mention,),
     Tag.SAME_PRICE: (_read_repeated_value,),
     Tag.SAME_QUANTITY: (_read_repeated_value,),

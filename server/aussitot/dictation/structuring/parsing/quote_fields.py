@@ -21,6 +21,7 @@ from aussitot.pricing.types import VAT_RATES, Unit
 MAX_VALIDITY_DAYS = 365
 MAX_CUE_DISTANCE = 12
 CLAUSE_TAGS = FUNCTION_TAGS | {Tag.COMMA, Tag.CLIENT_CUE, Tag.PRICE_CUE, Tag.UNKNOWN_PRICE, Tag.WHOLE_QUOTE, Tag.TOTAL}
+GRANTING_VERBS = frozenset({"fais", "fait", "ferai", "faire", "faites", "accorde", "accordez"})
 NAMED_PERCENTAGES = {"moitie": Decimal(50), "quart": Decimal(25)}
 
 
@@ -40,6 +41,9 @@ def extract_quote_fields(source_chunks: Sequence[Chunk]) -> tuple[list[Chunk], Q
     for index in range(len(chunks)):
         if chunks[index].tag is Tag.DISCOUNT_CUE:
             fields.discount_percent = _take_percentage(chunks, index) or fields.discount_percent
+        elif _is_implicit_discount(Cursor(chunks, index)):
+            fields.discount_percent = _round_percentage(chunks[index].value)
+            _erase_span(chunks, index, index)
         elif chunks[index].tag is Tag.DEPOSIT_CUE:
             fields.deposit_percent = _take_percentage(chunks, index) or fields.deposit_percent
         elif chunks[index].tag is Tag.VALIDITY_CUE:
@@ -79,13 +83,31 @@ def _erase_span(chunks: list[Chunk], first_index: int, second_index: int) -> Non
         chunks[index] = replace(chunks[index], tag=Tag.TRANSITION)
 
 
+def _round_percentage(percent: Decimal) -> Decimal:
+    return round(percent, 2) if percent % 1 else percent
+
+
+def _is_implicit_discount(cursor: Cursor) -> bool:
+    """Match "je lui fais 5 %" and "-5 %", unless a complement such as "d'acompte" names the percentage."""
+    if cursor.first.tag is not Tag.PERCENTAGE or not 0 < cursor.first.value < 100:
+        return False
+    keys = [chunk.key for chunk in cursor.list_preceding(4) if chunk.key not in ("-", "moins", "un")]
+    is_granted = len(keys) > 1 and keys[0] in GRANTING_VERBS and keys[1] in ("lui", "leur", "vous")
+    is_negative = cursor.peek_behind().key == "-" and not cursor.first.prefix
+    return (
+        (is_granted or is_negative)
+        and cursor.peek().key not in OF_PREPOSITIONS
+        and cursor.peek().tag is not Tag.DEPOSIT_CUE
+    )
+
+
 def _take_percentage(chunks: list[Chunk], cue_index: int) -> Decimal | None:
     for index in _list_neighbours(chunks, cue_index):
         chunk = chunks[index]
         percent = chunk.value if chunk.tag is Tag.PERCENTAGE else NAMED_PERCENTAGES.get(chunk.key)
         if percent is not None and 0 < percent < 100:
             _erase_span(chunks, cue_index, index)
-            return round(percent, 2) if percent % 1 else percent
+            return _round_percentage(percent)
     cursor = Cursor(chunks, cue_index)
     is_noun_complement = cursor.peek_behind().key == "la" and cursor.peek_behind(2).tag is Tag.PREPOSITION
     if is_noun_complement:  # "toiture de la remise" is a shed.
@@ -94,7 +116,7 @@ def _take_percentage(chunks: list[Chunk], cue_index: int) -> Decimal | None:
     amount = cursor.accept_tag(Tag.NUMBER, Tag.PRICE, skipping=LINK_TAGS)
     if amount and amount.tag is Tag.NUMBER and 0 < amount.value < 100 and not cursor.first.key.startswith("a la"):
         _erase_span(chunks, cue_index, cursor.index - 1)
-        return round(amount.value, 2) if amount.value % 1 else amount.value
+        return _round_percentage(amount.value)
     # A quote holds only percentages, so an amount in euros is reported instead of becoming a line.
     if amount and amount.tag is Tag.PRICE:
         chunks[cursor.index - 1] = replace(amount, tag=Tag.UNUSED_NUMBER)
@@ -158,7 +180,7 @@ def _take_quote_vat_rate(chunks: list[Chunk], index: int, first_amount_index: in
     if precedes_lines or rate.is_total or _has_whole_quote_scope(chunks, index):
         _erase_span(chunks, index, index)
         return rate.value
-    # "je lui fais 10 %" may be a discount.
+    # "Je fais 10 %" may be a discount.
     may_be_discount = rate.tag is Tag.PERCENTAGE and Cursor(chunks, index).peek_behind().tag is Tag.STOPWORD
     is_uncertain = rate.is_uncertain or may_be_discount or _is_closing_sentence(chunks, index)
     chunks[index] = replace(rate, tag=Tag.VAT_RATE, is_uncertain=is_uncertain)

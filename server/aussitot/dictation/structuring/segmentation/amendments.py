@@ -4,11 +4,13 @@ from collections.abc import Sequence
 from dataclasses import replace
 
 from aussitot.dictation.structuring.chunks import BOUNDARY_TAGS, Tag
-from aussitot.dictation.structuring.library import extract_search_terms
 from aussitot.dictation.structuring.parsing.corrections import WEAK_CORRECTIONS
 from aussitot.dictation.structuring.segmentation.interpretation import Segment
 from aussitot.dictation.structuring.segmentation.roles import SIZE_UNITS
+from aussitot.dictation.structuring.vocabulary.words import OF_PREPOSITIONS
 
+REQUEST_TAGS = frozenset({Tag.INSTRUCTION, Tag.ACTION_VERB, Tag.QUANTITY_CUE})
+MAX_ANNOUNCEMENT_DISTANCE = 2
 DITTO_WORDS = frozenset({"pareil", "pareille", "idem", "autant"})
 
 
@@ -20,26 +22,51 @@ def apply_amendments(segments: Sequence[Segment]) -> list[Segment]:
             del output[index]
         elif index is not None:
             output[index] = _amend_line(output[index], segment)
+        elif output and output[-1].is_line and _is_vat_remark(segment):
+            output[-1] = replace(_amend_line(output[-1], segment), is_ambiguous=True)
         elif output and output[-1].is_line and _replaces_previous_line(segment):
             output[-1] = replace(segment, is_ambiguous=True)
-        elif output and _is_announced_by(segment, output[-1]):
-            output[-1] = segment
+        elif output and _continues_topic(segment, output[-1]):
+            topic = output[-1].descriptions[0]
+            output[-1] = replace(
+                segment, elements=(topic, *segment.elements), descriptions=(topic, *segment.descriptions)
+            )
         else:
+            output[-MAX_ANNOUNCEMENT_DISTANCE:] = [
+                previous for previous in output[-MAX_ANNOUNCEMENT_DISTANCE:] if not _is_announced_by(segment, previous)
+            ]
             output.append(_inherit_quantity(segment, output))
-    return output
+    return _demote_opening_narrative(output)
 
 
-def collect_stems(segment: Segment) -> frozenset[str]:
-    text = " ".join(chunk.key for description in segment.descriptions for chunk in description.chunks)
-    return frozenset(extract_search_terms(text).stems)
+def _demote_opening_narrative(segments: Sequence[Segment]) -> list[Segment]:
+    """Speakers describe the site before they list the work: "il y a 3 pins malades. L'élagage, 300 euros"."""
+    first_priced_index = next((index for index, segment in enumerate(segments) if segment.price), 0)
+    return [
+        replace(segment, is_line=False) if index < first_priced_index and _is_narrative(segment) else segment
+        for index, segment in enumerate(segments)
+    ]
+
+
+def _is_narrative(segment: Segment) -> bool:
+    if segment.library_match or segment.is_price_deferred or not segment.elements[0].style.is_conversational:
+        return False
+    if segment.quantity and segment.quantity.element.following.key in OF_PREPOSITIONS:
+        return False  # "J'ai 30 m² de carrelage" measures an item.
+    cue_tags = {tag for element in segment.elements for tag in element.cue_tags}
+    is_requested = not cue_tags.isdisjoint(REQUEST_TAGS) or any(
+        element.is_conclusion or (element.starts_with_action and element.following.tag is not Tag.STOPWORD)
+        for element in segment.elements
+    )
+    return any(element.is_incidental for element in segment.elements) and not is_requested
 
 
 def find_line_index(segments: Sequence[Segment], stems: frozenset[str]) -> int | None:
     """Return the line that has all of `stems` and the fewest other words; the latest one if several do."""
     indexes = [
-        index for index, segment in enumerate(segments) if stems and segment.is_line and stems <= collect_stems(segment)
+        index for index, segment in enumerate(segments) if stems and segment.is_line and stems <= segment.search_stems
     ]
-    return min(reversed(indexes), key=lambda index: len(collect_stems(segments[index])), default=None)
+    return min(reversed(indexes), key=lambda index: len(segments[index].search_stems), default=None)
 
 
 def _list_correction_keys(segment: Segment) -> set[str]:
@@ -54,15 +81,23 @@ def _find_amended_line_index(lines: Sequence[Segment], segment: Segment) -> int 
     is_new_item = any(description.is_single_item for description in segment.descriptions)
     is_own_line = segment.quantity or segment.price or segment.is_price_deferred or is_new_item
     if is_own_line and not _list_correction_keys(segment):
-        return None
-    index = find_line_index(lines, collect_stems(segment))
+        return None if is_new_item else _find_unpriced_line_index(lines, segment)
+    index = find_line_index(lines, segment.search_stems)
     is_other_library_item = (
         index is not None
         and segment.library_match
-        and collect_stems(segment) != collect_stems(lines[index])
+        and segment.search_stems != lines[index].search_stems
         and segment.library_match.is_exact
     )
     return None if is_other_library_item else index
+
+
+def _find_unpriced_line_index(lines: Sequence[Segment], segment: Segment) -> int | None:
+    """Match prices that follow the whole list: "6 prises et 8 spots. Les prises à 40, les spots à 30"."""
+    if segment.quantity or not (segment.price and segment.search_stems):
+        return None
+    unpriced_indexes = (index for index, line in enumerate(lines) if line.is_line and line.quantity and not line.price)
+    return next((index for index in unpriced_indexes if lines[index].search_stems == segment.search_stems), None)
 
 
 def _is_retraction(segment: Segment) -> bool:
@@ -71,32 +106,49 @@ def _is_retraction(segment: Segment) -> bool:
     return is_negated and bool(_list_correction_keys(segment)) and not (segment.quantity or segment.price)
 
 
+def _is_vat_remark(segment: Segment) -> bool:
+    """Match a rate that only talk separates from its line, as in "…, logement ancien, TVA à 10"."""
+    has_rate = any(element.head.tag is Tag.VAT_RATE for element in segment.elements)
+    return has_rate and not (segment.is_line or segment.quantity or segment.price)
+
+
 def _amend_line(line: Segment, amendment: Segment) -> Segment:
-    vat_rates = (element for element in amendment.elements if element.head.tag is Tag.VAT_RATE)
+    values = (element for element in amendment.elements if element.head.tag in (Tag.VAT_RATE, Tag.UNUSED_NUMBER))
+    # "Finalement les prises, 8" and "la benne, finalement, on s'en passe".
+    may_replace_either_amount = bool(line.price and amendment.price and amendment.price.costs.price > 0)
+    may_retract_line = amendment.elements[-1].is_description and amendment.elements[-1].following.tag is Tag.CORRECTION
     return replace(
         line,
-        elements=(*line.elements, *vat_rates),
+        elements=(*line.elements, *values),
         quantity=amendment.quantity or line.quantity,
         price=amendment.price or line.price,
         library_match=None if amendment.price else line.library_match,
-        # In "finalement les prises, 8" the number may replace either amount.
-        is_ambiguous=line.is_ambiguous or (amendment.price is not None and amendment.price.costs.price > 0),
+        is_ambiguous=line.is_ambiguous or may_replace_either_amount or may_retract_line,
     )
 
 
 def _replaces_previous_line(segment: Segment) -> bool:
     """Match the second item of "une sonnette à 60 euros, non, plutôt un interphone à 200 euros"."""
     lead_tags = {chunk.tag for chunk in segment.elements[0].lead} - BOUNDARY_TAGS - {Tag.FILLER, Tag.CONJUNCTION}
-    is_explicit = not _list_correction_keys(segment) <= WEAK_CORRECTIONS
+    is_explicit = not _list_correction_keys(segment) <= WEAK_CORRECTIONS - {"non"}
     return segment.is_line and is_explicit and lead_tags == {Tag.CORRECTION, Tag.ARTICLE}
+
+
+def _continues_topic(segment: Segment, previous: Segment) -> bool:
+    """Match a line that leaves its item to the talk before it: "son mur s'est écroulé. À remonter, 900 euros"."""
+    names_item = any(item.names_work and not item.is_lone_infinitive for item in segment.descriptions)
+    refers_back = any(item.is_lone_infinitive or item.is_complement for item in segment.descriptions[:1])
+    is_talk = not previous.is_line and previous.descriptions == previous.elements
+    return segment.is_line and refers_back and not names_item and is_talk and previous.descriptions[0].is_stated_item
 
 
 def _is_announced_by(segment: Segment, previous: Segment) -> bool:
     """Match "le mitigeur est mort, donc un mitigeur", whose first half would also find a library item."""
     is_bare_mention = not (previous.quantity or previous.price or previous.is_price_deferred)
     is_talk = any(item.style.is_conversational and not item.is_single_item for item in previous.descriptions[:1])
-    is_repeated = previous.is_line and segment.is_line and collect_stems(previous) <= collect_stems(segment)
-    return is_bare_mention and is_talk and is_repeated
+    if not (is_bare_mention and is_talk and previous.is_line and segment.is_line):
+        return False
+    return previous.descriptions[0].search_stems <= segment.search_stems
 
 
 def _inherit_quantity(segment: Segment, previous_segments: Sequence[Segment]) -> Segment:

@@ -35,6 +35,7 @@ BREAK = 1.0
 NEW_TOPIC = 1.2
 DEFINITE_ITEM = 1.5
 INDEFINITE_ITEM = 2.3
+JUXTAPOSED_TASK = 3.0
 LABOUR_AFTER_SUPPLY = 5.0
 
 TOPIC_DETERMINERS = frozenset({*DEFINITE_ARTICLES, "du", "des", "son", "sa", "ses", "leur", "leurs"})
@@ -45,11 +46,12 @@ def score_boundaries(elements: Sequence[Element]) -> list[float]:
     """Return the score of the gap after each element but the last."""
     scores = []
     pending_stems: set[str] = set()
-    for previous, element in pairwise(elements):
+    for index, (previous, element) in enumerate(pairwise(elements)):
         pending_stems = pending_stems.union(previous.stems) if previous.is_description else set()
         # "Il faut un drain. Le drain fait 14 mètres" names one item twice.
         is_named_again = element.last_link in DEFINITE_ARTICLES and pending_stems.issuperset(element.stems[:1])
-        score = _score_boundary(previous, element)
+        task = elements[index - 1] if index and previous.head.tag is Tag.MEASURE else previous
+        score = JUXTAPOSED_TASK if _is_second_task(task, element) else _score_boundary(previous, element)
         scores.append(
             min(score, 0) if is_named_again and element.names_work and element.style.is_conversational else score
         )
@@ -71,9 +73,18 @@ def _score_boundary(previous: Element, element: Element) -> float:
         strength += NEW_TOPIC
     if not previous.is_description:
         return strength + _score_description_after_value(previous, element, is_marked)
+    if previous.starts_with_action and len(previous.chunks) == len(element.lead) == 1 and element.is_single_item:
+        return strength  # "Rognage une souche" omits its preposition.
     return strength + _score_second_description(element) * (
         CONVERSATIONAL_WEIGHT if element.style.is_conversational else 1
     )
+
+
+def _is_second_task(previous: Element, element: Element) -> bool:
+    """Match "montage lit | montage armoire": an action follows another action's object with no word between."""
+    is_complete_task = previous.starts_with_action and not previous.ends_with_action and not previous.is_heading
+    is_juxtaposed = not (element.lead or element.style.is_punctuated)
+    return is_juxtaposed and is_complete_task and element.starts_with_action
 
 
 def _is_new_topic(element: Element) -> bool:
@@ -87,7 +98,7 @@ def _is_new_topic(element: Element) -> bool:
 def _continues_phrase(previous: Element, element: Element) -> bool:
     """Match "l'électrolyseur, pour son bassin" and "les murs et le plafond"."""
     has_only_links = all(chunk.tag in LINK_TAGS | {Tag.COMMA, Tag.CONJUNCTION} for chunk in element.lead)
-    is_dependent = element.is_circumstantial or element.governor.tag is Tag.CONJUNCTION
+    is_dependent = element.is_circumstantial or element.first_link == "du" or element.governor.tag is Tag.CONJUNCTION
     return previous.is_description and has_only_links and is_dependent
 
 
@@ -103,7 +114,9 @@ def _refers_back(previous: Element, element: Element) -> bool:
 
 def _score_description_after_value(previous: Element, element: Element, is_marked: bool) -> float:
     if previous.head.tag is Tag.NUMBER and not element.lead:
-        return LINK if is_plural(element.head.key) and previous.last_link != "a" else WEAK_BREAK
+        if not is_plural(element.head.key) or previous.last_link == "a":
+            return WEAK_BREAK
+        return TIGHT_LINK if previous.last_link in ("de", "des", "les") else LINK
     if is_marked:
         return BREAK
     if element.first_link in OF_PREPOSITIONS and not element.is_incidental:

@@ -16,11 +16,15 @@ from aussitot.dictation.structuring.chunks import (
     RuleTable,
     Tag,
     apply_rules,
+    join_keys,
 )
+from aussitot.dictation.structuring.library import LibraryIndex, extract_search_terms
+from aussitot.dictation.structuring.segmentation.juxtaposition import count_first_item_chunks
 from aussitot.dictation.structuring.segmentation.text_style import TextStyle
 from aussitot.dictation.structuring.vocabulary.tables import (
     ACTION_NOUNS_BY_VERB,
     COMPLEMENT_STEMS,
+    HEADING_STEMS,
     PLACE_STEMS,
     stem_word,
 )
@@ -68,6 +72,11 @@ class Element:
         return tuple(stem_word(chunk.key) for chunk in self.chunks if chunk.tag is Tag.WORD)
 
     @cached_property
+    def search_stems(self) -> frozenset[str]:
+        """The stems by which two mentions of one item are compared."""
+        return frozenset(extract_search_terms(join_keys(self.chunks)).stems)
+
+    @cached_property
     def names_work(self) -> bool:
         return any(chunk.tag is Tag.WORD and is_trade_term(chunk.key) for chunk in self.chunks)
 
@@ -90,6 +99,11 @@ class Element:
     @cached_property
     def is_place(self) -> bool:
         return not self.names_work and not PLACE_STEMS.isdisjoint(self.stems[:1])
+
+    @property
+    def is_heading(self) -> bool:
+        """Whether it names the whole job, as in "rénovation de la cuisine"."""
+        return not HEADING_STEMS.isdisjoint(self.stems[:1]) or Tag.HEADING_CUE in self.cue_tags
 
     @cached_property
     def sentence_lead(self) -> tuple[Chunk, ...]:
@@ -184,7 +198,7 @@ class Element:
         return any(key in INDEFINITE_ARTICLES and keys[index - 1] in OF_PREPOSITIONS for index, key in enumerate(keys))
 
 
-def build_elements(source_chunks: Sequence[Chunk], style: TextStyle) -> list[Element]:
+def build_elements(source_chunks: Sequence[Chunk], style: TextStyle, library: LibraryIndex) -> list[Element]:
     chunks = apply_rules(source_chunks, LEFTOVER_RULES)
     elements: list[Element] = []
     lead_index = index = 0
@@ -192,6 +206,8 @@ def build_elements(source_chunks: Sequence[Chunk], style: TextStyle) -> list[Ele
         cursor = Cursor(chunks, index)
         if cursor.first.tag in CONTENT_TAGS:
             _accept_description(cursor)
+            if not style.is_punctuated:
+                cursor.index = index + count_first_item_chunks(cursor.list_consumed(), library)
         if cursor.first.tag in CONTENT_TAGS or cursor.first.tag in VALUE_TAGS:
             following = cursor.find_next({Tag.FILLER, Tag.COMMA})
             elements.append(
@@ -222,7 +238,7 @@ def _drop_small_talk(elements: Sequence[Element]) -> list[Element]:
         has_amount = (
             following is not None
             and not following.is_description
-            and bool(element.link_keys)
+            and (bool(element.link_keys) or _is_closing_amount(following))
             and len(following.sentence_lead) == len(following.lead)
         )
         if not element.is_description or element.names_work or not element.is_incidental or has_amount:
@@ -232,6 +248,12 @@ def _drop_small_talk(elements: Sequence[Element]) -> list[Element]:
             clause_end = replace(element.chunks[-1], tag=Tag.COMMA)
             kept[-1] = replace(following, lead=(*element.lead, *small_talk, clause_end, *following.lead))
     return kept[::-1]
+
+
+def _is_closing_amount(value: Element) -> bool:
+    """Match the 60 of "majoration 60." by its position, just after a word and at the end of a sentence."""
+    is_unitless = value.head.tag in (Tag.NUMBER, Tag.PRICE)
+    return is_unitless and not value.lead and value.following.tag in SENTENCE_BOUNDARY_TAGS
 
 
 def _read_as_label_word(cursor: Cursor) -> Chunk | None:

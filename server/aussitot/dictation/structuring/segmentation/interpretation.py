@@ -3,6 +3,7 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
 from decimal import Decimal
+from functools import cached_property
 from math import inf
 from typing import NamedTuple
 
@@ -61,6 +62,10 @@ class Segment:
     """Whether another reading of the amounts is almost as likely."""
     cost: float
 
+    @cached_property
+    def search_stems(self) -> frozenset[str]:
+        return frozenset(stem for description in self.descriptions for stem in description.search_stems)
+
 
 def interpret_elements(elements: Sequence[Element], amounts: Sequence[Amount], match: LibraryMatch | None) -> Segment:
     # Among equal costs, `min` keeps the last quantity and the last price: a speaker's final word counts.
@@ -100,13 +105,14 @@ def _score_reading(
     quantity, price = reading
     cost = sum(_score_leftover(amount, elements, reading) for amount in amounts if amount not in reading)
     cost += _score_quantity(quantity, price, match) if quantity else _score_missing_quantity(price, match)
-    deferral = next((element for element in elements if element.head.tag is Tag.UNKNOWN_PRICE), None)
+    deferrals = [element for element in elements if element.head.tag is Tag.UNKNOWN_PRICE]
+    if price is None and deferrals:
+        return cost + _score_order(elements, deferrals[0], quantity)
     if price is None:
-        return cost + (
-            _score_order(elements, deferral, quantity) if deferral else _score_missing_price(elements, quantity, match)
-        )
+        return cost + _score_missing_price(elements, quantity, match)
     # A price often follows a purchase cost, which has a value, but follows "je sais pas" only as an estimate.
-    if deferral and not deferral.head.value and not any(amount.element.is_conclusion for amount in amounts):
+    is_unknown = any(not deferral.head.value for deferral in deferrals)
+    if is_unknown and not any(amount.element.is_conclusion for amount in amounts):
         cost += costs.DOUBTFUL
     return cost + price.costs.price + _score_order(elements, price.element, quantity)
 
@@ -166,7 +172,8 @@ def _score_missing_price(elements: Sequence[Element], quantity: Amount | None, m
     if match and match.is_exact:
         return costs.EXACT_LIBRARY_MATCH
     if match and match.is_certain:
-        return costs.UNUSUAL
+        is_counted = quantity is not None and quantity.chunk.unit is None and match.entry.unit is Unit.PIECE
+        return costs.NEGLIGIBLE if is_counted else costs.UNUSUAL
     if match or quantity:
         return costs.MISSING_PRICE
     descriptions = [element for element in elements if element.is_description]
@@ -196,8 +203,7 @@ def _score_descriptions(elements: Sequence[Element], descriptions: Sequence[Elem
     if not descriptions and quantity and price is None and quantity.element.is_incidental:
         return costs.IMPLAUSIBLE
     if not descriptions:
-        is_labour = quantity is not None and price is not None and quantity.chunk.unit in TIME_UNITS
-        if is_labour:
+        if quantity and quantity.chunk.unit in TIME_UNITS:
             return cost + costs.MISSING_LABOUR_DESCRIPTION
         return cost + (costs.DOUBTFUL if price and elements[0].action_verbs else costs.MISSING_DESCRIPTION)
     if any(description.names_work and not description.has_pronoun_object for description in descriptions):

@@ -5,19 +5,23 @@ from math import inf
 
 from aussitot.dictation.structuring.chunks import Tag
 from aussitot.dictation.structuring.segmentation.roles import SIZE_UNITS, Amount
+from aussitot.dictation.structuring.vocabulary.tables import FEATURE_STEMS, stem_word
 from aussitot.pricing.types import Unit
 
 # Prices are in euros. Above a maximum, a price that names no unit is more likely that of the whole item.
 MAX_LIKELY_UNIT_PRICES = {Unit.LINEAR_METRE: 200, Unit.SQUARE_METRE: 200, Unit.CUBIC_METRE: 300, Unit.HOUR: 130}
 MAX_LIKELY_BULK_PRICE = 150
+MIN_BULK_COUNT = 30
 MIN_LIKELY_SIZED_ITEM_PRICE = 60
 MIN_LIKELY_FLAT_PRICE = 10
 
 
 def is_unit_price_unlikely(quantity: Amount, price: Amount) -> bool:
     unit = quantity.chunk.unit
-    if unit is None or price.chunk.unit or price.element.last_link == "x":
+    if price.chunk.unit or price.element.last_link == "x":
         return False
+    if unit is None:
+        return quantity.chunk.value >= MIN_BULK_COUNT and _compute_unit_price(quantity, price) > MAX_LIKELY_BULK_PRICE
     max_price = MAX_LIKELY_BULK_PRICE if quantity.chunk.is_bulk else MAX_LIKELY_UNIT_PRICES.get(unit, inf)
     return _compute_unit_price(quantity, price) > max_price
 
@@ -43,13 +47,18 @@ def is_likely_size(measure: Amount, price: Amount | None) -> bool:
         return measure.is_item_size or measure.described_item is not None
     is_expensive = _compute_unit_price(measure, price) >= MIN_LIKELY_SIZED_ITEM_PRICE
     is_length = measure.chunk.unit is Unit.LINEAR_METRE
-    return measure.is_item_size and is_length and (is_expensive or describes_single_product(measure))
+    return (
+        measure.is_item_size
+        and is_length
+        and (is_expensive or price.chunk.is_total or describes_single_product(measure))
+    )
 
 
 def describes_single_product(amount: Amount) -> bool:
     """Match the 14 of "un escalier de 14 marches"."""
     item = amount.described_item
-    return item is not None and item.is_single_item and not item.starts_with_action
+    counts_feature = stem_word(amount.element.following.key) in FEATURE_STEMS
+    return item is not None and item.is_single_item and (counts_feature or not item.starts_with_action)
 
 
 def is_restatement(amount: Amount, quantity: Amount | None, price: Amount | None) -> bool:

@@ -1,20 +1,33 @@
 """Applies "annule ça" and "enlève X" to the lines dictated before them."""
 
 from collections.abc import Sequence
+from dataclasses import replace
 
-from aussitot.dictation.structuring.chunks import AMOUNT_TAGS, CONTENT_TAGS, LINK_TAGS, Chunk, Cursor, Tag
+from aussitot.dictation.structuring.chunks import (
+    AMOUNT_TAGS,
+    CONTENT_TAGS,
+    LINK_TAGS,
+    SENTENCE_BOUNDARY_TAGS,
+    Chunk,
+    Cursor,
+    Tag,
+)
 from aussitot.dictation.structuring.library import LibraryIndex, extract_search_terms
-from aussitot.dictation.structuring.segmentation.amendments import collect_stems, find_line_index
+from aussitot.dictation.structuring.segmentation.amendments import find_line_index
 from aussitot.dictation.structuring.segmentation.elements import build_elements
 from aussitot.dictation.structuring.segmentation.interpretation import Segment
 from aussitot.dictation.structuring.segmentation.segmenter import segment_elements
 from aussitot.dictation.structuring.segmentation.text_style import detect_text_style
 from aussitot.dictation.structuring.vocabulary.tables import ACTION_NOUNS_BY_VERB, LINE_NOUNS
 from aussitot.dictation.structuring.vocabulary.words import DEFINITE_ARTICLES
+from aussitot.pricing.types import MAX_LINE_COUNT
+
+MAX_QUOTE_AMOUNT_COUNT = 3 * MAX_LINE_COUNT
 
 
-def build_segments(chunks: Sequence[Chunk], library: LibraryIndex) -> list[Segment]:
+def build_segments(source_chunks: Sequence[Chunk], library: LibraryIndex) -> list[Segment]:
     """Segment the text between removal instructions, and apply each instruction to the segments before it."""
+    chunks = _truncate_excess_amounts(source_chunks)
     style = detect_text_style(chunks)
     segments: list[Segment] = []
     dictated_stems: set[str] = set()
@@ -29,16 +42,27 @@ def build_segments(chunks: Sequence[Chunk], library: LibraryIndex) -> list[Segme
         target_stems = frozenset() if line_number else _accept_removal_target(cursor, dictated_stems)
         if target_stems is None:
             continue
-        new_segments = segment_elements(build_elements(chunks[start_index:index], style), library)
+        new_segments = segment_elements(build_elements(chunks[start_index:index], style, library), library)
         segments += new_segments
         if line_number:
             numbered_lines = [segment for segment in segments if segment.is_line][line_number - 1 : line_number]
             segments = [segment for segment in segments if segment not in numbered_lines]
         elif new_segments or target_stems:  # "Laisse tomber, annule ça" is one instruction.
             _remove_segment(segments, target_stems)
+        while target_stems and (target_stems := _accept_coordinated_target(cursor, dictated_stems)):
+            _remove_segment(segments, target_stems)
         start_index = cursor.index
-    segments += segment_elements(build_elements(chunks[start_index:], style), library)
+    segments += segment_elements(build_elements(chunks[start_index:], style, library), library)
     return segments
+
+
+def _truncate_excess_amounts(chunks: Sequence[Chunk]) -> Sequence[Chunk]:
+    """Replace what no quote could hold with one unused number: amounts are what makes segmentation slow."""
+    amount_indexes = [index for index, chunk in enumerate(chunks) if chunk.tag in AMOUNT_TAGS]
+    if len(amount_indexes) <= MAX_QUOTE_AMOUNT_COUNT:
+        return chunks
+    end_index = amount_indexes[MAX_QUOTE_AMOUNT_COUNT]
+    return [*chunks[:end_index], replace(chunks[end_index], tag=Tag.UNUSED_NUMBER)]
 
 
 def _accept_line_number(cursor: Cursor) -> int:
@@ -72,7 +96,19 @@ def _accept_removal_target(cursor: Cursor, dictated_stems: set[str]) -> frozense
     following = cursor.find_next(LINK_TAGS)
     has_unknown_object = not stems and following.tag is Tag.WORD and (may_be_work or cursor.peek().tag is Tag.ARTICLE)
     has_own_price = may_be_work and following.tag is Tag.PRICE and cursor.peek().key != "a"
+    if stems and cursor.peek().key == "a":
+        cursor.accept_tag(Tag.PRICE, skipping=LINK_TAGS)  # "Enlève l'évier à 200 euros" restates the line.
     return None if has_unknown_object or has_own_price else frozenset(stems)
+
+
+def _accept_coordinated_target(cursor: Cursor, dictated_stems: set[str]) -> frozenset[str] | None:
+    """Consume the "et le robinet" of "enlève le siphon et le robinet", provided that it ends the sentence."""
+    start_index = cursor.index
+    stems = _accept_removal_target(cursor, dictated_stems) if cursor.accept_key("et") else None
+    if stems and cursor.peek().tag in SENTENCE_BOUNDARY_TAGS:
+        return stems
+    cursor.index = start_index
+    return None
 
 
 def _remove_segment(segments: list[Segment], target_stems: frozenset[str]) -> None:
@@ -80,7 +116,7 @@ def _remove_segment(segments: list[Segment], target_stems: frozenset[str]) -> No
         index = find_line_index(segments, target_stems)
     elif _is_bare_mention(segments[-1]):
         # In "la fontaine, tu l'enlèves", the words before the instruction name its target.
-        index = find_line_index(segments, collect_stems(segments.pop()))
+        index = find_line_index(segments, segments.pop().search_stems)
     else:
         index = next((index for index in reversed(range(len(segments))) if segments[index].is_line), None)
     if index is not None:
@@ -89,5 +125,7 @@ def _remove_segment(segments: list[Segment], target_stems: frozenset[str]) -> No
 
 def _is_bare_mention(segment: Segment) -> bool:
     names_known_item = any(item.names_work and not item.is_single_item for item in segment.descriptions)
-    names_dropped_item = not segment.is_line and any(item.names_work for item in segment.descriptions)
+    names_dropped_item = not segment.is_line and any(
+        item.names_work or item.governor.tag in SENTENCE_BOUNDARY_TAGS for item in segment.descriptions
+    )
     return (names_known_item or names_dropped_item) and not (segment.price or segment.quantity)

@@ -6,7 +6,7 @@ from itertools import takewhile
 from math import inf
 from typing import NamedTuple
 
-from aussitot.dictation.structuring.chunks import Chunk, Tag
+from aussitot.dictation.structuring.chunks import MAX_LOOKAROUND, Chunk, Tag
 from aussitot.dictation.structuring.segmentation import costs
 from aussitot.dictation.structuring.segmentation.elements import Element
 from aussitot.dictation.structuring.vocabulary.tables import PACKAGE_STEMS, SIZED_ITEM_STEMS, UNITS, stem_word
@@ -50,8 +50,10 @@ class Amount:
 def build_amount(elements: Sequence[Element], index: int) -> Amount:
     element = elements[index]
     neighbours = _find_neighbours(elements, index)
-    descriptions = list(takewhile(lambda other: other.is_description, reversed(elements[:index])))
-    item = neighbours.described_item or next((other for other in descriptions if other.names_work), neighbours.previous)
+    preceding = reversed(elements[max(index - MAX_LOOKAROUND, 0) : index])
+    descriptions = takewhile(lambda other: other.is_description, preceding)
+    items = (other for other in descriptions if other.names_work and not other.is_complement)
+    item = neighbours.described_item or next(items, None)
     is_item_size = _is_item_size(element, item)
     if element.head.tag is Tag.PRICE:
         role_costs = RoleCosts(price=0)
@@ -81,6 +83,8 @@ def _find_neighbours(elements: Sequence[Element], index: int) -> Neighbours:
 def _is_item_size(measure: Element, item: Element | None) -> bool:
     if item is None or not item.is_description or not (measure.head.unit in SIZE_UNITS or measure.head.is_bulk):
         return False
+    if measure.link_keys[-2:] in (("un", "de"), ("une", "de")):
+        return True
     introduces_item = measure.following.key in OF_PREPOSITIONS and (item.ends_with_action or not measure.link_keys)
     if measure.head.key.endswith((" ml", "lineaire", "lineaires")):
         return False
@@ -95,7 +99,8 @@ def _is_item_size(measure: Element, item: Element | None) -> bool:
 def _score_bare_number(number: Element, neighbours: Neighbours) -> RoleCosts:
     """Score a number that has neither unit nor currency, from the word that introduces it."""
     noun, item = neighbours.noun, neighbours.described_item
-    counts_noun = noun is not None and (is_plural(noun.head.key) or number.head.value == 1)
+    counts_package = noun is not None and PACKAGE_STEMS.issuperset(noun.stems) and bool(noun.stems)
+    counts_noun = noun is not None and (is_plural(noun.head.key) or number.head.value == 1 or counts_package)
     if number.last_link == "x":
         return RoleCosts(quantity=costs.SLIGHT, price=0)
     if number.last_link in ("a", "@", "=") or number.governor.tag is Tag.PRICE_CUE:
@@ -154,7 +159,7 @@ def _score_number_before_singular(number: Element, neighbours: Neighbours) -> Ro
     if opens_line and not number.is_single_item:
         is_large = number.head.value > MAX_LIKELY_BARE_COUNT
         return RoleCosts(quantity=costs.UNLIKELY if is_large else 0, price=costs.SMALL if is_large else costs.UNUSUAL)
-    if previous and previous.has_plural_noun and number.head.value < 10:
+    if previous and previous.is_description and number.head.value < 10:
         return _score_lone_number(number, neighbours._replace(next_value=None))
     specification_cost = costs.UNLIKELY if neighbours.described_item else inf
     return RoleCosts(quantity=costs.DOUBTFUL, price=costs.SLIGHT, specification=specification_cost)
@@ -187,7 +192,8 @@ def _score_lone_specification(number: Element, neighbours: Neighbours) -> float:
         return costs.UNUSUAL if item.names_work and not ends_phrase else costs.DOUBTFUL
     follows_number = previous is not None and previous.head.tag is Tag.NUMBER and not number.lead
     precedes_quantity = next_value is not None and next_value.head.tag in (Tag.MEASURE, Tag.AREA)
-    return costs.UNUSUAL if follows_number and precedes_quantity else inf
+    precedes_complement = number.following.key in ("avec", "en")
+    return costs.UNUSUAL if follows_number and (precedes_quantity or precedes_complement) else inf
 
 
 def _apply_price_basis(element: Element) -> Chunk:

@@ -2,6 +2,7 @@
 
 from collections.abc import Iterator, Sequence
 from dataclasses import replace
+from itertools import pairwise
 from math import inf
 from typing import NamedTuple
 
@@ -13,16 +14,17 @@ from aussitot.dictation.structuring.library import (
     extract_search_terms,
 )
 from aussitot.dictation.structuring.segmentation import costs
-from aussitot.dictation.structuring.segmentation.boundaries import score_boundaries
+from aussitot.dictation.structuring.segmentation.boundaries import TIGHT_LINK, score_boundaries
 from aussitot.dictation.structuring.segmentation.elements import Element
 from aussitot.dictation.structuring.segmentation.interpretation import Segment, interpret_elements
 from aussitot.dictation.structuring.segmentation.roles import TIME_UNITS, Amount, build_amount
 from aussitot.dictation.structuring.vocabulary.tables import ACTION_NOUNS_BY_VERB
-from aussitot.dictation.structuring.vocabulary.words import is_action
+from aussitot.dictation.structuring.vocabulary.words import OF_PREPOSITIONS, is_action
 
 # These bound the search, which makes it linear in the length of the transcript.
 MAX_ELEMENT_COUNT = 10
 MAX_AMOUNT_COUNT = 5
+MAX_PHRASE_ELEMENT_COUNT = 4
 
 
 class Candidate(NamedTuple):
@@ -74,8 +76,10 @@ def _search_forward(elements: Sequence[Element], library: LibraryIndex) -> tuple
     boundary_costs = score_boundaries(elements)
     candidates = []
     prefix_costs = [0.0] + [inf] * len(elements)
-    for end_index in range(1, len(elements) + 1):
+    for end_index in _iterate_end_indexes(elements, boundary_costs):
         for start_index in _iterate_start_indexes(elements, end_index):
+            if prefix_costs[start_index] == inf:
+                continue
             members = elements[start_index:end_index]
             boundary_cost = sum(boundary_costs[start_index : end_index - 1])
             has_price = any(element.head.tag is Tag.PRICE for element in members)
@@ -90,6 +94,18 @@ def _search_forward(elements: Sequence[Element], library: LibraryIndex) -> tuple
             candidates.append(Candidate(start_index, end_index, segment, boundary_cost + segment.cost))
             prefix_costs[end_index] = min(prefix_costs[end_index], prefix_costs[start_index] + candidates[-1].cost)
     return candidates, prefix_costs
+
+
+def _iterate_end_indexes(elements: Sequence[Element], boundary_costs: Sequence[float]) -> Iterator[int]:
+    """Yield each possible end of a line. No line ends inside a short phrase such as "pose de 12 portes"."""
+    previous_end_index = 0
+    for index, (previous, element) in enumerate(pairwise(elements), start=1):
+        is_in_phrase = boundary_costs[index - 1] <= TIGHT_LINK and element.first_link in ("", *OF_PREPOSITIONS)
+        is_beside_price = Tag.PRICE in (previous.head.tag, element.head.tag)
+        if not is_in_phrase or is_beside_price or index - previous_end_index >= MAX_PHRASE_ELEMENT_COUNT:
+            previous_end_index = index
+            yield index
+    yield len(elements)
 
 
 def _iterate_start_indexes(elements: Sequence[Element], end_index: int) -> Iterator[int]:

@@ -5,7 +5,6 @@ from collections.abc import Sequence
 from aussitot.dictation.structuring.chunks import AMOUNT_TAGS, Tag
 from aussitot.dictation.structuring.segmentation.elements import CLAUSE_TAGS, Element
 from aussitot.dictation.structuring.segmentation.roles import Amount
-from aussitot.dictation.structuring.vocabulary.tables import HEADING_STEMS
 
 ANNOUNCING_TAGS = frozenset({Tag.INSTRUCTION, Tag.ACTION_VERB, Tag.TRANSITION, Tag.CONJUNCTION})
 
@@ -59,16 +58,14 @@ def _is_topic_of_talk(description: Element) -> bool:
 
 
 def _is_listed_item(description: Element) -> bool:
-    is_heading = not HEADING_STEMS.isdisjoint(description.stems[:1]) or Tag.HEADING_CUE in description.cue_tags
     is_attached = description.is_complement and description.governor.tag is not Tag.LINE_BREAK
     has_no_object = description.is_lone_infinitive and not description.has_pronoun_object
     is_subordinate = description.is_incidental or description.is_circumstantial or is_attached or has_no_object
-    if is_heading or is_subordinate or _is_topic_of_talk(description):
+    if description.is_heading or is_subordinate or _is_topic_of_talk(description):
         return False
     # Amid talk, an item with no amount has to be announced: "rajoute un siphon", "et puis le siphon".
-    is_announced = description.governor.tag in ANNOUNCING_TAGS or (
-        description.is_single_item and description.names_work
-    )
+    is_listed = description.governor.tag in ANNOUNCING_TAGS or description.is_single_item
+    is_announced = description.governor.tag is Tag.INSTRUCTION or (is_listed and description.names_work)
     if description.style.is_conversational and not is_announced:
         return False
     is_own_typed_line = description.governor.key == "\n" and description.following.key in ("\n", "")

@@ -10,7 +10,7 @@ MIN_CONVERSATIONAL_SUBJECT_RATIO = 0.04
 
 class TextStyle(NamedTuple):
     is_punctuated: bool
-    """Sentences are marked, so a gap with no mark is rarely a boundary."""
+    """Sentences or lines are marked, so a gap with no mark is rarely a boundary."""
     is_conversational: bool
     """The speaker talks about each item, so consecutive descriptions tend to belong to one line."""
 
@@ -18,6 +18,6 @@ class TextStyle(NamedTuple):
 def detect_text_style(chunks: Sequence[Chunk]) -> TextStyle:
     subject_count = sum(chunk.tag is Tag.SUBJECT and chunk.key != "tu" for chunk in chunks)
     return TextStyle(
-        is_punctuated=any(chunk.key in (".", "\n") for chunk in chunks),
+        is_punctuated=any(chunk.key == "." or chunk.tag is Tag.LINE_BREAK for chunk in chunks),
         is_conversational=subject_count >= max(2, len(chunks) * MIN_CONVERSATIONAL_SUBJECT_RATIO),
     )

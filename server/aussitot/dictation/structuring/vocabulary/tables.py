@@ -10,6 +10,8 @@ from aussitot.dictation.structuring.tokenizer import normalize_word, split_keys
 from aussitot.pricing.types import Unit
 
 MIN_STEM_LENGTH = 3
+# "Passer", "mener" and "rouler" seldom name work.
+NOUNS_OF_COMMON_VERBS = ("passage", "repassage", "ménage", "roulage")
 
 
 @lru_cache(maxsize=20_000)
@@ -64,7 +66,13 @@ STANDARD_SPELLINGS: dict[str, str] = {
     if not word.isascii() or "-" in word
 }
 ACTION_NOUNS_BY_VERB: dict[str, str] = {
-    normalize_word(verb): noun for noun, verbs in _MAPPINGS["action_verbs"].items() for verb in verbs.split()
+    **{
+        normalize_word(noun.removesuffix("age") + ending): noun
+        for noun in _TERMS["actions"].split()
+        for ending in ("er", "e")
+        if noun.endswith("age") and noun not in NOUNS_OF_COMMON_VERBS
+    },
+    **{normalize_word(verb): noun for noun, verbs in _MAPPINGS["action_verbs"].items() for verb in verbs.split()},
 }
 SYNONYM_STEMS = {
     stem_word(normalize_word(synonym)): stem_word(normalize_word(word))
@@ -75,6 +83,7 @@ SYNONYM_STEMS = {
 ACTION_STEMS = _load_stems("actions")
 ITEM_STEMS = _load_stems("items") | _load_stems("trees")
 SIZED_ITEM_STEMS = _load_stems("sized_items") | _load_stems("trees")
+MATERIAL_STEMS = _load_stems("materials")
 FEATURE_STEMS = _load_stems("features")
 BULK_UNIT_STEMS = _load_stems("bulk_units")
 PIPE_STEMS = _load_stems("pipes")
@@ -85,6 +94,7 @@ COMPLEMENT_STEMS = _load_stems("complements")
 GENERIC_STEMS = _load_stems("generic_words")
 
 SPECIFICATION_NAMES = _load_keys("specification_names")
+ACRONYMS = _load_keys("acronyms")
 INVARIABLE_WORDS = _load_keys("invariable_words")
 ORGANIZATIONS = _load_keys("organizations")
 NAME_PARTICLES = _load_keys("name_particles")

@@ -23,11 +23,13 @@ def is_plural(key: str) -> bool:
 
 
 def is_action_infinitive(key: str) -> bool:
-    return key in ACTION_NOUNS_BY_VERB and key.endswith(INFINITIVE_ENDINGS)
+    # "Tire" and "cire" end like infinitives, but are forms of "tirer" and "cirer".
+    return key in ACTION_NOUNS_BY_VERB and key.endswith(INFINITIVE_ENDINGS) and f"{key}r" not in ACTION_NOUNS_BY_VERB
 
 
 def may_be_infinitive(key: str) -> bool:
-    return is_action_infinitive(key) or (key.endswith("er") and not key.endswith("ier") and not is_trade_term(key))
+    has_verb_ending = key.endswith("er") and not key.endswith("ier") and not is_trade_term(key)
+    return has_verb_ending or is_action_infinitive(key)
 
 
 @lru_cache(maxsize=20_000)
