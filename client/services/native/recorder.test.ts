@@ -73,9 +73,28 @@ test('reports one interruption when buffers cease', async () => {
 
 test('reports no interruption while buffers arrive', async () => {
   await recorder.startRecording(options);
-  setInterval(() => emitBuffer(new Int16Array(1600), 16_000), 100);
+  setInterval(() => emitBuffer(new Int16Array(1600).fill(1), 16_000), 100);
 
   jest.advanceTimersByTime(10_000);
+
+  expect(options.onInterruption).not.toHaveBeenCalled();
+});
+
+test('reports an interruption after 10 seconds of zero samples', async () => {
+  await recorder.startRecording(options);
+
+  emitBuffer(new Int16Array(80_000), 16_000);
+  emitBuffer(new Int16Array(80_000), 16_000);
+
+  expect(options.onInterruption).toHaveBeenCalledTimes(1);
+});
+
+test('does not add up zero samples that a sound separates', async () => {
+  await recorder.startRecording(options);
+
+  emitBuffer(new Int16Array(80_000), 16_000);
+  emitBuffer(Int16Array.of(0, 1), 16_000);
+  emitBuffer(new Int16Array(80_000), 16_000);
 
   expect(options.onInterruption).not.toHaveBeenCalled();
 });

@@ -14,6 +14,7 @@ import { toPermissionStatus } from './permission';
 const REQUESTED_SAMPLE_RATE = 16_000;
 const STALL_CHECK_INTERVAL_MS = 500;
 const MAX_STALLED_CHECK_COUNT = 4;
+const MAX_MUTED_SECONDS = 10;
 
 function closeStream(stream: AudioStream): void {
   // stop() also finalizes the WAV file.
@@ -24,6 +25,7 @@ function closeStream(stream: AudioStream): void {
 function monitorStream(stream: AudioStream, { onBuffer, onInterruption }: RecordingOptions): Recording {
   let result: RecordingResult = { sampleCount: 0, durationSeconds: 0 };
   let stalledCheckCount = 0;
+  let mutedSampleCount = 0;
   let isStopped = false;
 
   const bufferSubscription = stream.addListener('audioStreamBuffer', ({ data, sampleRate }) => {
@@ -32,6 +34,12 @@ function monitorStream(stream: AudioStream, { onBuffer, onInterruption }: Record
     result = { sampleCount, durationSeconds: sampleCount / sampleRate };
     stalledCheckCount = 0;
     onBuffer({ samples, sampleRate });
+
+    // During a call Android keeps delivering buffers, filled with zeros. An open microphone always has some noise.
+    mutedSampleCount = samples.every((sample) => sample === 0) ? mutedSampleCount + samples.length : 0;
+    if (mutedSampleCount >= MAX_MUTED_SECONDS * sampleRate) {
+      interruptRecording();
+    }
   });
 
   const appStateSubscription = AppState.addEventListener('change', (state) => {
