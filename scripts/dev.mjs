@@ -54,6 +54,7 @@ while (!isStopping && !(await isServerHealthy())) {
 if (!isStopping) {
   startChild('expo', ['start', 'dev', ...process.argv.slice(2)], {
     stdio: 'inherit',
-    env: { ...process.env, EXPO_PUBLIC_DEV_API_PORT: apiPort },
+    // With expo-dev-client installed, the QR code would lead to a web page instead of opening Expo Go.
+    env: { ...process.env, EXPO_PUBLIC_DEV_API_PORT: apiPort, EXPO_NO_REDIRECT_PAGE: '1' },
   });
 }
