@@ -1,12 +1,9 @@
-import { Platform } from 'react-native';
-
 import type { IdentityService } from '@/services';
 import { runtimeServices } from '@/services/native/runtimeServices';
 
 import { showChooser } from './chooser';
 
 export const devIdentity: IdentityService = {
-  isAppleAvailable: async () => Platform.OS !== 'android',
   async signIn(provider) {
     const subject = await showChooser('Compte de test', [
       {

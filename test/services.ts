@@ -9,7 +9,7 @@ import { createFakeNetwork } from './fakes/network';
 import { createFakePush } from './fakes/push';
 import { createFakeRecorder } from './fakes/recorder';
 import { createMemoryStorage, createMemoryTokenStorage } from './fakes/storage';
-import { FakeDatePicker, FakePdfView, FakeSignaturePad } from './fakes/views';
+import { FakeAppleSignInButton, FakeDatePicker, FakePdfView, FakeSignaturePad } from './fakes/views';
 
 type TestServicesOptions = Partial<Pick<Services, 'fetch' | 'createWebSocket'>> & {
   apiUrl?: string;
@@ -37,7 +37,6 @@ export function createTestServices(options: TestServicesOptions = {}) {
     createWebSocket: options.createWebSocket ?? network.createWebSocket,
     generateId: (): string => randomUUID(),
     identity: {
-      isAppleAvailable: jest.fn(async () => true),
       signIn: jest.fn(async (provider: IdentityProvider): Promise<IdentityCredential | null> => ({
         provider,
         identityToken: `dev:${subject}`,
@@ -63,5 +62,6 @@ export function createTestServices(options: TestServicesOptions = {}) {
     PdfView: FakePdfView,
     SignaturePad: FakeSignaturePad,
     DatePicker: FakeDatePicker,
+    AppleSignInButton: FakeAppleSignInButton as Services['AppleSignInButton'],
   };
 }

@@ -16,7 +16,6 @@ export const queryKeys = {
   trades: ['trades'],
   entitlement: ['entitlement'],
   complianceDocuments: ['complianceDocuments'],
-  appleSignInAvailability: ['appleSignInAvailability'],
   plans: ['plans'],
   checklistDismissal: ['checklistDismissal'],
   vatNumberProposal: (siret: string) => ['vatNumberProposal', siret],

@@ -32,11 +32,6 @@ export function DateField({ value, onChange, onClear, minimumDate, maximumDate, 
     setIsPickerOpen(!isPickerOpen);
   }
 
-  function selectDate(date: IsoDate) {
-    setIsPickerOpen(false);
-    onChange(date);
-  }
-
   return (
     <FieldLayout {...layoutProps}>
       <FieldFrame focused={isPickerOpen} invalid={Boolean(layoutProps.error)}>
@@ -61,7 +56,7 @@ export function DateField({ value, onChange, onClear, minimumDate, maximumDate, 
           minimumDate={minimumDate}
           maximumDate={maximumDate}
           accessibilityLabel={layoutProps.label}
-          onChange={selectDate}
+          onChange={onChange}
           onDismiss={() => setIsPickerOpen(false)}
         />
       )}

@@ -1,7 +1,8 @@
 import { BottomSheetScrollView, type BottomSheetScrollViewMethods } from '@gorhom/bottom-sheet';
 import { useEffect, useRef, type ComponentRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, TextInput, View, type LayoutChangeEvent } from 'react-native';
+import { StyleSheet, TextInput, View, type LayoutChangeEvent } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/AppText';
@@ -60,7 +61,8 @@ export function SheetContent({
   // The keyboard shrinks the viewport of a tall sheet, and the library does not scroll to the focused input.
   function scrollToFocusedInput(event: LayoutChangeEvent) {
     const viewportHeight = event.nativeEvent.layout.height;
-    if (Keyboard.isVisible() && bodyRef.current) {
+    // React Native's `Keyboard.isVisible` stays false until the keyboard's animation ends, after this layout on iOS.
+    if (KeyboardController.isVisible() && bodyRef.current) {
       TextInput.State.currentlyFocusedInput()?.measureLayout(bodyRef.current, (_left, top, _width, height) => {
         scrollViewRef.current?.scrollTo({ y: Math.max(0, top - (viewportHeight - height) / 2), animated: false });
       });

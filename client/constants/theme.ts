@@ -43,16 +43,10 @@ const sharedColors = {
   toastAction: '#93C5FD',
 };
 
-/** Set by Apple's and Google's branding guidelines. */
-export const signInButtonColors = {
-  apple: {
-    light: { backgroundColor: '#000000', borderColor: '#000000', color: '#FFFFFF' },
-    dark: { backgroundColor: '#FFFFFF', borderColor: '#FFFFFF', color: '#000000' },
-  },
-  google: {
-    light: { backgroundColor: '#FFFFFF', borderColor: '#747775', color: '#1F1F1F' },
-    dark: { backgroundColor: '#131314', borderColor: '#8E918F', color: '#E3E3E3' },
-  },
+/** Set by Google's branding guidelines. */
+export const googleButtonColors = {
+  light: { backgroundColor: '#FFFFFF', borderColor: '#747775', color: '#1F1F1F' },
+  dark: { backgroundColor: '#131314', borderColor: '#8E918F', color: '#E3E3E3' },
 } as const;
 
 export const googleLogoColors = { blue: '#4285F4', green: '#34A853', yellow: '#FBBC05', red: '#EA4335' } as const;

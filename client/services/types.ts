@@ -18,7 +18,6 @@ export type IdentityProvider = 'apple' | 'google';
 export type IdentityCredential = { provider: IdentityProvider; identityToken: string; authorizationCode?: string };
 
 export type IdentityService = {
-  isAppleAvailable(): Promise<boolean>;
   /** Resolves with null when the user cancels. */
   signIn(provider: IdentityProvider): Promise<IdentityCredential | null>;
 };
@@ -182,8 +181,11 @@ export type DatePickerProps = {
   maximumDate?: string;
   accessibilityLabel: string;
   onChange(date: string): void;
+  /** The picker has closed itself, with or without a change. */
   onDismiss(): void;
 };
+
+export type AppleSignInButtonProps = { height: number; isDarkTheme: boolean; onPress(): void };
 
 /** Everything that touches the device, the network or a store. An entry point hands it to `<App>`. */
 export type Services = {
@@ -205,6 +207,8 @@ export type Services = {
   /** Fills its parent and scrolls through the pages. */
   PdfView: ComponentType<PdfViewProps>;
   SignaturePad: ComponentType<SignaturePadProps>;
-  /** An inline calendar on iOS and a dialog on Android: mount it to open it, unmount it on change or dismissal. */
+  /** An inline calendar on iOS and a dialog on Android: mount it to open it, unmount it on dismissal. */
   DatePicker: ComponentType<DatePickerProps>;
+  /** Null on Android, which has no Sign in with Apple. */
+  AppleSignInButton: ComponentType<AppleSignInButtonProps> | null;
 };

@@ -6,6 +6,11 @@ import type { DatePickerProps } from '@/services';
 const DEFAULT_MINIMUM_DATE = '2000-01-01';
 
 export function BrowserDatePicker(props: DatePickerProps) {
+  function confirmDate(date: string) {
+    props.onChange(date);
+    props.onDismiss();
+  }
+
   return (
     <input
       type="date"
@@ -16,7 +21,7 @@ export function BrowserDatePicker(props: DatePickerProps) {
       min={props.minimumDate ?? DEFAULT_MINIMUM_DATE}
       max={props.maximumDate}
       style={inputStyle}
-      onChange={({ target }) => target.validity.valid && props.onChange(target.value)}
+      onChange={({ target }) => target.validity.valid && confirmDate(target.value)}
       onKeyDown={({ key }) => key === 'Escape' && props.onDismiss()}
     />
   );

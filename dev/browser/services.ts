@@ -5,6 +5,7 @@ import type { DeviceServices } from '@/services/native/deviceServices';
 import { runtimeServices } from '@/services/native/runtimeServices';
 
 import { showChooser } from '../chooser';
+import { BrowserAppleSignInButton } from './BrowserAppleSignInButton';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { BrowserPdfView } from './BrowserPdfView';
 import { BrowserSignaturePad } from './BrowserSignaturePad';
@@ -32,5 +33,6 @@ export function createBrowserServices(): DeviceServices & Pick<Services, 'PdfVie
     PdfView: BrowserPdfView,
     SignaturePad: BrowserSignaturePad,
     DatePicker: BrowserDatePicker,
+    AppleSignInButton: BrowserAppleSignInButton,
   };
 }

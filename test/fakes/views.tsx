@@ -3,7 +3,7 @@ import path from 'node:path';
 import { useImperativeHandle } from 'react';
 import { Pressable, Text, TextInput } from 'react-native';
 
-import type { DatePickerProps, PdfViewProps, SignaturePadProps } from '@/services';
+import type { AppleSignInButtonProps, DatePickerProps, PdfViewProps, SignaturePadProps } from '@/services';
 
 export const SIGNATURE_BASE64 = readFileSync(path.join(__dirname, 'signature.png'), 'base64');
 
@@ -23,4 +23,8 @@ export function FakeDatePicker({ value, accessibilityLabel, onChange }: DatePick
   return (
     <TextInput testID="date-picker" accessibilityLabel={accessibilityLabel} value={value} onChangeText={onChange} />
   );
+}
+
+export function FakeAppleSignInButton({ onPress }: AppleSignInButtonProps) {
+  return <Pressable role="button" accessibilityLabel="Continuer avec Apple" onPress={onPress} />;
 }

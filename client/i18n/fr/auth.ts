@@ -7,7 +7,7 @@ export const auth = {
     labour: { label: 'Pose de carrelage', detail: '12 m² × 45,00 €', amount: '540,00 €' },
     supply: { label: 'Fourniture', detail: 'Forfait', amount: '300,00 €' },
   },
-  providers: { apple: 'Continuer avec Apple', google: 'Continuer avec Google' },
+  googleButton: 'Continuer avec Google',
   footnote: '7 jours d’essai gratuit · Données hébergées en Europe',
   providerFailure: 'La connexion n’a pas abouti. Réessayez, ou choisissez un autre compte.',
 } as const;

@@ -24,6 +24,7 @@ function toPickerOptions({ value, minimumDate, maximumDate, onChange, onDismiss 
   };
 }
 
+/** Stays open after a change, because each turn of its month or year wheel also reports a date. */
 function InlineDatePicker(props: DatePickerProps) {
   return (
     <DateTimePicker
@@ -37,7 +38,14 @@ function InlineDatePicker(props: DatePickerProps) {
 
 /** Uses the imperative API: the declarative one resets the selection whenever a handler's identity changes. */
 function DialogDatePicker(props: DatePickerProps) {
-  const openDialog = useEffectEvent(() => DateTimePickerAndroid.open(toPickerOptions(props)));
+  function confirmDate(date: string) {
+    props.onChange(date);
+    props.onDismiss();
+  }
+
+  const openDialog = useEffectEvent(() =>
+    DateTimePickerAndroid.open(toPickerOptions({ ...props, onChange: confirmDate })),
+  );
 
   useEffect(() => {
     openDialog();

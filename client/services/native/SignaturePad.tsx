@@ -30,7 +30,7 @@ export function SignaturePad({
   }
 
   return (
-    <View accessibilityLabel={accessibilityLabel} style={style}>
+    <View accessible accessibilityLabel={accessibilityLabel} style={style}>
       <SignatureCanvas
         ref={canvasRef}
         penColor={penColor}

@@ -1,4 +1,7 @@
+import { Platform } from 'react-native';
+
 import type { Services } from '../types';
+import { AppleSignInButton } from './AppleSignInButton';
 import { createConnectivityService } from './connectivity';
 import { DatePicker } from './DatePicker';
 import { createFileService } from './files';
@@ -23,5 +26,6 @@ export function createDeviceServices(): DeviceServices {
     linking,
     SignaturePad,
     DatePicker,
+    AppleSignInButton: Platform.OS === 'ios' ? AppleSignInButton : null,
   };
 }

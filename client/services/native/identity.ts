@@ -42,7 +42,6 @@ export function createIdentityService(): IdentityService {
     iosClientId: requireVariable('EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID', process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID),
   });
   return {
-    isAppleAvailable: AppleAuthentication.isAvailableAsync,
     signIn: (provider) => (provider === 'apple' ? signInWithApple() : signInWithGoogle()),
   };
 }

@@ -22,7 +22,7 @@ test('a returning user lands on the quotes', async () => {
 
 test('a phone without Apple sign-in offers only Google', async () => {
   const { services } = await setUpSignedOutPhone();
-  services.identity.isAppleAvailable.mockResolvedValue(false);
+  services.AppleSignInButton = null;
 
   await renderWithServices(<AppContent />, services);
 

@@ -1,17 +1,17 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { queryKeys } from '@/api/queryKeys';
 import { AppText } from '@/components/AppText';
 import { BrandMark } from '@/components/BrandMark';
 import { spacing } from '@/constants/theme';
 import { useServices, type IdentityProvider } from '@/services';
 import { useSession } from '@/session';
 
+import { AppleButton } from '../components/AppleButton';
 import { DictationExample } from '../components/DictationExample';
-import { ProviderButton } from '../components/ProviderButton';
+import { GoogleButton } from '../components/GoogleButton';
 import { SignInNotice } from '../components/SignInNotice';
 
 export function SignInScreen() {
@@ -19,13 +19,6 @@ export function SignInScreen() {
   const insets = useSafeAreaInsets();
   const { identity } = useServices();
   const session = useSession();
-
-  const { data: isAppleAvailable } = useQuery({
-    queryKey: queryKeys.appleSignInAvailability,
-    queryFn: () => identity.isAppleAvailable(),
-    networkMode: 'always',
-  });
-  const providers: IdentityProvider[] = isAppleAvailable ? ['apple', 'google'] : ['google'];
 
   const {
     mutate: signIn,
@@ -40,6 +33,10 @@ export function SignInScreen() {
       }
     },
   });
+
+  function getButtonProps(provider: IdentityProvider) {
+    return { loading: isPending && provider === lastProvider, disabled: isPending, onPress: () => signIn(provider) };
+  }
 
   return (
     <View style={[styles.page, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
@@ -61,15 +58,8 @@ export function SignInScreen() {
       </ScrollView>
       <View style={styles.footer}>
         <SignInNotice error={error} onRetry={() => lastProvider && signIn(lastProvider)} />
-        {providers.map((provider) => (
-          <ProviderButton
-            key={provider}
-            provider={provider}
-            loading={isPending && provider === lastProvider}
-            disabled={isPending}
-            onPress={() => signIn(provider)}
-          />
-        ))}
+        <AppleButton {...getButtonProps('apple')} />
+        <GoogleButton {...getButtonProps('google')} />
         <AppText variant="caption" tone="secondary" align="center" maxFontSizeMultiplier={1.4}>
           {t('footnote')}
         </AppText>

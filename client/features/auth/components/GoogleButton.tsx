@@ -1,28 +1,23 @@
-import FontAwesome from '@expo/vector-icons/FontAwesome';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { SpringPressable } from '@/components/SpringPressable';
-import { radii, signInButtonColors, sizes, spacing } from '@/constants/theme';
+import { googleButtonColors, radii, sizes, spacing } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
-import type { IdentityProvider } from '@/services';
 
 import { GoogleLogo } from './GoogleLogo';
 
-interface ProviderButtonProps {
-  provider: IdentityProvider;
+interface GoogleButtonProps {
   loading: boolean;
   disabled: boolean;
   onPress: () => void;
 }
 
-export function ProviderButton({ provider, loading, disabled, onPress }: ProviderButtonProps) {
+export function GoogleButton({ loading, disabled, onPress }: GoogleButtonProps) {
   const { t } = useTranslation('auth');
-  const { color, ...surfaceColors } = signInButtonColors[provider][useTheme().isDark ? 'dark' : 'light'];
-  const label = t(`providers.${provider}`);
-  const logo =
-    provider === 'apple' ? <FontAwesome name="apple" size={22} color={color} aria-hidden /> : <GoogleLogo size={20} />;
+  const { color, ...surfaceColors } = googleButtonColors[useTheme().isDark ? 'dark' : 'light'];
+  const label = t('googleButton');
 
   return (
     <SpringPressable
@@ -32,7 +27,9 @@ export function ProviderButton({ provider, loading, disabled, onPress }: Provide
       onPress={onPress}
       style={[styles.button, surfaceColors]}
     >
-      <View style={styles.logo}>{loading ? <ActivityIndicator color={color} aria-hidden /> : logo}</View>
+      <View style={styles.logo}>
+        {loading ? <ActivityIndicator color={color} aria-hidden /> : <GoogleLogo size={20} />}
+      </View>
       <AppText variant="bodyStrong" maxFontSizeMultiplier={1.5} style={[styles.label, { color }]}>
         {label}
       </AppText>
