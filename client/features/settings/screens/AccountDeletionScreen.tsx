@@ -14,9 +14,6 @@ import { useOpenSubscriptionManagement } from '@/features/billing/purchases';
 import type { RootScreenProps } from '@/navigation/routes';
 import { useAccount, useCompany, useSession } from '@/session';
 
-/** The server answers after it has deleted every file, which can amount to gigabytes. */
-const DELETION_TIMEOUT_MS = 300_000;
-
 export function AccountDeletionScreen({ navigation }: RootScreenProps<'AccountDeletion'>) {
   const { t } = useTranslation(['settings', 'billing']);
   const account = useAccount();
@@ -25,7 +22,7 @@ export function AccountDeletionScreen({ navigation }: RootScreenProps<'AccountDe
   const confirm = useConfirm();
   const openSubscriptionManagement = useOpenSubscriptionManagement();
   const deletion = useMutation({
-    mutationFn: () => unwrapResponse(account.api.DELETE('/account', { timeoutMs: DELETION_TIMEOUT_MS })),
+    mutationFn: () => unwrapResponse(account.api.DELETE('/account')),
     async onSuccess() {
       await signOut();
       // A 401 to a concurrent request can end the session first, and `signOut` then keeps the local data.
