@@ -17,7 +17,8 @@ from aussitot.messaging.types import EmailSender
 from aussitot.quotes.deliveries import DELIVER_INVOICE_JOB, DeliveryHandler, list_deliveries
 from aussitot.quotes.models import Delivery, DeliveryState
 
-REMINDER_BATCH_SIZE = 500
+# For a longer list of ids, PostgreSQL scans a mid-sized table once for each batch.
+REMINDER_BATCH_SIZE = 50
 IS_UNQUEUED = and_(col(Reminder.state) == ReminderState.SCHEDULED, ~col(Reminder.is_queued))
 
 

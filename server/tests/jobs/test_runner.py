@@ -8,7 +8,7 @@ from sqlalchemy import text
 from sqlmodel import Session
 
 from aussitot.database import open_transaction
-from aussitot.jobs.queue import JobType, QueueName, enqueue_job
+from aussitot.jobs.queue import JobType, QueueName, enqueue_job, enqueue_jobs
 from aussitot.jobs.runner import MAX_BACKOFF_SECONDS, PermanentJobError, create_job_app, retry_stalled_jobs
 
 JOB_TYPE = JobType("example", QueueName.DEFAULT, max_attempt_count=2)
@@ -133,3 +133,18 @@ def test_job_that_keeps_killing_its_worker_is_marked_failed(queued_job, handler,
     run_jobs()
 
     assert handler.calls == ["mark_failed"]
+
+
+def test_bulk_enqueue_does_not_scan_the_queue_for_each_job(queued_job, engine):
+    with engine.connect().execution_options(isolation_level="AUTOCOMMIT") as connection:
+        connection.execute(text("VACUUM FULL ANALYZE procrastinate_jobs"))
+    scan_count_query = text("SELECT pg_stat_get_xact_numscans(CAST('procrastinate_jobs' AS regclass))")
+
+    with Session(engine) as session:
+        # PostgreSQL caches a plan after five executions.
+        for _ in range(10):
+            enqueue_job(session, JOB_TYPE, uuid4(), uuid4())
+        initial_scan_count = session.scalar(scan_count_query)
+        enqueue_jobs(session, JOB_TYPE, [(uuid4(), uuid4())] * 1_000)
+
+        assert session.scalar(scan_count_query) == initial_scan_count
