@@ -48,3 +48,18 @@ test('dragging a handle reorders the lines', async ({ page }) => {
 
   await expect.poll(listServerLabels).toEqual(['Fourniture', 'Pose de carrelage', 'Main d’œuvre']);
 });
+
+test('a row that grows after an edit does not overlap the next one', async ({ page }) => {
+  const getBounds = (name: RegExp) =>
+    page.getByRole('button', { name }).evaluate((row) => row.getBoundingClientRect().toJSON());
+  await page.getByRole('button', { name: /^Pose de carrelage/ }).click();
+
+  await page
+    .getByRole('textbox', { name: 'Désignation' })
+    .fill('Pose de carrelage en grès cérame, colle et joints compris');
+  await page.getByRole('button', { name: /^Valider/ }).click();
+
+  await expect
+    .poll(async () => (await getBounds(/^Fourniture/)).top - (await getBounds(/joints compris/)).bottom)
+    .toBeGreaterThanOrEqual(0);
+});

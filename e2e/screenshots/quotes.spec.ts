@@ -46,3 +46,17 @@ test('quote list that failed to load', async ({ page, server, openApp, captureSc
   await expect(page.getByText('Chargement impossible')).toBeVisible();
   await captureScreen('quotes/error');
 });
+
+test('quote list with a pending dictation', async ({ page, context, server, openApp, captureScreen }) => {
+  await openApp(await server.createProAccount());
+  await expect(getQuoteRow(page, /Claire Lefèvre/)).toBeVisible();
+  await page.getByRole('button', { name: 'Dicter un devis' }).click();
+  await context.setOffline(true);
+  await page.getByRole('button', { name: 'Commencer la dictée' }).click();
+  await expect(page.getByText(/0:0[2-9]/)).toBeVisible();
+  await page.getByRole('button', { name: 'Terminer la dictée' }).click();
+  await expect(page.getByRole('button', { name: 'Terminer la dictée' })).toBeHidden();
+  await page.getByRole('button', { name: 'Fermer' }).click();
+  await expect(getQuoteRow(page, /Dictée enregistrée/)).toBeVisible();
+  await captureScreen('quotes/pending-dictation');
+});

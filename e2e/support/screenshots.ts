@@ -4,8 +4,9 @@ import type { Page } from '@playwright/test';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../screenshots');
 
-/** Reanimated drives its springs from JavaScript, so Playwright cannot fast-forward them. */
-const ANIMATION_DURATION_MS = 600;
+const STABLE_FRAME_COUNT = 12;
+/** Bounds the wait on screens whose animation loops, such as a skeleton or a recording. */
+const MAX_FRAME_COUNT = 60;
 
 const DEFAULT_VARIANT = { suffix: 'light', colorScheme: 'light', viewport: { width: 390, height: 844 } } as const;
 const VARIANTS = [
@@ -19,10 +20,30 @@ async function applyVariant(page: Page, { colorScheme, viewport }: (typeof VARIA
   await page.setViewportSize(viewport);
 }
 
+/** Reanimated writes inline styles from JavaScript, so Playwright can neither detect nor fast-forward its animations. */
+async function waitForAnimations(page: Page): Promise<void> {
+  await page.evaluate(
+    async ({ stableFrameCount, maxFrameCount }) => {
+      let frameIndex = 0;
+      let lastMutationIndex = 0;
+      const observer = new MutationObserver(() => {
+        lastMutationIndex = frameIndex;
+      });
+      observer.observe(document.body, { attributes: true, childList: true, subtree: true });
+      while (frameIndex - lastMutationIndex < stableFrameCount && frameIndex < maxFrameCount) {
+        await new Promise(requestAnimationFrame);
+        frameIndex += 1;
+      }
+      observer.disconnect();
+    },
+    { stableFrameCount: STABLE_FRAME_COUNT, maxFrameCount: MAX_FRAME_COUNT },
+  );
+}
+
 export async function captureVariants(page: Page, name: string): Promise<void> {
   for (const variant of VARIANTS) {
     await applyVariant(page, variant);
-    await page.waitForTimeout(ANIMATION_DURATION_MS);
+    await waitForAnimations(page);
     await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, `${name}.${variant.suffix}.png`) });
   }
   await applyVariant(page, DEFAULT_VARIANT);
