@@ -6,6 +6,7 @@ import { Button, type ButtonAction } from '@/components/Button';
 import type { IconName } from '@/components/Icon';
 import { IconTile } from '@/components/IconTile';
 import { radii, spacing, type Tone } from '@/constants/theme';
+import { useIsCompactHeight } from '@/hooks/useIsCompactHeight';
 import { useTheme } from '@/hooks/useTheme';
 
 export interface EmptyStateProps {
@@ -20,12 +21,13 @@ export interface EmptyStateProps {
 
 export function EmptyState({ icon, title, message, tone = 'accent', action, children }: EmptyStateProps) {
   const { tones } = useTheme();
+  const isCompact = useIsCompactHeight();
 
   return (
-    <View style={styles.container}>
-      <View style={styles.illustration}>
+    <View style={[styles.container, isCompact && styles.compactContainer]}>
+      <View style={[styles.illustration, isCompact && styles.compactIllustration]}>
         <View style={[styles.outerCircle, { backgroundColor: tones[tone].fill }]} />
-        <IconTile icon={icon} tone={tone} size={100} iconSize={40} round />
+        <IconTile icon={icon} tone={tone} size={isCompact ? 68 : 100} iconSize={isCompact ? 28 : 40} round />
       </View>
       <AppText variant="title" role="heading" align="center">
         {title}
@@ -51,6 +53,8 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xxl,
   },
   illustration: { width: 140, height: 140, alignItems: 'center', justifyContent: 'center', marginBottom: spacing.md },
+  compactContainer: { paddingVertical: spacing.sm },
+  compactIllustration: { width: 96, height: 96, marginBottom: spacing.xs },
   outerCircle: { position: 'absolute', inset: 0, borderRadius: radii.pill, opacity: 0.45 },
   message: { maxWidth: 320 },
   action: { marginTop: spacing.lg, paddingHorizontal: spacing.xxl },

@@ -2,7 +2,7 @@ import { BottomSheetModal, type BottomSheetBackdropProps } from '@gorhom/bottom-
 import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SheetBackdrop, SheetBackground } from '@/components/SheetBackdrop';
 import { SheetContent, type SheetSlots } from '@/components/SheetContent';
@@ -43,8 +43,8 @@ function PresentedSheet({
   const confirmDiscard = useConfirmDiscard();
   const [contentHeight, setContentHeight] = useState<number>(spacing.huge);
   const topInset = useSafeAreaInsets().top + spacing.lg;
-  const maxHeight = useSafeAreaFrame().height - topInset;
-  const height = fullHeight ? maxHeight : Math.min(contentHeight, maxHeight);
+  // The library clamps a snap point to the height of its container.
+  const height = fullHeight ? '100%' : contentHeight;
   const snapPoints = useMemo(() => [height], [height]);
 
   async function requestClose() {

@@ -30,7 +30,7 @@ test('library list and item sheet', async ({ page, context, server, openApp, cap
 test('empty library', async ({ page, server, openApp, captureScreen }) => {
   await openApp(await server.createAccount());
   await openLibraryTab(page);
-  await expect(page.getByText('Courant dans votre métier')).toBeVisible();
+  await expect(page.getByText('Suggestions pour votre métier')).toBeVisible();
   await captureScreen('library/empty');
 
   await page.getByRole('button', { name: /Main d’œuvre/ }).click();

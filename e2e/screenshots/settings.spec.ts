@@ -40,7 +40,7 @@ test('new company', async ({ page, context, server, openApp, captureScreen }) =>
 
 test('checklist', async ({ page, server, openApp, captureScreen }) => {
   await openApp(await server.createAccount());
-  await page.getByRole('button', { name: 'Complétez votre profil' }).click();
+  await page.getByRole('button', { name: 'Profil à compléter' }).click();
   await expect(page.getByText('Obligatoire avant le premier envoi')).toBeVisible();
   await captureScreen('settings/checklist');
 

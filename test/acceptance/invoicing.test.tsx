@@ -96,7 +96,7 @@ test('an invoice sent by e-mail reaches the client', async () => {
   await pressButton('Envoyer');
   await pressButton(/E-mail/);
 
-  expect(await screen.findByText('E-mail envoyé')).toBeOnTheScreen();
+  expect(await screen.findByText('Envoi par e-mail')).toBeOnTheScreen();
   expect((await listEmails(client.email)).filter(({ body }) => body.includes(number))).toHaveLength(1);
 });
 

@@ -25,7 +25,7 @@ test('check 4: 100 € at 20 % and 200 € at 10 % give 40 € of VAT and a tota
   await addLine('Peinture', '200,00', '10 %');
 
   expect(screen.getByText('Total TVA').parent).toHaveTextContent('Total TVA40,00 €');
-  expect(screen.getAllByText('Total TTC')[0]?.parent).toHaveTextContent('Total TTC340,00 €');
+  expect(screen.getByText('Total TTC').parent).toHaveTextContent('Total TTC340,00 €');
   await waitFor(async () => {
     const serverQuote = await unwrapData(account.api.GET('/quotes/{id}', { params: { path: { id } } }));
     expect(serverQuote).toMatchObject({ totalVAT: 4000, totalTTC: 34_000 });

@@ -22,12 +22,12 @@ export const clients = {
     email: 'E-mail',
     siren: 'SIREN {{value}}',
     vatNumber: 'TVA {{value}}',
-    add: { phone: 'Ajouter un téléphone', email: 'Ajouter un e-mail', address: 'Ajouter une adresse' },
+    add: { phone: 'Ajouter un numéro', email: 'Ajouter un e-mail', address: 'Ajouter une adresse' },
   },
   history: {
     quotes: { title: 'Devis', empty: 'Aucun devis pour ce client. Dictez le premier en une minute.' },
     invoices: { title: 'Factures', empty: 'Aucune facture pour ce client. Elles se créent depuis un devis signé.' },
-    offline: 'Ses documents s’afficheront au retour du réseau.',
+    offline: 'Ses documents s’afficheront dès le retour du réseau.',
   },
   deletion: {
     action: 'Supprimer le client',
@@ -38,7 +38,7 @@ export const clients = {
   notFound: {
     title: 'Ce client a été supprimé',
     message: 'Sa fiche n’existe plus.',
-    back: 'Revenir',
+    back: 'Revenir en arrière',
   },
   rejection: {
     title: 'Fiche à corriger',

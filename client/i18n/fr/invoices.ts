@@ -1,6 +1,6 @@
 export const invoices = {
   title: 'Factures',
-  search: 'Client, numéro, travaux',
+  search: 'Client, numéro ou travaux',
   kinds: { final: 'Facture', deposit: 'Facture d’acompte', credit_note: 'Avoir' },
   shortKinds: { deposit: 'Acompte', credit_note: 'Avoir' },
   statuses: {
@@ -97,7 +97,7 @@ export const invoices = {
   reminders: {
     toggle: 'Relances automatiques',
     activeHelp: 'Par e-mail, 3, 15 et 30 jours après l’échéance.',
-    pausedHelp: 'Suspendues : votre client ne reçoit aucun rappel.',
+    pausedHelp: 'Suspendues : votre client ne reçoit aucune relance.',
     title: 'Relance {{level}} {{state}}',
     states: {
       scheduled: 'prévue',
@@ -105,7 +105,7 @@ export const invoices = {
       paused: 'suspendue',
       undeliverable: 'sans destinataire',
       sent: 'envoyée',
-      failed: 'en échec',
+      failed: 'non envoyée',
       cancelled: 'annulée',
     },
   },
@@ -115,10 +115,10 @@ export const invoices = {
     completed: 'Travaux terminés le {{date}}',
     shared: 'PDF partagé',
     email: {
-      pending: 'E-mail en cours d’envoi',
-      sent: 'E-mail envoyé',
-      failed: 'E-mail en échec',
-      cancelled: 'E-mail annulé',
+      pending: 'Envoi par e-mail en cours',
+      sent: 'Envoi par e-mail',
+      failed: 'Échec de l’envoi par e-mail',
+      cancelled: 'Envoi par e-mail annulé',
     },
   },
   documents: {
@@ -138,7 +138,7 @@ export const invoices = {
     resend: 'Renvoyer',
     title: 'Envoyer {{number}}',
     email: 'E-mail',
-    missingEmail: 'Adresse à saisir',
+    missingEmail: 'Ajouter un e-mail',
     share: 'Partager le PDF',
     shareHelp: 'WhatsApp ou une autre application',
     emailQueued: '{{number}} part par e-mail',
@@ -166,7 +166,7 @@ export const invoices = {
     amountRange: 'Entre 0,01 € et {{maximum}}.',
     amountOutOfRange: 'Saisissez un montant entre 0,01 € et {{maximum}}.',
     reason: 'Motif',
-    reasonPlaceholder: 'Geste commercial, erreur…',
+    reasonPlaceholder: 'Ex. : geste commercial',
     reasonHelp: 'Il figure sur l’avoir, qui ne se modifie plus ensuite.',
     refund: 'Cette facture est déjà payée : pensez à rembourser votre client.',
     submit: 'Créer l’avoir',

@@ -13,7 +13,7 @@ export const library = {
     message: 'Dictez ensuite « 3 heures de main-d’œuvre » : votre prix s’inscrit tout seul.',
   },
   usualItems: {
-    title: 'Courant dans votre métier',
+    title: 'Suggestions pour votre métier',
     perUnit: 'Par {{unit}}',
     flatRate: 'Au forfait',
     setPrice: 'Mon prix',

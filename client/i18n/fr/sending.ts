@@ -21,7 +21,7 @@ export const sending = {
   },
   channels: {
     sms: { name: 'SMS', missingContact: 'Ajouter un numéro', submit: 'Envoyer par SMS' },
-    email: { name: 'E-mail', missingContact: 'Ajouter une adresse', submit: 'Envoyer par e-mail' },
+    email: { name: 'E-mail', missingContact: 'Ajouter un e-mail', submit: 'Envoyer par e-mail' },
     share: { name: 'WhatsApp', detail: 'Ou une autre application' },
   },
   shareMessage:
@@ -57,7 +57,7 @@ export const sending = {
     clientAddress: 'Adresse du client',
     schedule: 'Début et durée des travaux',
     wasteManagement: 'Gestion des déchets',
-    companyContact: 'Vos téléphone et e-mail',
+    companyContact: 'Vos coordonnées',
     registration: 'Capital social et RCS',
     insurer: 'Assureur et zone couverte',
     mediator: 'Votre médiateur',
@@ -70,7 +70,7 @@ export const sending = {
     sharedMessage: 'Si votre message n’est pas parti, partagez le lien à nouveau.',
     shareAgain: 'Partager à nouveau',
     queuedTitle: 'Envoi en attente',
-    queuedMessage: 'Le devis est enregistré. Il partira dès que l’application retrouve le réseau.',
+    queuedMessage: 'Le devis est enregistré. Il partira dès le retour du réseau.',
   },
   signatureWarnings: {
     title: 'Avant de faire signer',
@@ -79,7 +79,8 @@ export const sending = {
     resolvedConfirm: 'Faire signer',
   },
   offlineSignature: {
-    message: 'Signer sur ce téléphone demande du réseau. Vous pouvez envoyer le lien de signature dès son retour.',
+    message:
+      'Il faut du réseau pour signer sur ce téléphone. Envoyez plutôt le lien de signature : il partira dès le retour du réseau.',
     confirm: 'Envoyer le lien',
   },
 } as const;

@@ -27,14 +27,14 @@ export const settings = {
     action: 'Se déconnecter',
     title: 'Se déconnecter ?',
     message: 'Vous retrouverez vos devis et vos clients à la prochaine connexion.',
-    unsyncedTitle: 'Du travail n’est pas sauvegardé',
+    unsyncedTitle: 'Tout n’est pas sauvegardé',
     unsyncedMessage_one: '{{count}} élément n’existe que sur ce téléphone. Il sera perdu si vous vous déconnectez.',
     unsyncedMessage_other:
       '{{count}} éléments n’existent que sur ce téléphone. Ils seront perdus si vous vous déconnectez.',
     unsyncedConfirm: 'Se déconnecter quand même',
   },
   checklist: {
-    title: 'Complétez votre profil',
+    title: 'Profil à compléter',
     progress: '{{doneCount}}/{{stepCount}}',
     dismiss: 'Masquer la liste à compléter',
     steps: {
@@ -147,7 +147,7 @@ export const settings = {
     workSection: 'Chantier',
     workStart: 'Début des travaux',
     workStartPlaceholder: 'Ex. : sous 3 semaines après signature',
-    workDuration: 'Durée des travaux',
+    workDuration: 'Durée estimée',
     workDurationPlaceholder: 'Ex. : 2 à 5 jours',
     wasteManagement: 'Gestion des déchets',
     wasteManagementHelp: 'Quantité estimée, tri, point de collecte et coût.',

@@ -49,7 +49,11 @@ export function ClientHistoryList({ clientId, header }: ClientHistoryListProps) 
       keyExtractor={(row) => row.id}
       renderItem={({ item }) => (
         <View style={styles.row}>
-          {'validUntil' in item ? <QuoteListRow quote={item} /> : <InvoiceListRow invoice={item} />}
+          {'validUntil' in item ? (
+            <QuoteListRow quote={item} showClientName={false} />
+          ) : (
+            <InvoiceListRow invoice={item} showClientName={false} />
+          )}
         </View>
       )}
       ListHeaderComponent={

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radii, spacing } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 
-import { useIsCompactHeight } from '../useIsCompactHeight';
+import { useIsCompactHeight } from '@/hooks/useIsCompactHeight';
 
 export function ControlPanel({ children }: PropsWithChildren) {
   const { colors, shadows } = useTheme();

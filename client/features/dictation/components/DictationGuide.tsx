@@ -6,7 +6,7 @@ import { IconTile } from '@/components/IconTile';
 import { SectionTitle } from '@/components/SectionTitle';
 import { spacing } from '@/constants/theme';
 
-import { useIsCompactHeight } from '../useIsCompactHeight';
+import { useIsCompactHeight } from '@/hooks/useIsCompactHeight';
 import { useDictationMode } from './DictationPage';
 import { TradeExample } from './TradeExample';
 

@@ -5,7 +5,7 @@ import { AppText } from '@/components/AppText';
 import { spacing, typography } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 
-import { useIsCompactHeight } from '../useIsCompactHeight';
+import { useIsCompactHeight } from '@/hooks/useIsCompactHeight';
 import { AutoScrollView } from './AutoScrollView';
 
 const RECENT_WORD_COUNT = 5;

@@ -6,7 +6,7 @@ import { SpringPressable } from '@/components/SpringPressable';
 import { radii } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 
-import { useIsCompactHeight } from '../useIsCompactHeight';
+import { useIsCompactHeight } from '@/hooks/useIsCompactHeight';
 
 interface RecordButtonProps {
   action: 'start' | 'stop';

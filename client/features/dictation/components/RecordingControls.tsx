@@ -7,7 +7,7 @@ import { AppText } from '@/components/AppText';
 import { spacing } from '@/constants/theme';
 
 import { MAX_RECORDING_SECONDS, type RecordingSession } from '../recording/recordingSession';
-import { useIsCompactHeight } from '../useIsCompactHeight';
+import { useIsCompactHeight } from '@/hooks/useIsCompactHeight';
 import { ControlPanel } from './ControlPanel';
 import { LevelMeter } from './LevelMeter';
 import { RecordButton } from './RecordButton';

@@ -9,7 +9,7 @@ import { formatMoney } from '@/lib/format';
 
 interface DocumentRowProps {
   title: string;
-  description: string;
+  description?: string;
   /** The number and the date. */
   caption: string;
   cents: number;
@@ -35,9 +35,11 @@ export function DocumentRow(props: DocumentRowProps) {
           {formatMoney(cents)}
         </AppText>
       </View>
-      <AppText variant="small" numberOfLines={1}>
-        {description}
-      </AppText>
+      {description ? (
+        <AppText variant="small" numberOfLines={1}>
+          {description}
+        </AppText>
+      ) : null}
       <View style={styles.footer}>
         <View style={styles.details}>
           <AppText variant="caption" tone="secondary" style={styles.caption}>

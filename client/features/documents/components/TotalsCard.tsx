@@ -16,14 +16,18 @@ interface TotalsCardProps {
   discountPercent: string;
   /** With `totals.depositTTC`, adds the deposit and the balance. */
   depositPercent?: string;
+  /** Set when the screen's footer shows the total, which the card then repeats only to split it into a deposit. */
+  isTotalInFooter?: boolean;
   /** More `ValueRow`s, under the total. */
   children?: ReactNode;
 }
 
-export function TotalsCard({ totals, vatRegime, discountPercent, depositPercent, children }: TotalsCardProps) {
+export function TotalsCard(props: TotalsCardProps) {
+  const { totals, vatRegime, discountPercent, depositPercent, isTotalInFooter, children } = props;
   const { t } = useTranslation('documents');
   const { vatBreakdown, discountHT, totalHT, totalVAT, totalTTC, depositTTC = 0 } = totals;
   const chargedSubtotals = vatRegime === 'standard' ? vatBreakdown : [];
+  const hasDeposit = depositPercent !== undefined && depositTTC > 0;
 
   return (
     <Card style={styles.card}>
@@ -53,20 +57,24 @@ export function TotalsCard({ totals, vatRegime, discountPercent, depositPercent,
           </AppText>
         )}
       </View>
-      <Divider />
-      <View>
-        <ValueRow emphasized label={t('totals.totalTTC')} value={formatMoney(totalTTC)} />
-        {depositPercent !== undefined && depositTTC > 0 && (
-          <>
-            <ValueRow
-              label={t('totals.deposit', { percent: formatPercent(depositPercent) })}
-              value={formatMoney(depositTTC)}
-            />
-            <ValueRow label={t('totals.balance')} value={formatMoney(totalTTC - depositTTC)} />
-          </>
-        )}
-        {children}
-      </View>
+      {(!isTotalInFooter || hasDeposit) && (
+        <>
+          <Divider />
+          <View>
+            <ValueRow emphasized label={t('totals.totalTTC')} value={formatMoney(totalTTC)} />
+            {hasDeposit && (
+              <>
+                <ValueRow
+                  label={t('totals.deposit', { percent: formatPercent(depositPercent) })}
+                  value={formatMoney(depositTTC)}
+                />
+                <ValueRow label={t('totals.balance')} value={formatMoney(totalTTC - depositTTC)} />
+              </>
+            )}
+            {children}
+          </View>
+        </>
+      )}
     </Card>
   );
 }

@@ -14,9 +14,11 @@ import { InvoiceStatusChip } from './InvoiceStatusChip';
 
 interface InvoiceListRowProps {
   invoice: InvoiceRow;
+  /** When `false`, the kind of the invoice is the title of the row. */
+  showClientName?: boolean;
 }
 
-export const InvoiceListRow = memo(function InvoiceListRow({ invoice }: InvoiceListRowProps) {
+export const InvoiceListRow = memo(function InvoiceListRow({ invoice, showClientName = true }: InvoiceListRowProps) {
   const { t } = useTranslation('invoices');
   const navigation = useNavigation();
   const { kind, status, amountDue, lastReminderAt } = invoice;
@@ -31,7 +33,7 @@ export const InvoiceListRow = memo(function InvoiceListRow({ invoice }: InvoiceL
 
   return (
     <DocumentRow
-      title={invoice.clientName}
+      title={showClientName ? invoice.clientName : t(`kinds.${kind}`)}
       description={
         isUnpaid && lastReminderAt
           ? t('row.reminded', { date: formatShortDate(getParisDate(lastReminderAt)) })
@@ -42,7 +44,7 @@ export const InvoiceListRow = memo(function InvoiceListRow({ invoice }: InvoiceL
       statusChip={<InvoiceStatusChip invoice={invoice} />}
       notice={
         <>
-          <InvoiceKindChip kind={kind} />
+          {showClientName && <InvoiceKindChip kind={kind} />}
           {isUnpaid && amountDue < invoice.totalTTC && (
             <Chip label={t('row.amountDue', { amount: formatMoney(amountDue) })} />
           )}

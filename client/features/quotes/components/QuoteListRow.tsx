@@ -13,14 +13,18 @@ import { QuoteStatusChip } from './QuoteStatusChip';
 
 interface QuoteListRowProps {
   quote: QuoteRow;
+  /** When `false`, the work is the title of the row. */
+  showClientName?: boolean;
 }
 
 /** Opens the editor for a draft, and the detail for an issued quote. */
-export const QuoteListRow = memo(function QuoteListRow({ quote }: QuoteListRowProps) {
+export const QuoteListRow = memo(function QuoteListRow({ quote, showClientName = true }: QuoteListRowProps) {
   const { t } = useTranslation('quotes');
   const navigation = useNavigation();
   const syncState = useSyncState(quote.id);
   const date = formatRelativeDate(quote.issueDate ?? getParisDate(quote.updatedAt));
+  const clientName = quote.clientName ?? quote.dictatedClientName ?? t('row.noClient');
+  const workSummary = quote.title || quote.firstLabels.join(', ') || t('row.noLines');
 
   function renderNotice() {
     if (syncState.status === 'waiting' || syncState.status === 'rejected') {
@@ -37,8 +41,8 @@ export const QuoteListRow = memo(function QuoteListRow({ quote }: QuoteListRowPr
 
   return (
     <DocumentRow
-      title={quote.clientName ?? quote.dictatedClientName ?? t('row.noClient')}
-      description={quote.title || quote.firstLabels.join(', ') || t('row.noLines')}
+      title={showClientName ? clientName : workSummary}
+      description={showClientName ? workSummary : undefined}
       caption={quote.number ? `${quote.number} · ${date}` : date}
       cents={quote.totalTTC}
       statusChip={<QuoteStatusChip quote={quote} />}

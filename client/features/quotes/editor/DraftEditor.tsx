@@ -79,6 +79,7 @@ export function DraftEditor({ quote }: DraftEditorProps) {
         <PendingDictationList dictations={pendingDictations} />
         {quote.draft.lines.length > 0 && (
           <TotalsCard
+            isTotalInFooter
             totals={quote.totals}
             vatRegime={quote.vatRegime}
             discountPercent={quote.draft.discountPercent}

@@ -15,7 +15,7 @@ test('the remaining steps are listed, identity first', async () => {
 test('a step opens its settings screen', async () => {
   const { services } = await setUpAccount();
   const { getCurrentRoute } = await renderScreen(services, 'Tabs');
-  await pressButton(/Complétez votre profil/);
+  await pressButton(/Profil à compléter/);
 
   await pressButton(/Jointes à chaque devis/);
 
@@ -32,5 +32,5 @@ test('a dismissal survives a restart', async () => {
   await screen.findByText('0 sur 4');
   await userEvent.press(screen.getByRole('tab', { name: 'Devis' }));
 
-  expect(screen.queryByText('Complétez votre profil')).toBeNull();
+  expect(screen.queryByText('Profil à compléter')).toBeNull();
 });
