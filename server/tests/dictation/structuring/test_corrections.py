@@ -3,6 +3,7 @@ import pytest
 from tests.dictation.structuring.helpers import (
     list_amounts,
     list_labels,
+    list_review_reasons,
     structure_text,
 )
 
@@ -154,3 +155,9 @@ def test_une_seule_corrects_the_count():
     quote = structure_text("2 trappes à 45 euros. Non, une seule trappe.")
 
     assert list_amounts(quote) == [("1", "u", 4500)]
+
+
+def test_bare_correction_of_another_magnitude_is_flagged():
+    quote = structure_text("tableau 600 euros, non, 20")
+
+    assert list_review_reasons(quote) == ["uncertain_number"]

@@ -133,3 +133,15 @@ def test_same_price_repeats_a_price_with_no_currency():
     quote = structure_text("doublage 34 m2 à 43\nplafond 16 m2 même prix")
 
     assert quote.lines[1].unit_price_ht == 4300
+
+
+def test_cents_stop_before_the_article_of_the_next_item():
+    quote = structure_text("dix plots à trois euros vingt et un forfait de livraison de cent euros")
+
+    assert quote.lines[0].unit_price_ht == 320
+
+
+def test_small_rate_takes_the_measure_said_before_its_item():
+    quote = structure_text("Le sol fait 200 mètres carrés, le lavage je le mets à 1,50.")
+
+    assert list_amounts(quote) == [("200", "m²", 150)]

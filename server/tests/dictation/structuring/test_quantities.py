@@ -200,3 +200,9 @@ def test_centimetres_before_a_bare_price_belong_to_the_length(text):
     quote = structure_text(text)
 
     assert list_amounts(quote) == [("3.1", "ml", 14000)]
+
+
+def test_single_package_after_an_item_is_its_quantity():
+    quote = structure_text("Suspentes, une boîte, 29.")
+
+    assert list_amounts(quote) == [("1", "u", 2900)]

@@ -94,3 +94,9 @@ def test_spoken_phone_number_may_contain_un():
     quote = structure_text("zéro six trente neuf quatre vingt dix huit zéro un zéro deux trois prises à quarante euros")
 
     assert list_amounts(quote) == [("3", "u", 4000)]
+
+
+def test_adjective_after_devis_is_not_the_client():
+    quote = structure_text("Devis annuel pour Monsieur Roche. Tonte 50 euros.")
+
+    assert quote.client_name == "Monsieur Roche"

@@ -154,3 +154,9 @@ def test_heat_pump_that_replaces_a_boiler_keeps_the_default_rate():
     quote = structure_text("remplacement chaudière fioul par pompe à chaleur 9000 euros")
 
     assert list_vat_rates(quote) == ["10"]
+
+
+def test_rate_after_a_remark_goes_to_the_previous_line():
+    quote = structure_text("Isolation 900 euros. Ensuite logement ancien, TVA 5,5. Pose 100 euros.")
+
+    assert list_vat_rates(quote) == ["5.5", "10"]

@@ -17,7 +17,6 @@ from aussitot.dictation.structuring.vocabulary.words import (
     OF_PREPOSITIONS,
     is_plural,
     is_trade_term,
-    may_be_infinitive,
 )
 
 COPULAS = frozenset({"est", "sont", "sommes", "etait", "etaient", "sera", "seront", "etre"})
@@ -86,16 +85,6 @@ def _read_approximation(cursor: Cursor) -> Chunk | None:
     return cursor.merge_as(Tag.FILLER) if is_match and cursor.peek(1).tag is not Tag.WORD else None
 
 
-def _read_crew_size(cursor: Cursor) -> Chunk | None:
-    """Match the "à 2" of "la pose, à 2, on en a pour 3 jours"."""
-    number = cursor.accept_tag(Tag.NUMBER) if cursor.first.key == "a" else None
-    if number is None or number.value not in range(2, MAX_CREW_SIZE + 1):
-        return None
-    follows_quantity = any(chunk.tag is Tag.NUMBER for chunk in cursor.list_preceding(5))
-    is_crew = cursor.find_next({Tag.COMMA}).key in ("on", "nous") and not follows_quantity
-    return cursor.merge_as(Tag.FILLER) if is_crew else None
-
-
 def _read_abbreviated_title(cursor: Cursor) -> Chunk | None:
     """Tell "M. Thibault" from the unit."""
     if (
@@ -146,13 +135,6 @@ def _read_quote_scope(cursor: Cursor) -> Chunk | None:
     return cursor.merge_as(Tag.WHOLE_QUOTE) if is_match else None
 
 
-def _read_verb_coordination(cursor: Cursor) -> Chunk | None:
-    """Match the "puis" of "poutres à sabler puis blanchir", which starts no line."""
-    verbs = (cursor.peek_behind(), cursor.peek())
-    is_match = may_be_infinitive(verbs[0].key) and verbs[1].key.endswith(INFINITIVE_ENDINGS)
-    return cursor.merge_as(Tag.CONJUNCTION) if is_match and all(verb.tag is Tag.WORD for verb in verbs) else None
-
-
 def _read_stud(cursor: Cursor) -> Chunk | None:
     """Tell the item that opens "montant 48, 30 à 4 euros" from the field name "montant"."""
     is_match = cursor.first.key == "montant" and cursor.peek_behind().tag is Tag.LINE_BREAK
@@ -170,10 +152,9 @@ RULES: RuleTable = {
     Tag.WORD: (_read_adverb,),
     Tag.NUMBER: (_read_spoken_decimal, _read_qualified_number),
     Tag.ARTICLE: (_read_collective_number, _read_qualified_number),
-    Tag.PREPOSITION: (_read_approximation, _read_crew_size, _read_participle),
+    Tag.PREPOSITION: (_read_approximation, _read_participle),
     Tag.STOPWORD: (_read_predicate, _read_participle),
     Tag.WHOLE_QUOTE: (_read_participle,),
-    Tag.TRANSITION: (_read_verb_coordination,),
     Tag.PRICE_CUE: (_read_stud,),
     Tag.REMOVAL: (_read_removal_homonym,),
     Tag.TOTAL: (_read_quote_scope,),

@@ -110,7 +110,7 @@ def _starts_with_line_number(context: NumberContext, number: ParsedNumber) -> bo
 
 
 def _is_singular_noun(key: str) -> bool:
-    return get_word_tag(key) is Tag.WORD and not is_plural(key)
+    return get_word_tag(key) in (Tag.WORD, Tag.FLAT_RATE) and not is_plural(key)
 
 
 def _is_percent_sign(context: NumberContext) -> bool:

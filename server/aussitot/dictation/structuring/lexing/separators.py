@@ -49,7 +49,7 @@ def _read_numbered_heading(cursor: Cursor) -> Chunk | None:
 def _read_list_marker(cursor: Cursor) -> Chunk | None:
     """Match "1." and "2)" at the start of a typed line, and "1er poste"."""
     is_fraction = cursor.peek().key == "/" and cursor.peek(1).tag is Tag.NUMBER and not cursor.peek(1).prefix
-    if cursor.peek_behind().key in ("", "\n") and not is_fraction and cursor.accept_key(".", ")", "-", "/"):
+    if cursor.peek_behind().key in ("", "\n") and not is_fraction and cursor.accept_key(".", ")", "-", "–", "/"):
         return cursor.merge_as(Tag.LINE_BREAK)
     is_heading = cursor.accept_key("er", "ere", "e", "eme") and cursor.accept_key(*LINE_NOUNS)
     return cursor.merge_as(Tag.LINE_BREAK) if is_heading else None

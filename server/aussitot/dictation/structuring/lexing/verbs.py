@@ -30,7 +30,7 @@ def tag_verbs(chunks: Sequence[Chunk]) -> list[Chunk]:
         is_negation = chunk.key == "plus" and bool(output) and output[-1].tag is Tag.STOPWORD
         if subject and subject.key in WORKER_SUBJECTS and chunk.key in ACTION_NOUNS_BY_VERB:
             chunk = replace(chunk, tag=Tag.ACTION_VERB)
-        elif is_verb or is_reported or is_negation or _is_plural_verb(Cursor(chunks, index)):
+        elif is_verb or is_reported or is_negation:
             chunk = replace(chunk, tag=Tag.STOPWORD)
         subject = chunk if _is_subject(Cursor(chunks, index)) else None
         output.append(chunk)
@@ -46,10 +46,3 @@ def _is_subject(cursor: Cursor) -> bool:
     return cursor.first.tag is Tag.SUBJECT or (
         cursor.first.tag is Tag.QUANTITY_CUE and cursor.first.key.endswith(" en")
     )
-
-
-def _is_plural_verb(cursor: Cursor) -> bool:
-    """Match the verb of "les racines soulèvent la terrasse" by its ending and its object."""
-    word = cursor.first
-    has_verb_ending = word.tag is Tag.WORD and word.key.endswith("ent") and not word.key.endswith("ment")
-    return has_verb_ending and cursor.peek_behind().tag is Tag.WORD and cursor.peek().tag is Tag.ARTICLE

@@ -129,7 +129,9 @@ def _read_untitled_name(cursor: Cursor) -> Chunk | None:
     word = cursor.peek()
     is_name = _is_unknown_word(word) and (_is_capitalized(word) or not has_singular_article)
     is_subject_of_sentence = cursor.peek_behind().tag is Tag.ARTICLE and name_index == cursor.start_index + 1
-    if not (is_name or word.key in FIRST_NAMES) or (is_subject_of_sentence and not _is_capitalized(word)):
+    is_adjective = name_index == cursor.start_index + 1 and cursor.peek(1).key == "pour"  # "Devis annuel pour X".
+    is_common_word = (is_subject_of_sentence or is_adjective) and not _is_capitalized(word)
+    if not (is_name or word.key in FIRST_NAMES) or is_common_word:
         return None
     return _merge_name(cursor, name_index) if _accept_proper_name(cursor) else None
 

@@ -115,10 +115,13 @@ def _correct_value(output: list[Chunk], cursor: Cursor) -> int | None:
 def _merge_values(target: Chunk, new_value: Chunk) -> Chunk:
     """The new value keeps whatever it does not restate: kind, unit, basis and VAT inclusion."""
     is_untyped = new_value.tag in (Tag.NUMBER, Tag.PERCENTAGE) and target.tag is not Tag.NUMBER
+    is_bare_amount = new_value.tag is Tag.NUMBER and target.tag in AMOUNT_TAGS
+    may_have_other_target = is_bare_amount and not _is_same_magnitude(target.value, new_value.value)
     return replace(
         new_value,
         tag=target.tag if is_untyped else new_value.tag,
         start=target.start,
+        is_uncertain=new_value.is_uncertain or may_have_other_target,
         unit=new_value.unit or (None if new_value.is_total else target.unit),
         is_total=new_value.is_total or (target.is_total and new_value.unit is None),
         includes_vat=target.includes_vat if new_value.includes_vat is None else new_value.includes_vat,
@@ -136,9 +139,9 @@ def _find_target_index(output: Sequence[Chunk], cursor: Cursor, new_value: Chunk
         same_kind = [index for index in candidates if output[index].tag in tags]
         bare_numbers = [index for index in candidates[:1] if output[index].tag is Tag.NUMBER]
         return next(iter(bare_numbers + same_kind if new_value.tag is Tag.PRICE else same_kind + bare_numbers), None)
-    for index in candidates:
-        noun = output[index + 1 : index + 2]
-        if noun and noun[0].tag is Tag.WORD and stem_word(noun[0].key) == stem_word(cursor.peek().key):
+    for index in reversed(range(max(len(output) - MAX_SEARCH_DISTANCE, 0), len(output) - 1)):
+        count, noun = output[index : index + 2]
+        if count.tag is Tag.NUMBER and noun.tag is Tag.WORD and stem_word(noun.key) == stem_word(cursor.peek().key):
             return index
     if Tag.QUANTITY_CUE in cue_tags:
         candidates = [index for index in candidates if _may_be_quantity(Cursor(output, index))]

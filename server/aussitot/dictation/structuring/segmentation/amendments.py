@@ -27,9 +27,9 @@ def apply_amendments(segments: Sequence[Segment]) -> list[Segment]:
         elif output and output[-1].is_line and _replaces_previous_line(segment):
             output[-1] = replace(segment, is_ambiguous=True)
         elif output and _continues_topic(segment, output[-1]):
-            topic = output[-1].descriptions[0]
+            topics = output[-1].descriptions
             output[-1] = replace(
-                segment, elements=(topic, *segment.elements), descriptions=(topic, *segment.descriptions)
+                segment, elements=topics + segment.elements, descriptions=topics + segment.descriptions
             )
         else:
             output[-MAX_ANNOUNCEMENT_DISTANCE:] = [
@@ -135,11 +135,11 @@ def _replaces_previous_line(segment: Segment) -> bool:
 
 
 def _continues_topic(segment: Segment, previous: Segment) -> bool:
-    """Match a line that leaves its item to the talk before it: "son mur s'est écroulé. À remonter, 900 euros"."""
-    names_item = any(item.names_work and not item.is_lone_infinitive for item in segment.descriptions)
-    refers_back = any(item.is_lone_infinitive or item.is_complement for item in segment.descriptions[:1])
+    """Match a line that leaves its item to the talk before it: "le robinet est grippé. Je le change, 68 euros"."""
+    has_only_verbs = all(item.is_lone_infinitive or item.is_complement for item in segment.descriptions)
+    has_verb = bool(segment.descriptions or segment.elements[0].action_verbs)
     is_talk = not previous.is_line and previous.descriptions == previous.elements
-    return segment.is_line and refers_back and not names_item and is_talk and previous.descriptions[0].is_stated_item
+    return segment.is_line and has_verb and has_only_verbs and is_talk and previous.descriptions[0].is_stated_item
 
 
 def _is_announced_by(segment: Segment, previous: Segment) -> bool:

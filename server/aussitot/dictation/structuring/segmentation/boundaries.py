@@ -6,6 +6,7 @@ from itertools import pairwise
 from aussitot.dictation.structuring.chunks import LINK_TAGS, Tag
 from aussitot.dictation.structuring.segmentation.elements import Element
 from aussitot.dictation.structuring.segmentation.roles import TIME_UNITS
+from aussitot.dictation.structuring.vocabulary.tables import PACKAGE_STEMS
 from aussitot.dictation.structuring.vocabulary.words import (
     DEFINITE_ARTICLES,
     INDEFINITE_ARTICLES,
@@ -125,7 +126,8 @@ def _score_description_after_value(previous: Element, element: Element, is_marke
 
 
 def _score_second_description(element: Element) -> float:
-    if element.is_incidental or element.governor.tag in (Tag.INSTRUCTION, Tag.ACTION_VERB):
+    is_package = len(element.chunks) == 1 and element.is_single_item and PACKAGE_STEMS.issuperset(element.stems)
+    if element.is_incidental or is_package or element.governor.tag in (Tag.INSTRUCTION, Tag.ACTION_VERB):
         return 0
     if element.first_link in (*INDEFINITE_ARTICLES, "des"):
         return INDEFINITE_ITEM

@@ -27,7 +27,10 @@ def is_unit_price_unlikely(quantity: Amount, price: Amount) -> bool:
 
 
 def is_too_small_for_flat_price(price: Amount) -> bool:
-    return price.chunk.tag is Tag.NUMBER and price.chunk.value < MIN_LIKELY_FLAT_PRICE and price.chunk.value % 1 == 0
+    is_count_or_rate = price.chunk.value % 1 == 0 or (
+        price.element.last_link == "a" and Tag.SUBJECT in price.element.cue_tags
+    )
+    return price.chunk.tag is Tag.NUMBER and price.chunk.value < MIN_LIKELY_FLAT_PRICE and is_count_or_rate
 
 
 def are_units_compatible(quantity: Amount, price: Amount) -> bool:

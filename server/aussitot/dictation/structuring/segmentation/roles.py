@@ -172,7 +172,7 @@ def _score_lone_number(number: Element, neighbours: Neighbours) -> RoleCosts:
     follows_plural = previous is not None and previous.has_plural_noun
     is_small = value <= MAX_LIKELY_BARE_COUNT and value % 1 == 0
     precedes_unit_price = next_value is not None and (
-        next_value.last_link in ("a", "x") or (next_value.head.tag is Tag.PRICE and value < 10)
+        next_value.last_link in ("a", "x", "pour") or (next_value.head.tag is Tag.PRICE and value < 10)
     )
     is_too_small_for_price = previous is not None and previous.is_description and is_small and value < 5
     if follows_plural + is_small + precedes_unit_price >= 2 or is_too_small_for_price:
