@@ -24,6 +24,12 @@ def test_preposition_is_elided_once_the_count_is_removed():
     assert list_labels(quote) == ["Dépose d’anciennes fenêtres"]
 
 
+def test_elision_is_undone_once_the_count_is_removed():
+    quote = structure_text("remplacement d'une quinzaine de tuiles à 8 euros")
+
+    assert list_labels(quote) == ["Remplacement de tuiles"]
+
+
 @pytest.mark.parametrize(
     "text",
     [

@@ -130,6 +130,9 @@ def _build_connector(elements: Sequence[Element], previous: Element, part: Eleme
         return ", "
     if not link:
         return " " if is_linked else ", "
+    if link == "d’" and not leads[-1]:
+        # The elision was caused by the removed count, as in "pose d’une dizaine de tuiles".
+        link = "de"
     return f" {link}" if link.endswith("’") else f" {link} "
 
 
