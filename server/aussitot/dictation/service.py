@@ -1,10 +1,10 @@
-from datetime import datetime, time
 from uuid import UUID
 
 from sqlmodel import Session, func, select
 
-from aussitot.clock import BUSINESS_TIME_ZONE
+from aussitot.clock import get_day_start
 from aussitot.companies.context import CompanyContext
+from aussitot.companies.service import lock_company
 from aussitot.dictation.analysis import load_analyzer
 from aussitot.dictation.failure import DictationFailedError, DictationFailure
 from aussitot.dictation.models import Dictation, DictationState
@@ -55,9 +55,8 @@ def update_transcript(context: CompanyContext, structurer: Structurer, dictation
 
 def check_dictation_allowed(context: CompanyContext) -> None:
     context.require_entitlement()
-    day_start = datetime.combine(context.today, time.min, BUSINESS_TIME_ZONE)
     statement = select(func.count()).where(
-        Dictation.company_id == context.company.id, Dictation.created_at >= day_start
+        Dictation.company_id == context.company.id, Dictation.created_at >= get_day_start(context.today)
     )
     if context.session.exec(statement).one() >= MAX_DAILY_DICTATION_COUNT:
         raise TooManyRequestsError(
@@ -86,7 +85,7 @@ def finish_dictation(session: Session, dictation: Dictation, failure: DictationF
 
 def _find_dictation_under_lock(context: CompanyContext, dictation_id: UUID) -> Dictation | None:
     # The company's lock serializes a stream and an upload of the same id, and keeps the daily count exact.
-    context.session.refresh(context.company, with_for_update={"key_share": True})
+    lock_company(context.session, context.company)
     statement = select(Dictation).where(Dictation.id == dictation_id, Dictation.company_id == context.company.id)
     return context.session.exec(statement.with_for_update()).first()
 

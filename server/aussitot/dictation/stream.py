@@ -48,30 +48,27 @@ class DictationStream:
     async def serve_connection(self) -> None:
         with suppress(WebSocketDisconnect):
             await self._websocket.accept()
-            await self._send_message(await self._compute_last_message())
+            try:
+                await self._run_dictation()
+            except ApiError as error:
+                await self._send_error(error.code, error.detail)
+            except DictationFailedError as error:
+                await self._send_error(ErrorCode.SERVICE_UNAVAILABLE, error.failure)
             await self._websocket.close()
 
-    async def _compute_last_message(self) -> StreamResultMessage | StreamErrorMessage:
-        try:
-            start = _parse_message(StreamStartMessage, await self._receive_payload())
-            analyzer = await anyio.to_thread.run_sync(self._authorize_stream, start)
-            with _reserve_slot(self._state.dictation_stream_slots):
-                # A limiter of its own keeps this long-lived thread out of the pool that serves requests.
-                dictation = await anyio.to_thread.run_sync(
-                    self._recognize_stream, start, analyzer, limiter=anyio.CapacityLimiter(1)
-                )
-        except ApiError as error:
-            return StreamErrorMessage(type="error", code=error.code, detail=error.detail)
-        except DictationFailedError as error:
-            return StreamErrorMessage(type="error", code=ErrorCode.SERVICE_UNAVAILABLE, detail=error.failure)
-        return StreamResultMessage(type="result", dictation=dictation)
+    async def _run_dictation(self) -> None:
+        start = _parse_message(StreamStartMessage, await self._receive_payload())
+        analyzer = await anyio.to_thread.run_sync(self._authorize_stream, start)
+        with _reserve_slot(self._state.dictation_stream_slots):
+            # A limiter of its own keeps this long-lived thread out of the pool that serves requests.
+            await anyio.to_thread.run_sync(self._recognize_stream, start, analyzer, limiter=anyio.CapacityLimiter(1))
 
     def _authorize_stream(self, start: StreamStartMessage) -> TranscriptAnalyzer:
         with self._open_company_context(start.session_token) as context:
             service.check_dictation_allowed(context)
             return load_analyzer(context.session, context.company, self._state.services.structurer)
 
-    def _recognize_stream(self, start: StreamStartMessage, analyzer: TranscriptAnalyzer) -> DictationRead:
+    def _recognize_stream(self, start: StreamStartMessage, analyzer: TranscriptAnalyzer) -> None:
         recognition = LiveRecognition(self._state.services.transcriber, analyzer, start.sample_rate)
         while isinstance(payload := anyio.from_thread.run(self._receive_payload), bytes):
             recognition.feed_samples(payload)
@@ -83,7 +80,9 @@ class DictationStream:
         duration_sec = round(end.sample_count / start.sample_rate)
         with self._open_company_context(start.session_token) as context:
             dictation = service.create_streamed_dictation(context, self._dictation_id, result, duration_sec)
-            return DictationRead.from_record(dictation)
+        # Sent before returning, because releasing the recognition's memory takes time.
+        message = StreamResultMessage(type="result", dictation=DictationRead.from_record(dictation))
+        anyio.from_thread.run(self._send_message, message)
 
     @contextmanager
     def _open_company_context(self, session_token: str) -> Iterator[CompanyContext]:
@@ -103,6 +102,9 @@ class DictationStream:
 
     async def _send_message(self, message: ApiModel) -> None:
         await self._websocket.send_text(message.model_dump_json(by_alias=True))
+
+    async def _send_error(self, code: ErrorCode, detail: str) -> None:
+        await self._send_message(StreamErrorMessage(type="error", code=code, detail=detail))
 
 
 def _parse_message(model: type[MessageT], payload: bytes | str) -> MessageT:
