@@ -14,6 +14,13 @@ export function getLocalQuote(context: OutboxContext, quoteId: string) {
   return mergeQuote(quoteId, getCachedQuote(context, quoteId), context.store.getState());
 }
 
+/** Returns null when the quote is unknown, deleted, issued or locked by a queued send. */
+export function getEditableDraft(context: OutboxContext, quoteId: string): Draft | null {
+  const quote = getLocalQuote(context, quoteId);
+  const status = getCachedQuote(context, quoteId)?.status ?? 'draft';
+  return quote && status === 'draft' && !quote.isLockedBySend ? quote.draft : null;
+}
+
 export function createDefaultDraft({ queryClient }: OutboxContext, clientId: string | null): Draft {
   const company = queryClient.getQueryData<Company | null>(queryKeys.company);
   if (!company) {

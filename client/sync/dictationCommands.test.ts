@@ -174,6 +174,63 @@ test('a second analysis applies only the terms that changed', async () => {
   expect(phone.getDraft(quote.id)).toMatchObject({ discountPercent: '8', depositPercent: '30' });
 });
 
+test.each([
+  ['resets a discount that it removes', '50', '0'],
+  ['keeps a removed discount that the user has edited', '5', '5'],
+])('a second analysis %s', async (_name, discountPercent, expectedPercent) => {
+  const quote = buildQuote({ discountPercent });
+  const { phone, stubNextRequest } = await setUpPhone({ quotes: [quote] });
+  stubNextRequest(/^PATCH \/dictations/, () => Response.json(buildResult('first')));
+
+  phone.reanalyzeDictation(buildResult('first', { discountPercent: '50' }), quote.id, TRANSCRIPT);
+  await phone.waitUntilSynced();
+
+  expect(phone.getDraft(quote.id)?.discountPercent).toBe(expectedPercent);
+});
+
+test('correcting a name to that of an unknown client deselects the first match', async () => {
+  const client = buildClient();
+  const quote = buildQuote({ clientId: client.id });
+  const { phone, stubNextRequest } = await setUpPhone({ clients: [client], quotes: [quote] });
+  stubNextRequest(/^PATCH \/dictations/, () => Response.json(buildResult('first', { clientName: 'Marin' })));
+
+  phone.reanalyzeDictation(buildResult('first', { clientId: client.id, clientName: 'Martin' }), quote.id, TRANSCRIPT);
+  await phone.waitUntilSynced();
+
+  expect(phone.getDraft(quote.id)).toMatchObject({ clientId: null, dictatedClientName: 'Marin' });
+});
+
+test('dictating another client ends the reverse charge', async () => {
+  const [business, consumer] = [buildClient({ kind: 'business' }), buildClient()];
+  const quote = buildQuote({ clientId: business.id, reverseCharge: true });
+  const { phone, stubNextRequest } = await setUpPhone({ clients: [business, consumer], quotes: [quote] });
+  stubNextRequest(/^POST \/dictations/, () => Response.json(buildResult('first', { clientId: consumer.id })));
+
+  phone.submitText(TRANSCRIPT, { quoteId: quote.id });
+  await phone.waitUntilSynced();
+
+  expect(phone.getDraft(quote.id)).toMatchObject({ clientId: consumer.id, reverseCharge: false });
+});
+
+test('the dictations of one quote are appended in order when the first one is slower', async () => {
+  const quote = buildQuote({ lines: [] });
+  const { phone, stubNextRequest } = await setUpPhone({ quotes: [quote] });
+  phone.setOnline(false);
+  const firstId = phone.submitText(TRANSCRIPT, { quoteId: quote.id });
+  const secondId = phone.submitText(TRANSCRIPT, { quoteId: quote.id });
+  stubNextRequest(/^POST \/dictations/, () => Response.json(buildResult(firstId, { state: 'pending' })));
+
+  phone.setOnline(true);
+  await phone.waitUntilSynced();
+
+  expect(phone.getDraft(quote.id)?.lines.map((line) => line.dictationId)).toEqual([
+    firstId,
+    firstId,
+    secondId,
+    secondId,
+  ]);
+});
+
 test('a dictation waits for the library items created offline', async () => {
   const { phone, listRequests } = await setUpPhone();
   phone.setOnline(false);

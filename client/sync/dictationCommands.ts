@@ -98,6 +98,14 @@ export function createDictationCommands(outbox: Outbox) {
     }
   }
 
+  /** Discards a dictation only if it has no speech and no text, so nothing that a retry could use. */
+  function discardSilentDictation(dictationId: string): void {
+    const dictation = findDictation(outbox, dictationId);
+    if (dictation?.error === 'no_speech' && dictation.transcript === null) {
+      discardDictation(dictationId);
+    }
+  }
+
   return {
     registerRecording,
     submitRecording,
@@ -106,5 +114,6 @@ export function createDictationCommands(outbox: Outbox) {
     retryDictation,
     reanalyzeDictation,
     discardDictation,
+    discardSilentDictation,
   };
 }

@@ -9,7 +9,7 @@ import type { Operation, OperationOfType, OutboxState } from './types';
 
 const ROW_LABEL_COUNT = 3;
 
-export interface LocalQuote {
+interface LocalQuote {
   draft: Draft;
   /** The revision that the next change is based on; null until the server has the quote. */
   revision: number | null;

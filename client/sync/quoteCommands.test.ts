@@ -84,6 +84,15 @@ describe('drafts', () => {
     expect(phone.getDraft(quote.id)?.title).toBe('Salon');
   });
 
+  test('a quote is not synced until the edit of its client is', async () => {
+    const { phone, stubRequests } = await setUpDraft();
+    stubRequests(/^PATCH \/clients/, () => createErrorResponse(503, 'service_unavailable'));
+
+    await phone.saveClient({ name: client.name, address: '3 rue du Port' }, client.id);
+
+    await expect(phone.syncQuote(quote.id)).rejects.toMatchObject({ code: 'service_unavailable' });
+  });
+
   test('an edit replaces the rejected operation', async () => {
     const { phone, stubNextRequest } = await setUpDraft();
     stubNextRequest(/^PATCH/, () => createErrorResponse(422, 'total_too_large'));

@@ -7,7 +7,7 @@ import { createDefaultDraft, createDraftChange, enqueueChange, getCachedQuote, g
 import type { Draft } from './draft';
 import { findLastOperation, isRejected } from './operationQueue';
 import { cacheQuote, invalidateQuotes } from './queryCache';
-import { waitForSync } from './syncState';
+import { requireSync, waitForSync } from './syncState';
 import type { Outbox, SendChannel } from './types';
 
 const SEND_WAIT_TIMEOUT_MS = 8000;
@@ -46,20 +46,21 @@ export function createQuoteCommands(outbox: Outbox) {
     }
   }
 
-  /** Resolves with the server's quote once it has every edit. Rejects with an `ApiError` when one cannot be sent. */
+  /** Resolves with the server's quote once it and its client are synced. Rejects with an `ApiError` otherwise. */
   async function syncQuote(quoteId: string): Promise<Quote> {
     // A refused SMS or e-mail must not prevent the user from sharing or signing the quote instead.
     const send = findLastOperation(store.getState().operations, quoteId, 'sendQuote');
     if (send && isRejected(send)) {
       cancelSend(quoteId);
     }
-    const { failure } = await waitForSync(outbox, quoteId);
-    if (failure) {
-      throw new ApiError(failure);
-    }
+    await requireSync(outbox, quoteId);
     const quote = getCachedQuote(outbox, quoteId);
     if (!quote) {
       throw new ApiError({ status: 422, code: 'lines_required', fieldErrors: [] });
+    }
+    if (quote.clientId) {
+      // Issuing copies the client's name and address into a PDF that is never rendered again.
+      await requireSync(outbox, quote.clientId);
     }
     return quote;
   }

@@ -24,7 +24,7 @@ const CLIENT_DEFAULTS = {
   vatNumber: null,
 } as const;
 
-export type ClientInput = Pick<Client, 'name'> & Partial<Omit<Client, 'id' | 'createdAt'>>;
+type ClientInput = Pick<Client, 'name'> & Partial<Omit<Client, 'id' | 'createdAt'>>;
 export type LibraryItemInput = Omit<LibraryItem, 'id' | 'usageCount'>;
 
 /** When the server refuses `change` at once, the form still holds the input: the record returns to its former state. */

@@ -7,16 +7,30 @@ import { isRejected } from './operationQueue';
 import type { TaskOutcome } from './taskRunner';
 import type { Operation, OutboxContext, PendingDictation, PersistedOutbox } from './types';
 
-/** The server matches a dictation against its own clients and library, so it must have them first. */
-export function listDictationPrerequisites(operations: Operation[]): Operation[] {
-  return operations.filter((operation) => 'record' in operation && !isRejected(operation));
+function isQueued(dictation: PendingDictation): boolean {
+  return dictation.stage === 'queued' && !isRejected(dictation);
 }
 
-export function listRunnableDictations({ operations, dictations }: PersistedOutbox): PendingDictation[] {
-  if (listDictationPrerequisites(operations).length > 0) {
-    return [];
-  }
-  return dictations.filter((dictation) => dictation.stage === 'queued' && !isRejected(dictation));
+/**
+ * Lists what must complete before a dictation is analysed: the clients and library items that the server matches it
+ * against, and the earlier dictations of its quote, whose lines come first.
+ */
+export function listDictationPrerequisites(
+  { operations, dictations }: Pick<PersistedOutbox, 'operations' | 'dictations'>,
+  dictationId: string,
+): (Operation | PendingDictation)[] {
+  const dictationIndex = dictations.findIndex(({ id }) => id === dictationId);
+  const quoteId = dictations[dictationIndex]?.quoteId;
+  return [
+    ...operations.filter((operation) => 'record' in operation && !isRejected(operation)),
+    ...dictations.filter((other, index) => index < dictationIndex && other.quoteId === quoteId && isQueued(other)),
+  ];
+}
+
+export function listRunnableDictations(outbox: PersistedOutbox): PendingDictation[] {
+  return outbox.dictations.filter(
+    (dictation) => isQueued(dictation) && listDictationPrerequisites(outbox, dictation.id).length === 0,
+  );
 }
 
 // These requests need no Idempotency-Key: the server creates one dictation for an id, however often it is posted.

@@ -1,4 +1,4 @@
-import { NETWORK_FAILURE, type ApiFailure } from '@/api/errors';
+import { ApiError, NETWORK_FAILURE, type ApiFailure } from '@/api/errors';
 
 import { isRejected, listPrerequisites } from './operationQueue';
 import type { Outbox, OutboxState } from './types';
@@ -63,4 +63,12 @@ export function waitForSync(outbox: Outbox, recordId: string, timeoutMs?: number
       resolve(readSyncState());
     }
   });
+}
+
+/** Resolves once the server has every change of the record, and rejects with an `ApiError` when one cannot be sent. */
+export async function requireSync(outbox: Outbox, recordId: string): Promise<void> {
+  const { failure } = await waitForSync(outbox, recordId);
+  if (failure) {
+    throw new ApiError(failure);
+  }
 }

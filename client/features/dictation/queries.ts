@@ -21,16 +21,21 @@ export interface PendingDictationView extends PendingDictation {
   status: 'recording' | 'analyzing' | 'waiting' | 'rejected' | 'failed';
 }
 
-export type DictationProgress = PendingDictationView | { status: 'done'; quoteId: string };
+type DictationProgress = PendingDictationView | { status: 'done'; quoteId: string };
 
-function toDictationView(dictation: PendingDictation, snapshot: SyncSnapshot): PendingDictationView {
+function toDictationView(
+  dictation: PendingDictation,
+  dictations: PendingDictation[],
+  snapshot: SyncSnapshot,
+): PendingDictationView {
   if (dictation.stage !== 'queued') {
     return { ...dictation, status: dictation.stage };
   }
   if (isRejected(dictation)) {
     return { ...dictation, status: 'rejected' };
   }
-  const failedEntry = [dictation, ...listDictationPrerequisites(snapshot.operations)].find((entry) => entry.failure);
+  const prerequisites = listDictationPrerequisites({ ...snapshot, dictations }, dictation.id);
+  const failedEntry = [dictation, ...prerequisites].find((entry) => entry.failure);
   const failure = getNetworkFailure(snapshot) ?? failedEntry?.failure ?? null;
   return { ...dictation, status: failure ? 'waiting' : 'analyzing', failure };
 }
@@ -38,7 +43,10 @@ function toDictationView(dictation: PendingDictation, snapshot: SyncSnapshot): P
 function useDictationViews(): PendingDictationView[] {
   const dictations = useOutboxState((state) => state.dictations);
   const snapshot = useSyncSnapshot();
-  return useMemo(() => dictations.map((dictation) => toDictationView(dictation, snapshot)), [dictations, snapshot]);
+  return useMemo(
+    () => dictations.map((dictation) => toDictationView(dictation, dictations, snapshot)),
+    [dictations, snapshot],
+  );
 }
 
 /** Lists the dictations that have not become a draft yet, newest first. */

@@ -1,4 +1,5 @@
 export const documents = {
+  shareConfirmation: { title: 'Avez-vous envoyé {{number}} ?', confirm: 'Oui, c’est envoyé', cancel: 'Pas encore' },
   preview: {
     share: 'Partager',
     print: 'Imprimer',

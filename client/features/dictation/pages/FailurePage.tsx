@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getErrorMessage } from '@/api/errorMessages';
@@ -30,9 +30,12 @@ export function FailurePage({
 }: FailurePageProps) {
   const { t } = useTranslation(['dictation', 'common']);
   const confirmDeletion = useConfirmDeletion();
-  const { retryDictation, discardDictation } = useDictationCommands();
+  const { retryDictation, discardDictation, discardSilentDictation } = useDictationCommands();
   const form = useTranscriptForm(transcript);
   const [isTyping, setIsTyping] = useState(false);
+
+  // Once its failure has been shown, a silent recording must not stay in the quote list.
+  useEffect(() => () => discardSilentDictation(id), [discardSilentDictation, id]);
 
   function retryAnalysis(newTranscript?: string) {
     retryDictation(id, newTranscript);

@@ -18,7 +18,7 @@ interface DictationStreamOptions {
   onFailure(): void;
 }
 
-export interface DictationStream {
+interface DictationStream {
   /** Does nothing once the stream is closed. */
   sendBuffer(buffer: PcmBuffer): void;
   /** Resolves after the result, a failure, or `RESULT_TIMEOUT_MS` without a message from the server. */

@@ -37,8 +37,8 @@ export interface RecordingSession {
   discardRecording(): Promise<void>;
 }
 
-function canStream({ isOnline, operations }: OutboxState): boolean {
-  return isOnline && listDictationPrerequisites(operations).length === 0;
+function canStream(state: OutboxState, dictationId: string): boolean {
+  return state.isOnline && listDictationPrerequisites(state, dictationId).length === 0;
 }
 
 /** Records to a file of the outbox and streams the same buffers. Rejects when the microphone is unavailable. */
@@ -49,7 +49,7 @@ export async function startRecordingSession(
 ): Promise<RecordingSession> {
   const commands = createDictationCommands(outbox);
   const { dictationId, fileName } = await commands.registerRecording(target);
-  const isLive = canStream(outbox.store.getState());
+  const isLive = canStream(outbox.store.getState(), dictationId);
   const store = createStore<RecordingState>(() => ({
     elapsedSeconds: 0,
     sampleCount: 0,

@@ -225,6 +225,15 @@ describe('failed recording', () => {
     expect(await screen.findByRole('button', { name: 'Commencer la dictée' })).toBeOnTheScreen();
   });
 
+  test('leaves no row in the list when it was silent and is closed', async () => {
+    await setUpFailure('no_speech');
+    await screen.findByText('Aucune parole entendue');
+
+    await pressButton('Fermer');
+
+    expect(await screen.findByText('Dictez votre premier devis')).toBeOnTheScreen();
+  });
+
   test('can be deleted with its audio', async () => {
     const services = await setUpFailure('processing_error');
 

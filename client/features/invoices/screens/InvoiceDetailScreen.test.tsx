@@ -34,11 +34,36 @@ describe('sending', () => {
 
     await pressButton('Envoyer');
     await pressButton(/Partager le PDF/);
+    await pressButton('Oui, c’est envoyé');
 
     expect(await screen.findByText('Envoyée')).toBeVisible();
     expect(services.sharing.shareFile).toHaveBeenCalledWith(
       expect.objectContaining({ name: `Facture-${invoice.number}.pdf` }),
     );
+  });
+
+  test('an invoice stays unsent when the share sheet was dismissed', async () => {
+    const { listRequests } = await renderInvoiceDetail();
+    await pressButton('Envoyer');
+    await pressButton(/Partager le PDF/);
+
+    await pressButton('Pas encore');
+
+    await screen.findByRole('button', { name: 'Envoyer', disabled: false });
+    expect(listRequests(/send$/)).toEqual([]);
+  });
+
+  test('no e-mail is requested until the server has the new address', async () => {
+    const { stubRequests, listRequests } = await renderInvoiceDetail({}, { email: null });
+    stubRequests(/^PATCH \/clients/, () => createErrorResponse(503, 'service_unavailable'));
+    await pressButton('Envoyer');
+    await pressButton(/Adresse à saisir/);
+    await fillField('E-mail', 'claire@example.com');
+
+    await fireEvent(screen.getByLabelText('E-mail'), 'submitEditing');
+
+    expect(await screen.findByText(/indisponible/)).toBeOnTheScreen();
+    expect(listRequests(/send$/)).toEqual([]);
   });
 
   test('an invoice whose PDF fails to download stays unsent', async () => {

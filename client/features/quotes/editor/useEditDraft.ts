@@ -4,17 +4,12 @@ import { useToast } from '@/components/Toast';
 import { i18n } from '@/i18n';
 import { computeTotals } from '@/lib/totals';
 import { useAccount } from '@/session';
-import { getCachedQuote, getLocalQuote } from '@/sync/changes';
+import { getEditableDraft } from '@/sync/changes';
 import { MAX_LINE_COUNT, type Draft } from '@/sync/draft';
-import type { Outbox } from '@/sync/types';
 
 import { useQuoteCommands } from '../queries';
 
 const MAX_TOTAL_CENTS = 99_999_999_999;
-
-function isDraftEditable(outbox: Outbox, quoteId: string): boolean {
-  return !getCachedQuote(outbox, quoteId)?.number && getLocalQuote(outbox, quoteId)?.isLockedBySend === false;
-}
 
 /** The server applies the limit to the total with VAT, whatever the draft's regime. */
 function computeTotalWithVat(draft: Draft): number {
@@ -42,7 +37,7 @@ export function useEditDraft(quoteId: string): (getChanges: (draft: Draft) => Pa
   return useCallback(
     (getChanges) => {
       let errorMessage: string | null = i18n.t('editor:errors.notEditable');
-      if (isDraftEditable(outbox, quoteId)) {
+      if (getEditableDraft(outbox, quoteId)) {
         updateDraft(quoteId, (draft) => {
           const changes = getChanges(draft);
           errorMessage = findLimitError(draft, { ...draft, ...changes });

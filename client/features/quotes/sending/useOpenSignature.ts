@@ -1,23 +1,32 @@
 import { useNavigation } from '@react-navigation/native';
-import { onlineManager, useMutation } from '@tanstack/react-query';
+import { onlineManager } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
+import { unwrapResponse } from '@/api/client';
 import { getErrorMessage } from '@/api/errorMessages';
 import { ApiError, hasErrorCode, NETWORK_FAILURE } from '@/api/errors';
 import { useConfirm } from '@/components/ConfirmDialog';
 import { useToast } from '@/components/Toast';
+import { useApi } from '@/session';
 
 import { useQuoteCommands } from '../queries';
+import { useQuoteMutation } from '../useQuoteMutation';
 
 /** Opens the signature screen once the server has every edit. Without a network, it offers `onSendLink` instead. */
 export function useOpenSignature(quoteId: string, onSendLink: () => void) {
   const { t } = useTranslation(['sending', 'common']);
   const navigation = useNavigation();
+  const api = useApi();
   const confirm = useConfirm();
   const showToast = useToast();
   const { syncQuote } = useQuoteCommands();
-  const { mutate, isPending } = useMutation({
-    mutationFn: () => (onlineManager.isOnline() ? syncQuote(quoteId) : Promise.reject(new ApiError(NETWORK_FAILURE))),
+  const { mutate, isPending } = useQuoteMutation(async () => {
+    if (!onlineManager.isOnline()) {
+      throw new ApiError(NETWORK_FAILURE);
+    }
+    await syncQuote(quoteId);
+    // A change of VAT exemption or of the client leaves `revision` as it is, so the cached copy can be out of date.
+    return unwrapResponse(api.GET('/quotes/{id}', { params: { path: { id: quoteId } } }));
   });
 
   async function handleError(error: Error) {

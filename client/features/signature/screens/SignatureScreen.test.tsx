@@ -1,9 +1,9 @@
 import { setUpAccount } from '@test/account';
-import { buildClient, buildLine, buildQuote } from '@test/builders';
+import { buildClient, buildCompany, buildLine, buildQuote } from '@test/builders';
 import { loseResponse } from '@test/fakes/interceptor';
 import { pressButton } from '@test/interactions';
 import { renderScreen } from '@test/render';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 const SUBMIT_BUTTON = /^Signer ·/;
 const SUCCESS_TITLE = /^Devis D-\d{4}-0001 signé$/;
@@ -55,6 +55,18 @@ test('requires a new drawing when another phone has changed the draft', async ()
 
   await pressButton('Signer · 220,00 € TTC');
   await pressButton('Signer · 440,00 € TTC');
+
+  expect(await screen.findByText(EMPTY_PAD_ERROR)).toBeOnTheScreen();
+});
+
+test('requires a new drawing when a VAT exemption has changed the total', async () => {
+  const { backend, services, quote } = await openAndDraw();
+  backend.company = buildCompany({ vatExempt: true });
+  backend.quotes.set(quote.id, { ...quote, vatRegime: 'exempt', totalVAT: 0, totalTTC: quote.totalHT });
+
+  await act(() => services.appState.setForeground(false));
+  await act(() => services.appState.setForeground(true));
+  await pressButton('Signer · 200,00 € TTC');
 
   expect(await screen.findByText(EMPTY_PAD_ERROR)).toBeOnTheScreen();
 });

@@ -46,7 +46,7 @@ export function SignatureScreen({ route, navigation }: RootScreenProps<'Signatur
   }
   if (quote && isSignable && approvalQuery.data) {
     // A drawing must not carry over to content that another phone has changed.
-    return <SignatureForm key={quote.revision} quote={quote} approval={approvalQuery.data} />;
+    return <SignatureForm key={`${quote.revision}:${quote.totalTTC}`} quote={quote} approval={approvalQuery.data} />;
   }
   return (
     <StackPage title={t('title')} leftAction="close">
