@@ -53,6 +53,17 @@ function AccountGuard({ children }: PropsWithChildren) {
   return useSession().account ? <CompanyGuard>{children}</CompanyGuard> : null;
 }
 
+/** Renders a component that needs an account, beside the app's screens, for the services of `setUpAccount`. */
+export async function renderSignedIn(element: ReactElement, services: TestServices): Promise<void> {
+  await renderWithServices(
+    <>
+      <AppContent />
+      <AccountGuard>{element}</AccountGuard>
+    </>,
+    services,
+  );
+}
+
 /** Renders a hook that needs a signed-in account, without any screen. */
 export async function renderAccountHook<Result>(services: TestServices, useResult: () => Result) {
   function Providers({ children }: PropsWithChildren) {

@@ -21,14 +21,21 @@ function isPersistedKey(queryKey: QueryKey): boolean {
 export function createQueryPersistence(queryClient: QueryClient, storage: KeyValueStorage) {
   const readEntry = async (key: string): Promise<[string, string]> => [key, (await storage.getItem(key)) ?? ''];
 
+  function writeEntry(key: string, value: string): Promise<void> {
+    if (value.length <= MAX_VALUE_LENGTH) {
+      return storage.setItem(key, value);
+    }
+    console.warn(`Query key=${key} is not stored: length=${value.length} exceeds ${MAX_VALUE_LENGTH}`);
+    return storage.removeItem(key);
+  }
+
   const persister = experimental_createQueryPersister({
     buster: CACHE_VERSION,
     maxAge: MAX_AGE_MS,
     prefix: KEY_PREFIX,
     storage: {
       ...storage,
-      setItem: (key, value) =>
-        value.length > MAX_VALUE_LENGTH ? storage.removeItem(key) : storage.setItem(key, value),
+      setItem: writeEntry,
       async entries() {
         const keys = await storage.getAllKeys();
         return Promise.all(keys.filter((key) => key.startsWith(KEY_PREFIX)).map(readEntry));

@@ -17,7 +17,7 @@ export interface PricedDocument {
   depositPercent: string;
 }
 
-export interface VatSubtotal {
+interface VatSubtotal {
   rate: number;
   base: number;
   vat: number;

@@ -3,7 +3,7 @@ import { v4 as generateUuid } from 'uuid';
 import type { Client, Company, Dictation, Entitlement, LibraryItem, Quote, Schemas } from '@/api/types';
 import { addDays, getToday } from '@/lib/dates';
 
-import { HttpError } from './routes';
+import { HttpError } from './httpError';
 
 const TRIAL_DAY_COUNT = 7;
 

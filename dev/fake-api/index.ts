@@ -7,7 +7,8 @@ import { createClosedSocket, dictationRoutes } from './dictations';
 import { invoiceRoutes } from './invoices';
 import { quoteRoutes } from './quotes';
 import { recordRoutes } from './records';
-import { HttpError, type Routes } from './routes';
+import { HttpError } from './httpError';
+import type { Routes } from './routes';
 import { seedProAccount } from './seed';
 
 type UntypedHandler = (request: { account: FakeAccount; path: unknown; query: unknown; body: unknown }) => unknown;

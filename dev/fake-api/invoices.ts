@@ -5,7 +5,8 @@ import { createSearchFilter } from '@/lib/text';
 import { generateId, getCompany, getNextNumber, getRecord, saveRecord, type FakeAccount } from './account';
 import { createPdfResponse } from './files';
 import { createDelivery, getQuote, recordEvent } from './quotes';
-import { HttpError, type Routes } from './routes';
+import { HttpError } from './httpError';
+import type { Routes } from './routes';
 
 type Invoice = Schemas['InvoiceRead'];
 

@@ -16,7 +16,8 @@ import {
   type FakeAccount,
 } from './account';
 import { createPdfResponse } from './files';
-import { HttpError, type Routes } from './routes';
+import { HttpError } from './httpError';
+import type { Routes } from './routes';
 
 const LINE_DEFAULTS = {
   kind: 'labour',

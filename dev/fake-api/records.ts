@@ -1,7 +1,8 @@
 import type { Client, Schemas } from '@/api/types';
 
 import { generateId, getRecord, insertRecord, saveRecord } from './account';
-import { HttpError, type Routes } from './routes';
+import { HttpError } from './httpError';
+import type { Routes } from './routes';
 
 export function createClient(fields: Schemas['ClientCreate']): Client {
   return {

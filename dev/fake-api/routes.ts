@@ -1,5 +1,4 @@
 import type { paths } from '@/api/schema';
-import type { Schemas } from '@/api/types';
 
 import type { FakeAccount } from './account';
 
@@ -30,12 +29,3 @@ type Handler<Operation> = Operation extends {
 
 /** Handlers by path and method, typed by the generated schema. A route that serves a file returns a `Response`. */
 export type Routes = { [Path in keyof paths]?: { [Name in Method]?: Handler<paths[Path][Name]> } };
-
-export class HttpError extends Error {
-  constructor(
-    readonly status: number,
-    readonly code: Schemas['ErrorCode'],
-  ) {
-    super(`status=${status} code=${code}`);
-  }
-}

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { pressButton } from '../interactions';
 import { unwrapData } from '../server/client';
+import { createAccountWithSentQuote } from '../server/invoicing';
 import { launchApp, setUpServer } from './harness';
 
 const server = setUpServer();
@@ -23,15 +24,35 @@ async function launchAppAfterDays(dayCount: number) {
   return account;
 }
 
-test('check 11: after the trial, a new quote opens the paywall and existing quotes stay viewable', async () => {
-  await launchAppAfterDays(8);
+describe('check 11: after the trial', () => {
+  test('a new quote opens the paywall', async () => {
+    await launchAppAfterDays(8);
 
-  await pressButton('Dicter un devis');
+    await pressButton('Dicter un devis');
 
-  expect(await screen.findByText('Passez à Aussitôt Pro')).toBeOnTheScreen();
-  await pressButton('Fermer');
-  await pressButton(/Peinture du salon/);
-  expect(await screen.findByText('Total HT')).toBeOnTheScreen();
+    expect(await screen.findByText('Passez à Aussitôt Pro')).toBeOnTheScreen();
+  });
+
+  test('a draft stays viewable once the paywall is closed', async () => {
+    await launchAppAfterDays(8);
+    await pressButton('Dicter un devis');
+    await pressButton('Fermer');
+
+    await pressButton(/Peinture du salon/);
+
+    expect(await screen.findByText('Total HT')).toBeOnTheScreen();
+  });
+
+  test('a sent quote stays viewable', async () => {
+    const account = await createAccountWithSentQuote(server);
+    await server.moveClock(8);
+    await launchApp(server, account);
+
+    await pressButton(/Claire Martin/);
+
+    expect(await screen.findByRole('heading', { name: /^D-\d{4}-0001$/ })).toBeOnTheScreen();
+    expect(screen.getByText('Peinture du séjour')).toBeOnTheScreen();
+  });
 });
 
 test('a purchase continues to the interrupted dictation', async () => {

@@ -4,7 +4,7 @@ import { ApiError } from '@/api/errors';
 import { Button } from '@/components/Button';
 import { setUpAccount } from '@test/account';
 import { pressButton } from '@test/interactions';
-import { renderSignedIn } from '@test/renderSignedIn';
+import { renderSignedIn } from '@test/render';
 
 import { useEntitledAction } from './useEntitledAction';
 

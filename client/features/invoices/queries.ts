@@ -7,23 +7,22 @@ import { getInvoiceListQuery, getInvoiceQuery, getInvoiceSummaryQuery } from '@/
 import { queryKeys } from '@/api/queryKeys';
 import type { Invoice, InvoiceFilter, InvoiceRow, InvoiceSummary } from '@/api/types';
 import { useClients } from '@/features/clients/queries';
+import { getDeliveryPollInterval, PENDING_POLL_INTERVAL_MS } from '@/features/documents/deliveryPolling';
 import { createSearchFilter } from '@/lib/text';
 import { useAccount, useApi } from '@/session';
 import { invalidateQuotes, updateCachedData } from '@/sync/queryCache';
 
-const POLL_INTERVAL_MS = 2000;
-
-function hasQueuedEmail({ deliveries, reminders }: Invoice): boolean {
-  return deliveries.some(({ state }) => state === 'pending') || reminders.some(({ isQueued }) => isQueued);
+function getPollInterval({ deliveries, reminders }: Invoice): number | false {
+  return reminders.some(({ isQueued }) => isQueued) ? PENDING_POLL_INTERVAL_MS : getDeliveryPollInterval(deliveries);
 }
 
-/** Polls while an e-mail is queued. `client` includes unsynced changes. */
+/** Polls while the outcome of an e-mail can change. `client` includes unsynced changes. */
 export function useInvoice(invoiceId: string): DataResult<Invoice> {
   const { data: clients } = useClients();
   const query = useQuery({
     ...getInvoiceQuery(useApi(), invoiceId),
     refetchOnMount: 'always',
-    refetchInterval: ({ state }) => (state.data && hasQueuedEmail(state.data) ? POLL_INTERVAL_MS : false),
+    refetchInterval: ({ state }) => (state.data ? getPollInterval(state.data) : false),
   });
   const invoice = query.data;
   const client = clients?.find(({ id }) => id === invoice?.clientId);

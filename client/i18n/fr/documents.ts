@@ -14,6 +14,8 @@ export const documents = {
   },
   line: {
     flatRate: 'Forfait',
+    flatRateUnit_one: 'forfait',
+    flatRateUnit_other: 'forfaits',
     vatRate: 'TVA\u00A0{{rate}}',
     fromLibrary: 'Bibliothèque',
     reviewReasons: {

@@ -20,3 +20,12 @@ test('hints are hidden by default', async () => {
   expect(await screen.findByText('0,00 €')).toBeOnTheScreen();
   expect(screen.queryByText(/Prix à saisir|Bibliothèque/)).not.toBeOnTheScreen();
 });
+
+test.each([
+  ['1.5', '1,5 forfait × 20,00 €'],
+  ['2', '2 forfaits × 20,00 €'],
+])('the flat-rate unit agrees with a quantity of %s', async (qty, expectedText) => {
+  await renderWithServices(<LineRow line={buildLine({ qty, unit: 'forfait' })} />);
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});

@@ -33,7 +33,8 @@ export function LineRow({ line, showVatRate, showHints, maxLabelLineCount, style
     if (line.unit === 'forfait' && Number(line.qty) === 1) {
       return t('line.flatRate');
     }
-    const quantity = formatQuantity(line.qty, line.unit);
+    const unit = line.unit === 'forfait' ? t('line.flatRateUnit', { count: Number(line.qty) }) : line.unit;
+    const quantity = formatQuantity(line.qty, unit);
     return isPriceMissing ? quantity : `${quantity} × ${formatMoney(line.unitPriceHT)}`;
   }
 

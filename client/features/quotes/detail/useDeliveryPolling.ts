@@ -3,13 +3,13 @@ import { useQuery } from '@tanstack/react-query';
 
 import { getQuoteQuery } from '@/api/queries';
 import type { Quote } from '@/api/types';
+import { getDeliveryPollInterval } from '@/features/documents/deliveryPolling';
 import { useApi } from '@/session';
 
-const POLL_INTERVAL_MS = 3000;
-
-/** Refetches the quote while one of its messages is pending, because no push reports the outcome of a delivery. */
+/** Refetches the quote while its screen is focused and the outcome of a message can change. */
 export function useDeliveryPolling({ id, deliveries }: Quote): void {
-  const isPolling = useIsFocused() && deliveries.some(({ state }) => state === 'pending');
+  const refetchInterval = getDeliveryPollInterval(deliveries);
+  const isPolling = useIsFocused() && refetchInterval !== false;
 
-  useQuery({ ...getQuoteQuery(useApi(), id), enabled: isPolling, refetchInterval: POLL_INTERVAL_MS });
+  useQuery({ ...getQuoteQuery(useApi(), id), enabled: isPolling, refetchInterval });
 }

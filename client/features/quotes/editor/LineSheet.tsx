@@ -8,6 +8,7 @@ import { FormSwitchRow, FormTextField } from '@/components/FormFields';
 import { IconButton } from '@/components/IconButton';
 import { spacing } from '@/constants/theme';
 import { KindField, PriceFields } from '@/features/library/components/PriceFields';
+import { isMultilineLabel } from '@/features/library/pricedItemSchema';
 import { useLibraryCommands, useLibraryItems } from '@/features/library/queries';
 import { formatMoney } from '@/lib/format';
 import { computeLineTotal } from '@/lib/totals';
@@ -30,7 +31,6 @@ import { LinePositionField } from './LinePositionField';
 import { LineReviewNotes } from './LineReviewNotes';
 import { useDeleteLine } from './useDeleteLine';
 
-const SINGLE_LINE_LABEL_LENGTH = 36;
 const TEXT_FIELD_NAMES = ['label', 'qty', 'unitPriceHT'] as const;
 
 interface LineSheetProps extends DraftSheetProps {
@@ -108,7 +108,7 @@ export function LineSheet({ line, quote, onClose }: LineSheetProps) {
           control={control}
           name="label"
           label={t('documents:lineFields.label')}
-          multiline={initialLine.label.length > SINGLE_LINE_LABEL_LENGTH || initialLine.label.includes('\n')}
+          multiline={isMultilineLabel(initialLine.label)}
         />
         <LibrarySuggestions items={libraryItems} />
       </View>

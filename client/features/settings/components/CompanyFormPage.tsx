@@ -4,13 +4,13 @@ import { FormProvider, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { SaveFooter } from '@/components/SaveFooter';
 import { StackPage } from '@/components/StackPage';
 import { useToast } from '@/components/Toast';
 import { spacing } from '@/constants/theme';
 import { useUnsavedChangesGuard } from '@/hooks/useUnsavedChangesGuard';
 
 import type { CompanyForm } from '../useCompanyForm';
-import { SaveFooter } from './SaveFooter';
 
 interface CompanyFormPageProps<Values extends FieldValues> extends CompanyForm<Values> {
   title: string;

@@ -2,7 +2,7 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { setUpAccount } from '@test/account';
 import { fillField, pressButton, selectOption } from '@test/interactions';
-import { renderSignedIn } from '@test/renderSignedIn';
+import { renderSignedIn } from '@test/render';
 
 import { IbanSheet } from './IbanSheet';
 import { IdentitySheet } from './IdentitySheet';

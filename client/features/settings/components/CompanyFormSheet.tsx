@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 
 import type { Company } from '@/api/types';
 import { AppText } from '@/components/AppText';
+import { SaveFooter } from '@/components/SaveFooter';
 import { Sheet } from '@/components/Sheet';
 
 import { useCompanyForm, type CompanyFormOptions } from '../useCompanyForm';
-import { SaveFooter } from './SaveFooter';
 
 export interface CompanySheetProps {
   visible: boolean;

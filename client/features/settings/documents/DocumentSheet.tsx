@@ -7,10 +7,9 @@ import { setServerErrors } from '@/api/errorMessages';
 import { useConfirm } from '@/components/ConfirmDialog';
 import { FormDateField, FormTextField } from '@/components/FormFields';
 import { IconButton } from '@/components/IconButton';
+import { SaveFooter } from '@/components/SaveFooter';
 import { Sheet } from '@/components/Sheet';
 import { getToday } from '@/lib/dates';
-
-import { SaveFooter } from '../components/SaveFooter';
 import { DocumentFileField } from './DocumentFileField';
 import { StoredFilePreview } from './DocumentFilePreview';
 import { documentSchema, newDocumentSchema, type DocumentValues } from './documentSchema';

@@ -7,7 +7,7 @@
       <li class="line">
         <span class="user-text">{{ line.label }}</span>
         <span class="secondary">
-          {{ line.qty|quantity }}&nbsp;{{ line.unit }} × {{ line.unit_price_ht|money }}
+          {{ line.qty|quantity }}&nbsp;{{ line.unit }}{{ "s" if line.unit == "forfait" and line.qty >= 2 else "" }} × {{ line.unit_price_ht|money }}
           {% if document.vat_regime == "standard" %}· TVA&nbsp;{{ line.vat_rate|percent }}{% endif %}
         </span>
         <strong class="figures">{{ line|line_total|money }}&nbsp;<small>HT</small></strong>
