@@ -1,6 +1,6 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
-import { pressButton, selectOption } from '../interactions';
+import { fillField, pressButton, selectOption } from '../interactions';
 import { unwrapData } from '../server/client';
 import { createAccountWithSignedQuote } from '../server/invoicing';
 import { launchApp, setUpServer } from './harness';
@@ -118,4 +118,41 @@ test('the final invoice deducts the deposit invoice', async () => {
     { kind: 'final', totalTTC: 245_000 },
     { kind: 'deposit', totalTTC: 105_000 },
   ]);
+});
+
+describe('corrections', () => {
+  async function openNewInvoice() {
+    const { account, createInvoice } = await createAccountWithSignedQuote(server);
+    const { id } = await createInvoice();
+    await launchApp(server, account);
+    await openInvoiceFromList();
+    return { fetchInvoice: () => unwrapData(account.api.GET('/invoices/{id}', { params: { path: { id } } })) };
+  }
+
+  test('a partial credit note lowers the amount due', async () => {
+    const { fetchInvoice } = await openNewInvoice();
+    await pressButton('Plus d’actions');
+    await pressButton(/Faire un avoir/);
+    await selectOption('Une partie');
+    await fillField('Montant TTC', '500,50');
+    await fillField('Motif', 'Geste commercial');
+
+    await pressButton('Créer l’avoir');
+
+    await screen.findByRole('heading', { name: /^A-\d{4}-0001$/ });
+    expect(await fetchInvoice()).toMatchObject({ amountDue: 299_950 });
+  });
+
+  test('undoing a payment restores the amount due and the reminders', async () => {
+    const { fetchInvoice } = await openNewInvoice();
+    await pressButton('Marquer payée');
+    await pressButton('Enregistrer le paiement');
+    await screen.findByText('Paiement reçu');
+
+    await pressButton('Plus d’actions');
+    await pressButton(/Annuler le paiement/);
+
+    expect(await screen.findByText('Relance 1 prévue')).toBeOnTheScreen();
+    expect(await fetchInvoice()).toMatchObject({ amountDue: 350_000, paidAt: null });
+  });
 });
