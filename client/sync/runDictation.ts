@@ -74,7 +74,7 @@ export async function runDictation(context: OutboxContext, dictation: PendingDic
     if (!current) {
       return 'finished';
     }
-    if (result.state !== 'pending') {
+    if (result.state === 'done' || result.state === 'failed') {
       applyDictationResult(context, current, result);
       return 'finished';
     }

@@ -13,9 +13,12 @@ from aussitot.records import CompanyRecord
 
 class DictationState(StrEnum):
     PENDING = auto()
-    """Waiting for the worker, or being transcribed."""
+    PROCESSING = auto()
     DONE = auto()
     FAILED = auto()
+
+
+UNFINISHED_STATES = (DictationState.PENDING, DictationState.PROCESSING)
 
 
 class Dictation(CompanyRecord, table=True):
@@ -25,7 +28,7 @@ class Dictation(CompanyRecord, table=True):
     state: DictationState = Field(default=DictationState.PENDING, sa_type=create_enum_type(DictationState))
     error: DictationFailure | None = Field(default=None, sa_type=create_enum_type(DictationFailure))
     audio_file_id: UUID | None = Field(default=None, foreign_key="files.id", ondelete="SET NULL", index=True)
-    """The decoded PCM, kept only while the dictation is pending."""
+    """The decoded PCM, kept only until the dictation is done or failed."""
     duration_sec: int = 0
     result: dict[str, Any] | None = Field(default=None, sa_type=JSONB)
     """A `DictationResult`, once there is a transcript."""

@@ -39,7 +39,7 @@ def create_dictation(
     structurer: StructurerDep,
     idempotency: IdempotencyDep,
 ) -> DictationRead:
-    """Return the final state for typed text and unreadable audio. Other audio is `pending` until it is transcribed."""
+    """Return the final state for typed text and unreadable audio. Other audio is queued for the worker."""
     return idempotency.store_response(DictationRead.from_record(service.create_dictation(context, structurer, body)))
 
 

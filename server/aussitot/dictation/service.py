@@ -7,7 +7,7 @@ from aussitot.companies.context import CompanyContext
 from aussitot.companies.service import lock_company
 from aussitot.dictation.analysis import load_analyzer
 from aussitot.dictation.failure import DictationFailedError, DictationFailure
-from aussitot.dictation.models import Dictation, DictationState
+from aussitot.dictation.models import UNFINISHED_STATES, Dictation, DictationState
 from aussitot.dictation.schemas import DictationCreate, DictationResult
 from aussitot.dictation.speech.audio import MAX_AUDIO_BYTES, decode_audio
 from aussitot.dictation.speech.types import BYTES_PER_SECOND
@@ -40,7 +40,7 @@ def create_streamed_dictation(
 ) -> Dictation:
     """Store a stream's result, unless the upload of the same recording has already produced one."""
     dictation = _find_dictation_under_lock(context, dictation_id) or _insert_dictation(context, dictation_id)
-    if dictation.state is DictationState.PENDING:
+    if dictation.state in UNFINISHED_STATES:
         dictation.duration_sec = duration_sec
         store_result(context.session, dictation, result)
     return dictation

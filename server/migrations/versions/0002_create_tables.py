@@ -302,7 +302,14 @@ def upgrade() -> None:
         sa.Column(
             "state",
             sa.Enum(
-                "pending", "done", "failed", name="dictationstate", native_enum=False, create_constraint=True, length=40
+                "pending",
+                "processing",
+                "done",
+                "failed",
+                name="dictationstate",
+                native_enum=False,
+                create_constraint=True,
+                length=40,
             ),
             nullable=False,
         ),

@@ -20,6 +20,22 @@ def test_audio_is_pending_until_the_worker_runs(api_client):
     assert (dictation["state"], dictation["transcript"], dictation["durationSec"]) == ("pending", None, 2)
 
 
+def test_audio_is_processing_during_recognition(api_client, run_jobs, transcriber):
+    dictation_id = post_audio(api_client).json()["id"]
+    observed_states = []
+    open_recognition = transcriber.open_recognition
+
+    def observe_state(hints):
+        observed_states.append(get_dictation(api_client, dictation_id)["state"])
+        return open_recognition(hints)
+
+    transcriber.open_recognition = observe_state
+
+    run_jobs()
+
+    assert observed_states == ["processing"]
+
+
 def test_worker_stores_the_lines_and_the_transcript_with_digits(api_client, run_jobs):
     dictation_id = post_audio(api_client).json()["id"]
 
