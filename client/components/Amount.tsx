@@ -25,6 +25,8 @@ export function Amount({ cents, suffix, variant = 'amount', tone, align }: Amoun
       variant={variant}
       tone={tone}
       align={align}
+      // The kerning of a proportional "1" hides the thousands separator after it.
+      tabular={/1\s\d/.test(text)}
       numberOfLines={1}
       adjustsFontSizeToFit
       style={[styles.amount, { fontSize }]}

@@ -28,10 +28,10 @@ interface BannerProps {
 
 export function Banner({ message, title, tone = 'info', icon = DEFAULT_ICONS[tone], action, onDismiss }: BannerProps) {
   const { t } = useTranslation();
-  const { fill, text: color } = useTheme().tones[tone === 'info' ? 'accent' : tone];
+  const { surface, text: color } = useTheme().tones[tone === 'info' ? 'accent' : tone];
 
   return (
-    <View style={[styles.banner, { backgroundColor: fill }]}>
+    <View style={[styles.banner, { backgroundColor: surface }]}>
       <Icon name={icon} color={color} />
       <View style={styles.body}>
         <View accessible role={tone === 'danger' ? 'alert' : undefined} aria-live="polite">

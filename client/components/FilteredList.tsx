@@ -48,6 +48,7 @@ export function FilteredList<Row extends { id: string }, Status>(props: Filtered
   const isSearching = search.trim() !== '';
   const isFiltered = defaultFilter !== undefined && filters.value !== defaultFilter.value;
   const hasNoRecords = list.data?.length === 0 && !isSearching && !isFiltered;
+  const hasFailedUnfiltered = list.status === 'error' && !isFiltered;
 
   async function refreshList() {
     setIsRefreshing(true);
@@ -82,7 +83,7 @@ export function FilteredList<Row extends { id: string }, Status>(props: Filtered
       ListHeaderComponent={
         <View style={styles.header}>
           {!isSearching && header}
-          {!hasNoRecords && <FilterPills {...filters} />}
+          {!hasNoRecords && !hasFailedUnfiltered && <FilterPills {...filters} />}
           {list.data && list.error && (
             <Banner
               tone="warning"

@@ -7,7 +7,7 @@ import { useIsOnline } from '@/hooks/useIsOnline';
 
 interface OnlineActionFooterProps extends ButtonAction {
   errorMessage?: string | null;
-  variant?: 'solid' | 'destructive';
+  variant?: 'solid' | 'outline' | 'destructive';
 }
 
 /** The pinned button of an action that needs the network, under the reason of its last failure. */

@@ -69,7 +69,8 @@ const lightColors = {
 export interface Theme {
   isDark: boolean;
   colors: typeof lightColors;
-  tones: Record<Tone, { text: string; fill: string }>;
+  /** `surface` is `fill` blended with the card colour, for large areas that must look the same on the page. */
+  tones: Record<Tone, { text: string; fill: string; surface: string }>;
   /** Values for the `boxShadow` style. */
   shadows: { primary: string; bar: string; overlay: string };
 }
@@ -82,11 +83,11 @@ export const lightTheme: Theme = {
   isDark: false,
   colors: lightColors,
   tones: {
-    accent: { text: '#1D4ED8', fill: '#DBEAFE' },
-    success: { text: '#166534', fill: SUCCESS_FILL },
-    warning: { text: '#92400E', fill: WARNING_FILL },
-    danger: { text: '#B91C1C', fill: DANGER_FILL },
-    neutral: { text: '#475569', fill: 'rgba(100, 116, 139, 0.13)' },
+    accent: { text: '#1D4ED8', fill: '#DBEAFE', surface: '#DBEAFE' },
+    success: { text: '#166534', fill: SUCCESS_FILL, surface: '#E1F3E7' },
+    warning: { text: '#92400E', fill: WARNING_FILL, surface: '#FAEDDF' },
+    danger: { text: '#B91C1C', fill: DANGER_FILL, surface: '#FAE3E3' },
+    neutral: { text: '#475569', fill: 'rgba(100, 116, 139, 0.13)', surface: '#EBEDF0' },
   },
   shadows: {
     primary: '0px 6px 16px rgba(37, 99, 235, 0.25)',
@@ -112,11 +113,11 @@ export const darkTheme: Theme = {
     toast: '#3A3A3C',
   },
   tones: {
-    accent: { text: '#BFDBFE', fill: 'rgba(59, 130, 246, 0.2)' },
-    success: { text: '#30D158', fill: SUCCESS_FILL },
-    warning: { text: '#FFD60A', fill: WARNING_FILL },
-    danger: { text: '#FF8A80', fill: DANGER_FILL },
-    neutral: { text: '#C7C7CC', fill: 'rgba(174, 174, 178, 0.16)' },
+    accent: { text: '#BFDBFE', fill: 'rgba(59, 130, 246, 0.2)', surface: '#223049' },
+    success: { text: '#30D158', fill: SUCCESS_FILL, surface: '#1B2E24' },
+    warning: { text: '#FFD60A', fill: WARNING_FILL, surface: '#35281B' },
+    danger: { text: '#FF8A80', fill: DANGER_FILL, surface: '#351D1F' },
+    neutral: { text: '#C7C7CC', fill: 'rgba(174, 174, 178, 0.16)', surface: '#333336' },
   },
   shadows: {
     primary: '0px 6px 16px rgba(0, 0, 0, 0.45)',

@@ -23,6 +23,10 @@ it('joins a quantity and its unit with a no-break space', () => {
   expect(formatQuantity('12.500', 'm²')).toBe('12,5\u00A0m²');
 });
 
+it('uses the plural for two flat rates', () => {
+  expect(formatQuantity('2', 'forfait')).toBe('2\u00A0forfaits');
+});
+
 it('formats a percentage with a decimal comma', () => {
   expect(formatPercent(5.5)).toBe('5,5\u00A0%');
 });

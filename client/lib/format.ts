@@ -25,7 +25,9 @@ export function formatDecimal(value: string | number): string {
 
 /** ("12.500", "m²") gives "12,5 m²". */
 export function formatQuantity(quantity: string | number, unit: string): string {
-  return `${formatDecimal(quantity)}${NO_BREAK_SPACE}${unit}`;
+  // The other units are symbols, which have no plural.
+  const pluralSuffix = unit === 'forfait' && Number(quantity) >= 2 ? 's' : '';
+  return `${formatDecimal(quantity)}${NO_BREAK_SPACE}${unit}${pluralSuffix}`;
 }
 
 /** 5.5 gives "5,5 %". */

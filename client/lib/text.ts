@@ -32,7 +32,10 @@ export function getInitials(name: string): string {
   return (firstInitial + (otherInitials.at(-1) ?? '')).toUpperCase();
 }
 
-/** Puts a multiline text, such as an address, on one line. */
+/** Puts a multiline text, such as an address, on one line. A postcode stays with its town when the line wraps. */
 export function joinTextLines(text: string): string {
-  return text.trim().replace(/,?\s*\n\s*/g, ', ');
+  return text
+    .trim()
+    .replace(/,?\s*\n\s*/g, ', ')
+    .replace(/\b(\d{5}) /g, '$1\u00A0');
 }

@@ -26,6 +26,20 @@ test('client list and page', async ({ page, server, openApp, captureScreen }) =>
 
   await pressButton(page, 'Modifier le client');
   await captureScreen('clients/form');
+
+  await page.getByRole('textbox', { name: 'Raison sociale' }).fill('SCI Les Tilleuls');
+  await pressButton(page, 'Retour');
+  await expect(page.getByText('Abandonner les modifications')).toBeVisible();
+  await captureScreen('clients/discard-question');
+
+  await pressButton(page, 'Abandonner');
+  await expect(page.getByRole('textbox', { name: 'Raison sociale' })).toBeHidden();
+  await pressButton(page, 'Retour');
+  await page.getByRole('searchbox').fill('costa');
+  await pressButton(page, /Nadia Costa/);
+  await page.getByRole('radio', { name: 'Factures' }).click();
+  await expect(page.getByText('Facture d’acompte')).toBeVisible();
+  await captureScreen('clients/detail-invoices');
 });
 
 test('client created offline, then rejected', async ({ page, context, server, openApp, captureScreen }) => {

@@ -88,6 +88,11 @@ test('editor offline, after its last line is deleted', async ({ page, context, s
   await page.getByRole('button', { name: 'Supprimer la ligne' }).click();
   await captureScreen('editor/empty-offline');
 
+  await page.getByRole('button', { name: 'Envoyer', exact: true }).click();
+  await expect(page.getByText('Client requis')).toBeVisible();
+  await captureScreen('sending/client-required');
+  await page.getByRole('button', { name: 'Annuler' }).last().click();
+
   await page.getByRole('button', { name: 'Retour' }).click();
   await captureScreen('quotes/offline');
 });
@@ -108,4 +113,8 @@ test('editor with a rejected edit', async ({ page, server, openApp, captureScree
 
   await page.getByRole('button', { name: 'Retour' }).click();
   await captureScreen('quotes/rejected');
+
+  await page.getByRole('radio', { name: /^Envoyés/ }).click();
+  await expect(page.getByText('Rien pour l’instant')).toBeVisible();
+  await captureScreen('quotes/empty-filter');
 });

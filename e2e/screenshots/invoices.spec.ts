@@ -5,6 +5,7 @@ import { createAccountWithSignedQuote } from '@test/server/invoicing';
 import type { Invoice } from '@/api/types';
 
 import { expect, test } from '../support/fixtures';
+import { holdRequests } from '../support/network';
 
 const INVOICE_LIST_URL = /\/invoices(\/summary)?(\?|$)/;
 const INVOICE_URL = /\/invoices\/[\da-f-]{36}$/;
@@ -45,8 +46,7 @@ test('empty invoice list', async ({ page, server, openApp, captureScreen }) => {
 });
 
 test('invoice list that loads, then fails', async ({ page, server, openApp, captureScreen }) => {
-  const { promise: failureSignal, resolve: failRequests } = Promise.withResolvers<void>();
-  await page.route(INVOICE_LIST_URL, (route) => failureSignal.then(() => route.fulfill({ status: 500 })));
+  const failRequests = await holdRequests(page, INVOICE_LIST_URL);
   await openApp(await server.createAccount());
   await openInvoiceList(page);
   await captureScreen('invoices/loading');
@@ -54,6 +54,18 @@ test('invoice list that loads, then fails', async ({ page, server, openApp, capt
   failRequests();
   await expect(page.getByText('Chargement impossible')).toBeVisible();
   await captureScreen('invoices/error');
+});
+
+test('invoice that loads, then fails', async ({ page, server, openApp, captureScreen }) => {
+  const failRequests = await holdRequests(page, INVOICE_URL);
+  await openApp(await server.createProAccount());
+  await openInvoiceList(page);
+  await clickButton(page, /Bâti Loire/);
+  await captureScreen('invoices/detail-loading');
+
+  failRequests();
+  await expect(page.getByText('Chargement impossible')).toBeVisible();
+  await captureScreen('invoices/detail-error');
 });
 
 test('deposit invoice, then final invoice', async ({ page, server, openApp, captureScreen }) => {

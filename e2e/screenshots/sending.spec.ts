@@ -3,6 +3,7 @@ import { unwrapData } from '@test/server/client';
 
 import { createDraft, openFirstDraft, TILING_LINES } from '../support/drafts';
 import { expect, test } from '../support/fixtures';
+import { holdRequests } from '../support/network';
 
 const CLIENT = {
   name: 'Camille Durand',
@@ -44,6 +45,7 @@ test.describe('complete draft', () => {
     await clickButton(page, 'Envoyer');
     await captureScreen('sending/sheet');
     await clickButton(page, /^E-mail/);
+    await expect(page.getByRole('textbox', { name: 'E-mail' })).toBeFocused();
     await page.getByRole('textbox', { name: 'E-mail' }).fill('camille.durand@example.com');
     await captureScreen('sending/contact');
     await clickButton(page, 'Envoyer par e-mail');
@@ -146,6 +148,16 @@ test.describe('detail', () => {
       await captureScreen(`quote-detail/${state}`);
       await clickButton(page, 'Retour');
     }
+  });
+
+  test('loading, then failure', async ({ page, captureScreen }) => {
+    const failRequests = await holdRequests(page, /\/quotes\/[\da-f-]{36}$/);
+    await clickButton(page, /Consulté$/);
+    await captureScreen('quote-detail/loading');
+
+    failRequests();
+    await expect(page.getByText('Chargement impossible')).toBeVisible();
+    await captureScreen('quote-detail/error');
   });
 
   test('menu and paper signature', async ({ page, captureScreen }) => {

@@ -23,12 +23,14 @@ test('new company', async ({ page, context, server, openApp, captureScreen }) =>
   await captureScreen('settings/documents-empty');
   await page.getByRole('button', { name: 'Kbis' }).click();
   await pickImage(page, 'Choisir un fichier');
+  await page.getByRole('img', { name: 'Aperçu du document' }).first().waitFor();
   await captureScreen('settings/document-photo');
   await page.getByRole('button', { name: 'Enregistrer' }).click();
   await page.getByRole('button', { name: 'Retour' }).click();
 
   await openSettingsItem(page, 'Identité et logo');
   await pickImage(page, 'Ajouter un logo');
+  await expect(page.getByText('Changer le logo')).toBeVisible();
   await page.getByRole('textbox', { name: 'SIRET' }).fill('123 456 789 00011');
   await page.getByRole('button', { name: 'Enregistrer' }).click();
   await expect(page.getByText('Ce numéro comporte une erreur')).toBeVisible();
@@ -71,6 +73,10 @@ test('complete company', async ({ page, server, openApp, captureScreen }) => {
     await page.getByRole('button', { name: 'Retour' }).click();
   }
   await captureScreen('settings/menu-end');
+
+  await openSettingsItem(page, 'Se déconnecter');
+  await captureScreen('settings/sign-out-question');
+  await page.getByRole('button', { name: 'Annuler' }).click();
 
   await openSettingsItem(page, /^Attestations/);
   await captureScreen('settings/documents');

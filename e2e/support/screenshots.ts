@@ -25,16 +25,19 @@ async function waitForAnimations(page: Page): Promise<void> {
   await page.evaluate(
     async ({ stableFrameCount, maxFrameCount }) => {
       let frameIndex = 0;
-      let lastMutationIndex = 0;
-      const observer = new MutationObserver(() => {
-        lastMutationIndex = frameIndex;
-      });
+      let lastChangeIndex = 0;
+      function recordChange() {
+        lastChangeIndex = frameIndex;
+      }
+      document.addEventListener('scroll', recordChange, { capture: true });
+      const observer = new MutationObserver(recordChange);
       observer.observe(document.body, { attributes: true, childList: true, subtree: true });
-      while (frameIndex - lastMutationIndex < stableFrameCount && frameIndex < maxFrameCount) {
+      while (frameIndex - lastChangeIndex < stableFrameCount && frameIndex < maxFrameCount) {
         await new Promise(requestAnimationFrame);
         frameIndex += 1;
       }
       observer.disconnect();
+      document.removeEventListener('scroll', recordChange, { capture: true });
     },
     { stableFrameCount: STABLE_FRAME_COUNT, maxFrameCount: MAX_FRAME_COUNT },
   );

@@ -8,6 +8,6 @@ export const auth = {
     supply: { label: 'Fourniture', detail: 'Forfait', amount: '300,00 €' },
   },
   googleButton: 'Continuer avec Google',
-  footnote: '7 jours d’essai gratuit · Données hébergées en Europe',
+  footnote: '7 jours d’essai gratuit · Hébergé en Europe',
   providerFailure: 'La connexion n’a pas abouti. Réessayez, ou choisissez un autre compte.',
 } as const;

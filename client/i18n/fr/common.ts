@@ -29,7 +29,7 @@ export const common = {
     close: 'Fermer la recherche',
     clear: 'Effacer la recherche',
     noResultsTitle: 'Aucun résultat',
-    noResultsMessage: 'Vérifiez l’orthographe ou essayez un autre mot.',
+    noResultsMessage: 'Essayez avec un autre mot.',
   },
   list: {
     emptyFilterTitle: 'Rien pour l’instant',

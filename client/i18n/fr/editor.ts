@@ -82,7 +82,7 @@ export const editor = {
   queuedSend: {
     sms: 'Envoi par SMS en attente',
     email: 'Envoi par e-mail en attente',
-    message: 'Le devis partira dès que la connexion le permet. Annulez l’envoi pour le modifier.',
+    message: 'Le devis partira dès que le réseau le permettra. Annulez l’envoi pour le modifier.',
     cancel: 'Annuler l’envoi',
     cancelled: 'Envoi annulé',
     mayHaveBeenSent: 'L’envoi était déjà en cours : le client a peut-être reçu le devis.',

@@ -12,7 +12,7 @@ export const quoteDetail = {
     expired: 'Validité dépassée',
     superseded: 'Devis remplacé',
     deposit_invoiced: 'Acompte facturé',
-    invoiced: 'Facture émise',
+    invoiced: 'Facture créée',
     withdrawn: 'Rétractation du client',
   },
   signatureModes: { remote: 'Signé à distance', device: 'Signé sur place', paper: 'Signé sur papier' },

@@ -5,6 +5,7 @@ import { AppText } from '@/components/AppText';
 import { BrandMark } from '@/components/BrandMark';
 import { IconTile } from '@/components/IconTile';
 import { spacing } from '@/constants/theme';
+import { useIsCompactHeight } from '@/hooks/useIsCompactHeight';
 import { useEntitlement } from '@/session';
 
 const BENEFITS = ['quotes', 'signature', 'invoices', 'documents'] as const;
@@ -12,15 +13,16 @@ const BENEFITS = ['quotes', 'signature', 'invoices', 'documents'] as const;
 export function PaywallBenefits() {
   const { t } = useTranslation('billing', { keyPrefix: 'paywall' });
   const { data: entitlement } = useEntitlement();
+  const isCompact = useIsCompactHeight();
 
   return (
     <>
       <View style={styles.heading}>
-        <BrandMark size={56} />
-        <AppText variant="pageTitle" role="heading" align="center">
+        {!isCompact && <BrandMark size={56} />}
+        <AppText variant={isCompact ? 'title' : 'pageTitle'} role="heading" align="center">
           {t('title')}
         </AppText>
-        <AppText tone="secondary" align="center">
+        <AppText variant={isCompact ? 'small' : 'body'} tone="secondary" align="center">
           {t(entitlement?.state === 'expired' ? 'expiredSubtitle' : 'subtitle')}
         </AppText>
       </View>
@@ -28,7 +30,9 @@ export function PaywallBenefits() {
         {BENEFITS.map((benefit) => (
           <View key={benefit} style={styles.benefit}>
             <IconTile icon="check" tone="success" size={24} iconSize={14} round />
-            <AppText style={styles.benefitText}>{t(`benefits.${benefit}`)}</AppText>
+            <AppText variant={isCompact ? 'small' : 'body'} style={styles.benefitText}>
+              {t(`benefits.${benefit}`)}
+            </AppText>
           </View>
         ))}
       </View>
@@ -39,6 +43,6 @@ export function PaywallBenefits() {
 const styles = StyleSheet.create({
   heading: { alignItems: 'center', gap: spacing.sm },
   benefits: { alignSelf: 'center', gap: spacing.md, maxWidth: '100%' },
-  benefit: { flexDirection: 'row', gap: spacing.md },
+  benefit: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   benefitText: { flexShrink: 1 },
 });

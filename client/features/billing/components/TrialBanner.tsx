@@ -25,7 +25,7 @@ export function TrialBanner() {
   return (
     <SpringPressable
       onPress={() => navigation.navigate('Paywall')}
-      style={[styles.banner, { backgroundColor: tones.warning.fill }]}
+      style={[styles.banner, { backgroundColor: tones.warning.surface }]}
     >
       <Icon name="clock" tone="warning" />
       <AppText variant="small" tone="warning" style={styles.message}>

@@ -23,13 +23,14 @@ export function InvoiceQuoteAction({ quote }: InvoiceQuoteActionProps) {
   const isOnline = useIsOnline();
   const [kindToIssue, setKindToIssue] = useState<IssuedKind | null>(null);
   const { invoiceId, depositInvoiceId, depositInvoiceAllowedFrom } = quote;
+  const isDepositPending = Boolean(depositInvoiceAllowedFrom) && !depositInvoiceId;
   const openInvoice = (id: string) => navigation.navigate('InvoiceDetail', { invoiceId: id });
 
   function getFinalInvoiceLabel() {
     if (depositInvoiceId) {
       return t('quoteAction.balance');
     }
-    return t(depositInvoiceAllowedFrom ? 'quoteAction.fullAmount' : 'quoteAction.final');
+    return t(isDepositPending ? 'quoteAction.fullAmount' : 'quoteAction.final');
   }
 
   function renderDepositAction() {
@@ -48,21 +49,19 @@ export function InvoiceQuoteAction({ quote }: InvoiceQuoteActionProps) {
         </AppText>
       );
     }
-    return (
-      <Button
-        variant="outline"
-        label={t('quoteAction.deposit')}
-        disabled={!isOnline}
-        onPress={() => setKindToIssue('deposit')}
-      />
-    );
+    return <Button label={t('quoteAction.deposit')} disabled={!isOnline} onPress={() => setKindToIssue('deposit')} />;
   }
 
   return (
     <>
       {!invoiceId && renderDepositAction()}
       {!invoiceId && !quote.withdrawnAt && (
-        <OnlineActionFooter icon="credit-card" label={getFinalInvoiceLabel()} onPress={() => setKindToIssue('final')} />
+        <OnlineActionFooter
+          variant={isDepositPending ? 'outline' : 'solid'}
+          icon="credit-card"
+          label={getFinalInvoiceLabel()}
+          onPress={() => setKindToIssue('final')}
+        />
       )}
       {invoiceId ? (
         <Button icon="credit-card" label={t('quoteAction.openFinal')} onPress={() => openInvoice(invoiceId)} />

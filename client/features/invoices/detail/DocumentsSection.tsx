@@ -24,7 +24,6 @@ export function DocumentsSection({ invoice, onOpenInvoice }: DocumentsSectionPro
       <ListItem
         key={id}
         icon={totalTTC < 0 ? 'file-minus' : 'credit-card'}
-        iconTone="neutral"
         title={title}
         subtitle={`${number} · ${formatMoney(totalTTC)}`}
         onPress={() => onOpenInvoice(id)}
@@ -47,7 +46,6 @@ export function DocumentsSection({ invoice, onOpenInvoice }: DocumentsSectionPro
         {depositInvoice && renderReference(depositInvoice, t('kinds.deposit'))}
         <ListItem
           icon="edit-3"
-          iconTone="neutral"
           title={t('documents.quote')}
           subtitle={quoteNumber}
           onPress={() => navigation.navigate('QuoteDetail', { quoteId })}

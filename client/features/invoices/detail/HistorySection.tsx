@@ -27,6 +27,7 @@ export function HistorySection({ invoice }: HistorySectionProps) {
     ...deliveries.map(toDeliveryEvent),
     {
       icon: 'file-plus',
+      tone: 'neutral',
       title: t('history.issued'),
       time: formatTimestamp(createdAt),
       description: completedOn && t('history.completed', { date: formatShortDate(completedOn) }),

@@ -14,7 +14,7 @@ interface InvoiceFooterProps {
   onMarkPaid: () => void;
 }
 
-/** The solid button is the next step: sending first, then the payment. */
+/** The solid button, on the right, is the next step: sending first, then the payment. */
 export function InvoiceFooter({ invoice, isSending, onSend, onMarkPaid }: InvoiceFooterProps) {
   const { t } = useTranslation('invoices');
   const isOnline = useIsOnline();
@@ -23,7 +23,7 @@ export function InvoiceFooter({ invoice, isSending, onSend, onMarkPaid }: Invoic
   return (
     <View style={styles.footer}>
       {!isOnline && <PendingConnectionChip />}
-      <View style={styles.buttons}>
+      <View style={[styles.buttons, !isSent && styles.reversedButtons]}>
         <Button
           variant={isSent ? 'outline' : 'solid'}
           label={t(isSent ? 'send.resend' : 'send.action')}
@@ -49,5 +49,6 @@ export function InvoiceFooter({ invoice, isSending, onSend, onMarkPaid }: Invoic
 const styles = StyleSheet.create({
   footer: { alignItems: 'center', gap: spacing.sm },
   buttons: { flexDirection: 'row', alignSelf: 'stretch', gap: spacing.sm },
+  reversedButtons: { flexDirection: 'row-reverse' },
   button: { flexGrow: 1, flexShrink: 1 },
 });

@@ -23,10 +23,12 @@ export function InvoicesScreen() {
   const list = useInvoiceList({ status, search });
   const summary = useInvoiceSummary();
 
+  // The summary counts every record, whatever the search.
+  const counts = search.trim() ? undefined : summary.data;
   const filterOptions = FILTER_STATUSES.map((value) => ({
     value,
     label: t(`filters.${value ?? 'all'}`),
-    count: value ? summary.data?.statusCounts[value] : summary.data?.totalCount,
+    count: value ? counts?.statusCounts[value] : counts?.totalCount,
   }));
 
   return (

@@ -84,6 +84,7 @@ export function LibraryItemSheet({ item, libraryItems, onClose }: LibraryItemShe
       visible
       title={t(itemId ? 'sheet.editTitle' : 'sheet.createTitle')}
       dirty={isDirty}
+      onOpened={itemId ? undefined : () => form.setFocus(label ? 'unitPriceHT' : 'label')}
       onClose={onClose}
       headerAction={
         itemId !== undefined && (
@@ -117,7 +118,6 @@ export function LibraryItemSheet({ item, libraryItems, onClose }: LibraryItemShe
           name="label"
           label={t('documents:lineFields.label')}
           help={label ? undefined : t('sheet.labelHelp')}
-          autoFocus={!label}
           multiline={isMultilineLabel(label)}
         />
         <FormTextField
@@ -128,7 +128,6 @@ export function LibraryItemSheet({ item, libraryItems, onClose }: LibraryItemShe
           suffix={t('sheet.priceSuffix', { unit })}
           keyboardType="decimal-pad"
           selectTextOnFocus
-          autoFocus={!itemId && label !== ''}
         />
         <PriceFields showVatRate={!vatExempt} />
       </FormProvider>

@@ -36,12 +36,14 @@ export function QuotesScreen() {
     label: t('dictateLabel'),
     onPress: () => runEntitledAction(() => navigation.navigate('Dictation')),
   } as const;
+  // The summary counts every record, whatever the search.
+  const counts = search.trim() ? undefined : summary.data;
   const filterOptions = [
-    { value: undefined, label: t('filters.all'), count: summary.data?.totalCount },
+    { value: undefined, label: t('filters.all'), count: counts?.totalCount },
     ...FILTER_STATUSES.map((value) => ({
       value,
       label: t(`filters.${value}`),
-      count: summary.data?.statusCounts[value],
+      count: counts?.statusCounts[value],
     })),
   ];
 
@@ -65,7 +67,7 @@ export function QuotesScreen() {
           <>
             <TrialBanner />
             <QuoteSummaryCard summary={summary} />
-            <SetupChecklist />
+            {list.status !== 'error' && <SetupChecklist />}
             <PendingDictationList dictations={pendingDictations} />
           </>
         }

@@ -167,6 +167,7 @@ ul.rows {
 .summary,
 .outcome {
   display: grid;
+  grid-template-columns: minmax(0, 1fr);
   justify-items: center;
   gap: 8px;
   padding: 20px 16px 16px;
