@@ -1,5 +1,4 @@
 export const documents = {
-  shareConfirmation: { title: 'Avez-vous envoyé {{number}} ?', confirm: 'Oui, c’est envoyé', cancel: 'Pas encore' },
   preview: {
     share: 'Partager',
     print: 'Imprimer',

@@ -141,6 +141,7 @@ export const invoices = {
     missingEmail: 'Ajouter un e-mail',
     share: 'Partager le PDF',
     shareHelp: 'WhatsApp ou une autre application',
+    shareConfirmation: { title: 'Avez-vous envoyé {{number}} ?', confirm: 'Oui, c’est envoyé', cancel: 'Pas encore' },
     emailQueued: '{{number}} part par e-mail',
   },
   payment: {

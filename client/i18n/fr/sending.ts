@@ -42,8 +42,12 @@ export const sending = {
     title_other: '{{count}} lignes sans prix',
     message_one: 'Elle figurera à 0,00 € sur le devis que votre client pourra signer.',
     message_other: 'Elles figureront à 0,00 € sur le devis que votre client pourra signer.',
-    confirm: 'Envoyer quand même',
   },
+  pendingDictation: {
+    title: 'Envoyer sans la dictée en attente ?',
+    message: 'Votre client pourra signer un devis où ces travaux ne figurent pas.',
+  },
+  sendAnyway: 'Envoyer quand même',
   documentWarnings: {
     missingTitle: 'Aucune attestation jointe',
     missingMessage: 'Votre client ne recevra pas vos attestations d’assurance.',

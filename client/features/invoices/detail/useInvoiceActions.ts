@@ -18,7 +18,7 @@ export type InvoiceChannel = NonNullable<Schemas['InvoiceSend']['channel']>;
 
 /** The mutations that have no form. Each reports its failure in a toast. */
 export function useInvoiceActions(invoice: Invoice) {
-  const { t } = useTranslation(['invoices', 'documents']);
+  const { t } = useTranslation('invoices');
   const { api, outbox } = useAccount();
   const { sharing } = useServices();
   const confirm = useConfirm();
@@ -46,9 +46,9 @@ export function useInvoiceActions(invoice: Invoice) {
     await sharing.shareFile(await api.downloadFile(pdf.path, pdf.fileName));
     // The share sheet resolves in the same way after a send and after a dismissal.
     const isSent = await confirm({
-      title: t('documents:shareConfirmation.title', { number: invoice.number }),
-      confirmLabel: t('documents:shareConfirmation.confirm'),
-      cancelLabel: t('documents:shareConfirmation.cancel'),
+      title: t('send.shareConfirmation.title', { number: invoice.number }),
+      confirmLabel: t('send.shareConfirmation.confirm'),
+      cancelLabel: t('send.shareConfirmation.cancel'),
     });
     return isSent ? postDelivery('share') : invoice;
   }

@@ -57,7 +57,7 @@ describe('sending', () => {
     const { stubRequests, listRequests } = await renderInvoiceDetail({}, { email: null });
     stubRequests(/^PATCH \/clients/, () => createErrorResponse(503, 'service_unavailable'));
     await pressButton('Envoyer');
-    await pressButton(/Adresse à saisir/);
+    await pressButton(/Ajouter un e-mail/);
     await fillField('E-mail', 'claire@example.com');
 
     await fireEvent(screen.getByLabelText('E-mail'), 'submitEditing');

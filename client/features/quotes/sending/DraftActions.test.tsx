@@ -1,6 +1,7 @@
 import { setOnline } from '@test/acceptance/harness';
 import { createErrorResponse } from '@test/account';
 import { buildClient, buildLine } from '@test/builders';
+import { submitText } from '@test/dictation';
 import { openEditor } from '@test/editor';
 import { fillField, pressButton, selectOption } from '@test/interactions';
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
@@ -120,6 +121,18 @@ describe('send sheet', () => {
 
     expect(await screen.findByText('1 ligne sans prix')).toBeOnTheScreen();
     expect(listRequests(/send$/)).toEqual([]);
+  });
+
+  test('asks before sending a draft that lacks the lines of a pending dictation', async () => {
+    const { services } = await renderEditor();
+    await setOnline(services, false);
+    await pressButton('Dicter la suite');
+    await submitText('une porte à 200 euros');
+    await pressButton('Terminé');
+
+    await sendBy(/^SMS/);
+
+    expect(await screen.findByText(/^Envoyer sans la dictée en attente/)).toBeOnTheScreen();
   });
 
   test('opens the line to review from its warning', async () => {

@@ -7,7 +7,6 @@ import type { Client } from '@/api/types';
 import { Avatar } from '@/components/Avatar';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
-import { useConfirm } from '@/components/ConfirmDialog';
 import { ListGroup } from '@/components/ListGroup';
 import { ListItem } from '@/components/ListItem';
 import { Sheet } from '@/components/Sheet';
@@ -24,6 +23,7 @@ import { ChannelList } from './ChannelList';
 import { CONTACT_FIELDS, isContactMissing, type DeliveryChannel } from './channels';
 import { formatDocumentNames } from './documentNames';
 import { SendResult } from './SendResult';
+import { useConfirmIncompleteDraft } from './useConfirmIncompleteDraft';
 import { useSendQuote } from './useSendQuote';
 
 interface SendSheetProps {
@@ -40,7 +40,7 @@ interface SendSheetProps {
 export function SendSheet({ quote, client, lineWarnings, complianceWarnings, onClose }: SendSheetProps) {
   const { t } = useTranslation(['sending', 'common']);
   const navigation = useNavigation();
-  const confirm = useConfirm();
+  const confirmIncompleteDraft = useConfirmIncompleteDraft(quote);
   const showToast = useToast();
   const api = useApi();
   const { push } = useServices();
@@ -65,21 +65,8 @@ export function SendSheet({ quote, client, lineWarnings, complianceWarnings, onC
     onClose();
   }
 
-  async function confirmUnpricedLines(): Promise<boolean> {
-    const count = quote.draft.lines.filter(({ reviewReason }) => reviewReason === 'missing_price').length;
-    if (!isDraft || count === 0) {
-      return true;
-    }
-    return confirm({
-      title: t('unpricedLines.title', { count }),
-      message: t('unpricedLines.message', { count }),
-      confirmLabel: t('unpricedLines.confirm'),
-      destructive: true,
-    });
-  }
-
   async function selectChannel(channel: DeliveryChannel) {
-    if (!(await confirmUnpricedLines())) {
+    if (!(await confirmIncompleteDraft())) {
       return;
     }
     if (isContactMissing(client, channel)) {
