@@ -1,5 +1,4 @@
 import Feather from '@expo/vector-icons/Feather';
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import type { PropsWithChildren } from 'react';
@@ -11,6 +10,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 
 import { ConfirmDialogProvider } from '@/components/ConfirmDialog';
 import { ErrorBoundary } from '@/components/ErrorBoundary';
+import { SheetProvider } from '@/components/SheetProvider';
 import { ToastProvider } from '@/components/Toast';
 import { fonts } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
@@ -42,7 +42,7 @@ export function DesignSystemProvider({ children }: PropsWithChildren) {
             <ErrorBoundary>
               <ConfirmDialogProvider>
                 <ToastProvider>
-                  <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+                  <SheetProvider>{children}</SheetProvider>
                 </ToastProvider>
               </ConfirmDialogProvider>
             </ErrorBoundary>

@@ -48,6 +48,28 @@ it('closes without confirmation when nothing was typed', async () => {
   await waitFor(() => expect(screen.queryByText('Ligne')).not.toBeOnTheScreen());
 });
 
+it('hides the screen from screen readers while it is open', async () => {
+  await renderOpenSheet();
+
+  expect(screen.queryByRole('button', { name: 'Ouvrir' })).toBeNull();
+});
+
+it('hides a sheet that another one covers', async () => {
+  await renderWithServices(
+    <>
+      {['Envoi', 'Contact'].map((title) => (
+        <Sheet key={title} visible title={title} onClose={jest.fn()}>
+          <TextField label={title} />
+        </Sheet>
+      ))}
+    </>,
+  );
+
+  await screen.findByRole('heading', { name: 'Contact' });
+
+  expect(screen.queryByRole('heading', { name: 'Envoi' })).toBeNull();
+});
+
 it('opens again after it was closed', async () => {
   await renderOpenSheet();
   await pressButton('Fermer');

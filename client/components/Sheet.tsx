@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SheetBackdrop, SheetBackground } from '@/components/SheetBackdrop';
 import { SheetContent, type SheetSlots } from '@/components/SheetContent';
+import { useSheetRegistration } from '@/components/SheetProvider';
 import { spacing } from '@/constants/theme';
 import { useBackHandler } from '@/hooks/useBackHandler';
 import { useConfirmDiscard } from '@/hooks/useConfirmDiscard';
@@ -40,6 +41,7 @@ function PresentedSheet({
   ...slots
 }: Omit<SheetProps, 'visible'>) {
   const modalRef = useRef<BottomSheetModal>(null);
+  const sheetId = useSheetRegistration();
   const confirmDiscard = useConfirmDiscard();
   const [contentHeight, setContentHeight] = useState<number>(spacing.huge);
   const topInset = useSafeAreaInsets().top + spacing.lg;
@@ -48,7 +50,8 @@ function PresentedSheet({
   const snapPoints = useMemo(() => [height], [height]);
 
   async function requestClose() {
-    if (!dirty || (await confirmDiscard())) {
+    // The backdrop outlives this component, and its ref, by the duration of the closing animation.
+    if (modalRef.current && (!dirty || (await confirmDiscard()))) {
       onClose();
     }
   }
@@ -108,7 +111,7 @@ function PresentedSheet({
       onChange={handleIndexChange}
       onDismiss={handleDismiss}
     >
-      <SheetContent {...slots} onRequestClose={requestClose} onHeightChange={setContentHeight} />
+      <SheetContent {...slots} sheetId={sheetId} onRequestClose={requestClose} onHeightChange={setContentHeight} />
     </BottomSheetModal>
   );
 }

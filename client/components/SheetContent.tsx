@@ -9,6 +9,7 @@ import { AppText } from '@/components/AppText';
 import { IsInSheetContext } from '@/components/BaseTextInput';
 import { Footer } from '@/components/Footer';
 import { IconButton } from '@/components/IconButton';
+import { useIsTopSheet } from '@/components/SheetProvider';
 import { useToastOffset } from '@/components/Toast';
 import { radii, spacing } from '@/constants/theme';
 import { useLayoutHeight } from '@/hooks/useLayoutHeight';
@@ -26,6 +27,7 @@ export interface SheetSlots {
 }
 
 interface SheetContentProps extends SheetSlots {
+  sheetId: string;
   onRequestClose: () => void;
   /** Receives the height at which the body needs no scrolling. */
   onHeightChange: (height: number) => void;
@@ -37,12 +39,14 @@ export function SheetContent({
   header,
   children,
   footer,
+  sheetId,
   onRequestClose,
   onHeightChange,
 }: SheetContentProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const isTopSheet = useIsTopSheet(sheetId);
   const scrollViewRef = useRef<BottomSheetScrollViewMethods>(null);
   const bodyRef = useRef<ComponentRef<typeof View>>(null);
   const [headerHeight, handleHeaderLayout] = useLayoutHeight();
@@ -71,7 +75,14 @@ export function SheetContent({
 
   return (
     <IsInSheetContext value>
-      <View role="dialog" aria-label={title} aria-modal onAccessibilityEscape={onRequestClose} style={styles.fill}>
+      <View
+        role="dialog"
+        aria-label={title}
+        aria-modal
+        aria-hidden={!isTopSheet}
+        onAccessibilityEscape={onRequestClose}
+        style={[styles.fill, !isTopSheet && styles.inactive]}
+      >
         <View onLayout={handleHeaderLayout}>
           <View style={[styles.handle, { backgroundColor: colors.borderStrong }]} />
           <View style={styles.titleRow}>
@@ -102,6 +113,8 @@ export function SheetContent({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  // Absorbs the second press of a double tap, which would repeat the action that closed the sheet.
+  inactive: { pointerEvents: 'box-only' },
   handle: { alignSelf: 'center', width: 36, height: 4, marginTop: spacing.sm, borderRadius: radii.pill },
   titleRow: {
     flexDirection: 'row',
