@@ -6,6 +6,7 @@ from fastapi import FastAPI
 from pydantic.alias_generators import to_camel
 
 from aussitot.account.router import router as account_router
+from aussitot.api.cache_control import NoStoreMiddleware
 from aussitot.api.error_responses import add_error_handlers, describe_errors
 from aussitot.api.health import router as health_router
 from aussitot.api.request_log import RequestLogMiddleware
@@ -71,6 +72,7 @@ def define_api() -> FastAPI:
         generate_unique_id_function=lambda route: to_camel(route.name),
         responses=describe_errors(400, 422, 503),
     )
+    app.add_middleware(NoStoreMiddleware)
     app.add_middleware(RequestLogMiddleware)
     add_error_handlers(app)
     app.exception_handler(RequestReplay)(send_stored_response)
