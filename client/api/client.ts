@@ -18,7 +18,7 @@ export type ApiClient = Client<paths> & {
 
 interface Credentials {
   sessionToken: string;
-  onUnauthorized(): void;
+  onUnauthorized(code: ApiErrorCode): void;
 }
 
 type FormFields = Record<string, string | Blob | undefined>;
@@ -30,6 +30,10 @@ type FetchResult<Data> = { data?: Data; error?: unknown; response: Response };
 
 function throwNetworkError(cause: unknown): never {
   throw new ApiError(NETWORK_FAILURE, { cause });
+}
+
+async function readResponseError(response: Response): Promise<ApiError> {
+  return createResponseError(response.status, await response.json().catch(() => null));
 }
 
 function getTimeoutMs({ timeoutMs, formFields = {} }: ApiRequest): number {
@@ -45,7 +49,8 @@ export function createApiClient(services: Services, credentials?: Credentials): 
     const signal = AbortSignal.any([request.signal, AbortSignal.timeout(getTimeoutMs(request))]);
     const response = await services.fetch(request, { signal });
     if (response.status === 401) {
-      credentials?.onUnauthorized();
+      const { code } = await readResponseError(response.clone());
+      credentials?.onUnauthorized(code);
     }
     return response;
   }
@@ -54,7 +59,7 @@ export function createApiClient(services: Services, credentials?: Credentials): 
     const request = Object.assign(new Request(baseUrl + path, { headers }), { timeoutMs: TRANSFER_TIMEOUT_MS });
     const response = await sendRequest(request).catch(throwNetworkError);
     if (!response.ok) {
-      throw createResponseError(response.status, await response.json().catch(() => null));
+      throw await readResponseError(response);
     }
     return response;
   }

@@ -1,6 +1,7 @@
 import type { QueryClient } from '@tanstack/react-query';
 
 import { createApiClient, type ApiClient } from '@/api/client';
+import type { ApiErrorCode } from '@/api/errors';
 import { createQueryClient } from '@/api/queryClient';
 import { createQueryPersistence } from '@/api/queryPersistence';
 import type { Services, Unsubscribe } from '@/services';
@@ -32,7 +33,7 @@ function readUserId(sessionToken: string): string {
 export async function openAccount(
   services: Services,
   sessionToken: string,
-  onUnauthorized: () => void,
+  onUnauthorized: (code: ApiErrorCode) => void,
 ): Promise<Account> {
   const userId = readUserId(sessionToken);
   const storage = createAccountStorage(services.storage, userId);

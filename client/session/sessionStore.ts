@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand';
 
 import { createApiClient, unwrapResponse } from '@/api/client';
+import type { ApiErrorCode } from '@/api/errors';
 import type { IdentityCredential, Services } from '@/services';
 
 import { openAccount, type Account } from './account';
@@ -21,13 +22,18 @@ export type SessionStore = StoreApi<SessionState>;
 export function createSessionStore(services: Services): SessionStore {
   return createStore<SessionState>()((setState, getState) => {
     async function activateSession(sessionToken: string) {
-      const account = await openAccount(services, sessionToken, () => void expireSession(sessionToken));
+      const account = await openAccount(services, sessionToken, (code) => void endSession(sessionToken, code));
       setState({ status: 'signedIn', account });
     }
 
-    async function expireSession(sessionToken: string) {
+    async function endSession(sessionToken: string, code: ApiErrorCode) {
       // A late response to an earlier session must not end the current one.
-      if (getState().account?.sessionToken === sessionToken) {
+      if (getState().account?.sessionToken !== sessionToken) {
+        return;
+      }
+      if (code === 'account_deleted') {
+        await getState().signOut();
+      } else {
         setState({ status: 'expired', account: null });
         await services.tokenStorage.deleteToken();
       }

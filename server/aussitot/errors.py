@@ -20,6 +20,7 @@ class ErrorCode(StrEnum):
     UNSUPPORTED_FILE = auto()
 
     INVALID_SESSION = auto()
+    ACCOUNT_DELETED = auto()
     INVALID_IDENTITY_TOKEN = auto()
 
     SUBSCRIPTION_REQUIRED = auto()

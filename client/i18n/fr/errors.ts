@@ -20,6 +20,7 @@ const codes = {
   file_too_large: 'Ce fichier est trop volumineux.',
   image_too_large: 'Cette image est trop grande. Choisissez-en une plus petite.',
   unsupported_file: 'Ce fichier est illisible ou son format n’est pas accepté.',
+  account_deleted: 'Ce compte a été supprimé.',
   invalid_session: 'Votre session a expiré. Reconnectez-vous : votre travail est conservé.',
   invalid_identity_token: 'La connexion a été refusée. Réessayez, ou choisissez un autre compte.',
   subscription_required: 'Passez à Pro pour continuer. Votre travail est conservé.',

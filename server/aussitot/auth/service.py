@@ -67,5 +67,9 @@ def authenticate_session(context: RequestContext, session_token: str) -> UserSes
         raise UnauthorizedError(ErrorCode.INVALID_SESSION, "session token is invalid or expired") from error
     user_session = context.session.get(UserSession, UUID(claims["jti"]))
     if user_session is None:
+        # The app keeps its local data after `invalid_session`, and deletes it after `account_deleted`.
+        user = context.session.get(User, UUID(claims["sub"]))
+        if user is None or user.subject is None:
+            raise UnauthorizedError(ErrorCode.ACCOUNT_DELETED, f"user_id={claims['sub']} is deleted")
         raise UnauthorizedError(ErrorCode.INVALID_SESSION, "session is revoked")
     return user_session

@@ -57,6 +57,31 @@ def test_sign_in_before_the_purge_opens_a_new_account(api_client, sign_in, run_j
     assert new_client.get("/company").json()["name"] == "Nouvel Atelier"
 
 
+def test_request_after_deletion_reports_account_deleted(api_client):
+    api_client.delete("/account")
+
+    response = api_client.delete("/account")
+
+    assert response.json()["code"] == "account_deleted"
+
+
+def test_request_after_purge_reports_account_deleted(api_client, run_jobs):
+    api_client.delete("/account")
+    run_jobs()
+
+    response = api_client.get("/company")
+
+    assert response.json()["code"] == "account_deleted"
+
+
+def test_request_after_sign_out_does_not_report_account_deleted(api_client):
+    api_client.delete("/auth/session")
+
+    response = api_client.delete("/account")
+
+    assert response.json()["code"] == "invalid_session"
+
+
 def test_deletion_revokes_signing_links(api_client, anonymous_client):
     quote = create_sent_quote(api_client)
 

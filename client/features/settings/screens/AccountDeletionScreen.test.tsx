@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { createErrorResponse, setUpAccount } from '@test/account';
+import { loseResponse } from '@test/fakes/interceptor';
 import { pressButton } from '@test/interactions';
 import { renderScreen } from '@test/render';
 
@@ -22,6 +23,20 @@ test('a confirmed deletion leaves nothing on the server or the phone', async () 
   expect(await services.tokenStorage.getToken()).toBeNull();
   expect(await services.storage.getAllKeys()).toEqual([]);
   expect(services.files.listFileNames()).toEqual([]);
+});
+
+test('a retry after a lost response clears the phone', async () => {
+  const { services, stubNextRequest, stubRequests } = await requestDeletion();
+  stubNextRequest(/^DELETE \/account/, loseResponse);
+  stubRequests(/^DELETE \/account/, () => createErrorResponse(401, 'account_deleted'));
+  await pressButton('Supprimer définitivement');
+  await screen.findByRole('alert');
+
+  await pressButton('Supprimer mon compte');
+  await pressButton('Supprimer définitivement');
+
+  await screen.findByRole('button', { name: 'Continuer avec Google' });
+  expect(await services.storage.getAllKeys()).toEqual([]);
 });
 
 test('cancelling sends no request', async () => {

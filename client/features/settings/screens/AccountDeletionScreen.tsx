@@ -12,22 +12,18 @@ import { StackPage } from '@/components/StackPage';
 import { spacing } from '@/constants/theme';
 import { useOpenSubscriptionManagement } from '@/features/billing/purchases';
 import type { RootScreenProps } from '@/navigation/routes';
-import { useAccount, useCompany, useSession } from '@/session';
+import { useApi, useCompany, useSession } from '@/session';
 
 export function AccountDeletionScreen({ navigation }: RootScreenProps<'AccountDeletion'>) {
   const { t } = useTranslation(['settings', 'billing']);
-  const account = useAccount();
+  const api = useApi();
   const { signOut } = useSession();
   const company = useCompany();
   const confirm = useConfirm();
   const openSubscriptionManagement = useOpenSubscriptionManagement();
   const deletion = useMutation({
-    mutationFn: () => unwrapResponse(account.api.DELETE('/account')),
-    async onSuccess() {
-      await signOut();
-      // A 401 to a concurrent request can end the session first, and `signOut` then keeps the local data.
-      await account.deleteLocalData();
-    },
+    mutationFn: () => unwrapResponse(api.DELETE('/account')),
+    onSuccess: signOut,
   });
 
   async function confirmDeletion() {
