@@ -17,7 +17,7 @@ export interface SessionState {
   signOut(): Promise<void>;
 }
 
-export type SessionStore = StoreApi<SessionState>;
+type SessionStore = StoreApi<SessionState>;
 
 export function createSessionStore(services: Services): SessionStore {
   return createStore<SessionState>()((setState, getState) => {

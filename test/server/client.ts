@@ -4,7 +4,7 @@ import createClient, { type Client } from 'openapi-fetch';
 
 import type { components, paths } from '@/api/schema';
 
-export type DevMessage = { channel: 'sms' | 'email' | 'push'; recipient: string; body: string; html?: string };
+type DevMessage = { channel: 'sms' | 'email' | 'push'; recipient: string; body: string; html?: string };
 
 /** `api` calls the server directly with the account's session, as a second phone would. */
 export type TestAccount = { subject: string; sessionToken: string; api: Client<paths> };
