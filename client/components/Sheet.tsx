@@ -2,7 +2,7 @@ import { BottomSheetModal, type BottomSheetBackdropProps } from '@gorhom/bottom-
 import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SheetBackdrop, SheetBackground } from '@/components/SheetBackdrop';
 import { SheetContent, type SheetSlots } from '@/components/SheetContent';
@@ -10,6 +10,9 @@ import { useSheetRegistration } from '@/components/SheetProvider';
 import { spacing } from '@/constants/theme';
 import { useBackHandler } from '@/hooks/useBackHandler';
 import { useConfirmDiscard } from '@/hooks/useConfirmDiscard';
+
+/** After its container is resized, the library ignores a move to position 0, which is that of `'100%'`. */
+const MAX_SNAP_POINT = '99.9%';
 
 interface SheetProps extends SheetSlots {
   visible: boolean;
@@ -45,8 +48,8 @@ function PresentedSheet({
   const confirmDiscard = useConfirmDiscard();
   const [contentHeight, setContentHeight] = useState<number>(spacing.huge);
   const topInset = useSafeAreaInsets().top + spacing.lg;
-  // The library clamps a snap point to the height of its container.
-  const height = fullHeight ? '100%' : contentHeight;
+  const maxHeight = useSafeAreaFrame().height - topInset;
+  const height = fullHeight || contentHeight >= maxHeight ? MAX_SNAP_POINT : contentHeight;
   const snapPoints = useMemo(() => [height], [height]);
 
   async function requestClose() {
