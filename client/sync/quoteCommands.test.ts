@@ -1,6 +1,6 @@
 import { queryKeys } from '@/api/queryKeys';
 import { createErrorResponse } from '@test/account';
-import { buildClient, buildQuote } from '@test/builders';
+import { buildClient, buildLine, buildQuote } from '@test/builders';
 import { loseResponse } from '@test/fakes/interceptor';
 import { restartPhone, setUpPhone, waitUntil } from '@test/phone';
 
@@ -91,6 +91,16 @@ describe('drafts', () => {
     await phone.saveClient({ name: client.name, address: '3 rue du Port' }, client.id);
 
     await expect(phone.syncQuote(quote.id)).rejects.toMatchObject({ code: 'service_unavailable' });
+  });
+
+  test('a line added during the sync stops the quote from being issued unseen', async () => {
+    const { phone } = await setUpDraft();
+    phone.setTitle(quote.id, 'Salon');
+    const syncedQuote = phone.syncQuote(quote.id);
+
+    phone.updateDraft(quote.id, ({ lines }) => ({ lines: [...lines, buildLine()] }));
+
+    await expect(syncedQuote).rejects.toMatchObject({ code: 'revision_conflict' });
   });
 
   test('an edit replaces the rejected operation', async () => {

@@ -53,10 +53,15 @@ export function createQuoteCommands(outbox: Outbox) {
     if (send && isRejected(send)) {
       cancelSend(quoteId);
     }
+    const displayedLineIds = new Set(getLocalQuote(outbox, quoteId)?.draft.lines.map(({ id }) => id));
     await requireSync(outbox, quoteId);
     const quote = getCachedQuote(outbox, quoteId);
     if (!quote) {
       throw new ApiError({ status: 422, code: 'lines_required', fieldErrors: [] });
+    }
+    // A dictation that completes meanwhile adds lines that the user has not seen, and so has not agreed to issue.
+    if (quote.lines.some(({ id }) => !displayedLineIds.has(id))) {
+      throw new ApiError({ status: 409, code: 'revision_conflict', fieldErrors: [] });
     }
     if (quote.clientId) {
       // Issuing copies the client's name and address into a PDF that is never rendered again.

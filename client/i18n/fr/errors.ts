@@ -35,7 +35,7 @@ const codes = {
   client_email_required: 'Ajoutez l’adresse e-mail du client pour envoyer par e-mail.',
   client_vat_number_required: 'L’autoliquidation exige le numéro de TVA du client.',
   business_client_required: 'L’autoliquidation est réservée aux clients professionnels.',
-  revision_conflict: 'Ce devis a été modifié depuis un autre téléphone.',
+  revision_conflict: 'Ce devis vient d’être modifié. Relisez-le, puis réessayez.',
   lines_required: 'Ajoutez au moins une ligne au devis.',
   identity_required: 'Complétez l’identité de votre entreprise dans les réglages.',
   total_too_large: 'Le total ne peut pas dépasser 999 999 999,99 €.',
