@@ -74,7 +74,7 @@ export function PdfPreviewScreen({ route }: RootScreenProps<'PdfPreview'>) {
     ) : (
       <Image
         source={{ uri: file.uri }}
-        alt={title}
+        accessibilityLabel={title}
         contentFit="contain"
         cachePolicy="none"
         onError={() => setIsUnreadable(true)}

@@ -53,7 +53,7 @@ export function LogoCard() {
         {logoFile && !isBusy ? (
           <Image
             source={{ uri: logoFile.uri }}
-            alt={t('logo.imageLabel')}
+            accessibilityLabel={t('logo.imageLabel')}
             contentFit="contain"
             cachePolicy="none"
             style={[styles.thumbnail, { backgroundColor: colors.paper }]}

@@ -44,7 +44,7 @@ export function LocalFilePreview({ file }: LocalFilePreviewProps) {
   return (
     <Image
       source={{ uri: file.uri }}
-      alt={t('documents.imageLabel')}
+      accessibilityLabel={t('documents.imageLabel')}
       contentFit="contain"
       cachePolicy="none"
       style={[styles.image, { backgroundColor: colors.fill }]}
