@@ -5,6 +5,7 @@ plausible wrong one. The open-vocabulary pass supplies those words, and its disa
 """
 
 from dataclasses import dataclass, field, replace
+from itertools import pairwise
 from statistics import fmean
 
 from aussitot.dictation.speech.decoding_pass import TimedWord
@@ -15,10 +16,14 @@ MAX_BOUNDARY_SHIFT_SECONDS = 0.07
 OPEN_PASS_MARGIN = 0.05
 """The lead in confidence that the open-vocabulary pass needs in order to win a segment."""
 TRADE_TERM_MARGIN = 0.25
-"""The lead that it needs against a trade term, which its language model underrates."""
+"""The lead that it needs against one of `PROTECTED_WORDS`, which its language model underrates."""
+PROTECTED_WORDS = WORD_CLASSES["trade_term"] | WORD_CLASSES["amount_cue"]
+LIAISON_SECONDS = 0.15
+SHORT_DIGITS = ("deux", "huit")
 
 # Factors on the confidence of a word that only one pass produced.
 UNCONFIRMED_WORD_FACTOR = 0.9
+HOMOPHONE_NUMBER_FACTOR = 0.8
 UNCONFIRMED_BARE_NUMBER_FACTOR = 0.6
 CONFLICTING_NUMBER_FACTOR = 0.5
 
@@ -34,8 +39,24 @@ class Segment:
 def merge_passes(open_words: list[TimedWord], phrase_words: list[TimedWord]) -> list[TimedWord]:
     amount_words = _find_amount_words(phrase_words)
     return [
-        word for segment in _align_passes(open_words, phrase_words) for word in _choose_words(segment, amount_words)
+        word
+        for segment in _align_passes(_resolve_liaisons(open_words, phrase_words), phrase_words)
+        for word in _complete_number(_choose_words(segment, amount_words), segment.open_words)
     ]
+
+
+def _resolve_liaisons(open_words: list[TimedWord], phrase_words: list[TimedWord]) -> list[TimedWord]:
+    """Replace each "zéro" of `open_words` that is the "euros" of "deux euros", so that it is not a conflict."""
+    liaison_times = [
+        currency.start_seconds
+        for number, currency in pairwise(phrase_words)
+        if currency.text == "euros" and number.text.split("-")[-1] in WORD_CLASSES["liaison_number"]
+    ]
+
+    def is_liaison(word: TimedWord) -> bool:
+        return word.text == "zéro" and any(abs(word.start_seconds - time) < LIAISON_SECONDS for time in liaison_times)
+
+    return [replace(word, text="euros") if is_liaison(word) else word for word in open_words]
 
 
 def _align_passes(open_words: list[TimedWord], phrase_words: list[TimedWord]) -> list[Segment]:
@@ -70,11 +91,22 @@ def _choose_words(segment: Segment, amount_words: set[TimedWord]) -> list[TimedW
     return _rescore_words(segment.phrase_words, segment.open_words, amount_words)
 
 
+def _complete_number(words: list[TimedWord], open_words: list[TimedWord]) -> list[TimedWord]:
+    """Restore the short last digit of "quarante-huit", which the phrase-list pass often drops or replaces."""
+    numbers = [word for word in words if is_number_word(word.text)]
+    if len(numbers) != 1:
+        return words
+    prefix = numbers[0].text.removesuffix("-et-un").removesuffix("-deux").removesuffix("s")
+    completions = [word.text for word in open_words if word.text in (f"{prefix}-{digit}" for digit in SHORT_DIGITS)]
+    return [replace(word, text=completions[0]) if completions and word in numbers else word for word in words]
+
+
 def _is_open_pass_better(segment: Segment) -> bool:
+    if _has_only_class(segment.open_words, "false_number") and _has_only_class(segment.phrase_words, "number"):
+        return True
     open_stems = _collect_stems(segment.open_words)
     replaces_trade_term = any(
-        word.text in WORD_CLASSES["trade_term"] and not _collect_stems([word]) <= open_stems
-        for word in segment.phrase_words
+        word.text in PROTECTED_WORDS and not _collect_stems([word]) <= open_stems for word in segment.phrase_words
     )
     margin = TRADE_TERM_MARGIN if replaces_trade_term else OPEN_PASS_MARGIN
     return _average_confidence(segment.open_words) > _average_confidence(segment.phrase_words) + margin
@@ -85,6 +117,8 @@ def _rescore_words(
 ) -> list[TimedWord]:
     rejected_stems = _collect_stems(rejected_words)
     has_conflicting_number = any(map(is_number_word, rejected_stems - _collect_stems(chosen_words)))
+    is_homophone = _has_only_class(rejected_words, "number_homophone")
+    bare_number_factor = HOMOPHONE_NUMBER_FACTOR if is_homophone else UNCONFIRMED_BARE_NUMBER_FACTOR
 
     def compute_confidence(word: TimedWord) -> float:
         if has_conflicting_number:
@@ -92,9 +126,13 @@ def _rescore_words(
         if _collect_stems([word]) <= rejected_stems:
             return 1.0
         is_bare_number = is_number_word(word.text) and word not in amount_words
-        return word.confidence * (UNCONFIRMED_BARE_NUMBER_FACTOR if is_bare_number else UNCONFIRMED_WORD_FACTOR)
+        return word.confidence * (bare_number_factor if is_bare_number else UNCONFIRMED_WORD_FACTOR)
 
     return [replace(word, confidence=compute_confidence(word)) for word in chosen_words]
+
+
+def _has_only_class(words: list[TimedWord], class_name: str) -> bool:
+    return bool(words) and all(word.text in WORD_CLASSES[class_name] for word in words)
 
 
 def _collect_stems(words: list[TimedWord]) -> set[str]:

@@ -1,6 +1,7 @@
 """Generates the phrases from which Vosk estimates a bigram language model of dictated quotes.
 
 Vosk counts word pairs, so the phrases are a random sample of a weighted grammar: a frequent pattern occurs often.
+A corpus of whole dictations adds the word pairs of conversation, which the grammar lacks.
 """
 
 import random
@@ -10,13 +11,14 @@ from collections.abc import Iterable, Mapping
 from itertools import accumulate, chain
 
 from aussitot.companies.trades import TRADES, TradeCode
-from aussitot.dictation.speech.data_files import load_data_file, load_term_lists
+from aussitot.dictation.speech.data_files import load_corpus, load_data_file, load_term_lists
 from aussitot.dictation.speech.types import RecognitionHints
 from aussitot.dictation.speech.word_classes import is_number_word
 
-SAMPLE_COUNTS = {"quote": 1_500, "trade_term": 1_500}
-EMPTY_PHRASE_COUNT = 130_000
+SAMPLE_COUNTS = {"quote": 1_100, "trade_term": 1_500}
+EMPTY_PHRASE_COUNT = 170_000
 """Vosk gives unseen word pairs half of the probability. Empty phrases absorb most of that share."""
+OWN_CORPUS_EXTRA_COPIES = 2
 SAMPLES_PER_HINT = 3
 SPLIT_NUMBER_SHARE = 0.4
 PLACEHOLDER_PATTERN = re.compile(r"\{(\w+)\}")
@@ -38,9 +40,12 @@ class PhraseSampler:
     def sample_phrase(self, rule_name: str, hint: str = "") -> str:
         phrase = ELISION_PATTERN.sub(r"\1\2'", self._expand_rule(rule_name, hint))
         phrase = PLURAL_NOUN_PATTERN.sub(lambda match: _pluralize_term(match[0]), phrase)
-        return " ".join(self._vary_hyphenation(word) for word in phrase.split())
+        return self.vary_hyphenation(phrase)
 
-    def _vary_hyphenation(self, word: str) -> str:
+    def vary_hyphenation(self, phrase: str) -> str:
+        return " ".join(self._choose_spelling(word) for word in phrase.split())
+
+    def _choose_spelling(self, word: str) -> str:
         # The model pronounces "quatre-vingt-dix" in one way and its parts in several, and speakers need both.
         is_split = "-" in word and is_number_word(word) and self._random.random() < SPLIT_NUMBER_SHARE
         return word.replace("-", " ") if is_split else word
@@ -54,11 +59,13 @@ class PhraseSampler:
 
 
 def generate_trade_phrases(trade: TradeCode) -> list[str]:
-    """Return sample phrases of `trade`, then every term of every trade once, so that none is impossible."""
+    """Return sample phrases of `trade`, the corpus, and every term of every trade once, so that none is impossible."""
     sampler = PhraseSampler(trade)
     terms = {term for code in TradeCode for term in chain(*_load_lexicon(code).values()) if "{" not in term}
     samples = [sampler.sample_phrase(rule_name) for rule_name, count in SAMPLE_COUNTS.items() for _ in range(count)]
-    return samples + sorted(terms) + [""] * EMPTY_PHRASE_COUNT
+    corpus_trades = [*TradeCode, *[trade] * OWN_CORPUS_EXTRA_COPIES]
+    dictations = [sampler.vary_hyphenation(text) for code in corpus_trades for text in load_corpus(code)]
+    return samples + dictations + sorted(terms) + [""] * EMPTY_PHRASE_COUNT
 
 
 def generate_hint_phrases(hints: RecognitionHints) -> list[str]:

@@ -1,6 +1,7 @@
 import pytest
 
 from aussitot.companies.trades import TradeCode
+from aussitot.dictation.speech.data_files import load_corpus
 from aussitot.dictation.speech.model_vocabulary import respell_phrases, restore_trade_terms
 from aussitot.dictation.speech.phrase_list import generate_hint_phrases, generate_trade_phrases
 from aussitot.dictation.speech.types import RecognitionHints
@@ -13,6 +14,16 @@ def test_terms_of_the_trade_outweigh_those_of_other_trades():
     words = " ".join(generate_trade_phrases(TradeCode.ROOFER)).split()
 
     assert words.count("gouttière") > 10 * words.count("skimmer") > 0
+
+
+def test_corpus_of_the_trade_outweighs_that_of_other_trades():
+    phrases = [phrase.replace("-", " ") for phrase in generate_trade_phrases(TradeCode.ROOFER)]
+
+    own_count, other_count = (
+        phrases.count(load_corpus(trade)[0].replace("-", " ")) for trade in (TradeCode.ROOFER, TradeCode.TILER)
+    )
+
+    assert own_count > other_count > 0
 
 
 @pytest.mark.parametrize("expected_text", ["main d'œuvre", "lefèvre"])

@@ -26,6 +26,18 @@ RULE_EXAMPLES = {
     "per_metre_after_a_price": ("dix euros le mettre", "dix euros le mètre"),
     "vat_before_a_rate": ("dix euros ta à vingt", "dix euros tva à vingt"),
     "including_vat_after_a_price": ("dix euros été c'est", "dix euros ttc"),
+    "six_before_a_side_or_a_price": ("dalle si sur quatre", "dalle six sur quatre"),
+    "eight_after_tens": ("à trente fit euros", "à trente huit euros"),
+    "eight_in_a_length": ("un mur devis mètres", "un mur de huit mètres"),
+    "eighteen_before_a_unit": ("plinthes d'ici mètres", "plinthes dix huit mètres"),
+    "eighteen_as_one_word": ("quantité dixie", "quantité dix huit"),
+    "new_after_a_feminine_article": ("j'en pose une neuf en chêne", "j'en pose une neuve en chêne"),
+    "sixteen_before_a_currency": ("siphon c'est euros", "siphon seize euros"),
+    "one_as_the_second_side": ("trois mètres sera mètre vingt", "trois mètres sur un mètre vingt"),
+    "metres_before_a_unit_price": ("haie vingt mettra six euros", "haie vingt mètres à six euros"),
+    "vat_after_an_article": ("avec la tv à vingt", "avec la tva à vingt"),
+    "full_stop_before_an_ordinal": ("dix euros points troisième poste", "dix euros point troisième poste"),
+    "spelled_toilet": ("un w c suspendu", "un WC suspendu"),
 }
 
 
@@ -45,6 +57,8 @@ def test_homophone_rule_repairs_its_example(rule_name):
         "trois cents euros de tuiles",
         "il faut changer cette fenêtre",
         "à trente euros pas à vingt euros",
+        "la tv à vingt euros",
+        "si possible",
     ],
 )
 def test_homophone_in_its_ordinary_sense_is_kept(text):
@@ -69,6 +83,24 @@ def test_number_before_an_uncertain_unit_is_uncertain():
 )
 def test_unit_price_is_uncertain_when_an_uncertain_word_may_hide_its_quantity(text, expected_words):
     assert list_uncertain_words(assemble_transcript(build_words(text)).words) == expected_words
+
+
+def test_number_after_a_very_uncertain_word_is_uncertain():
+    transcript = assemble_transcript(build_words("jardinières vain:0.4 quatre euros"))
+
+    assert "quatre" in list_uncertain_words(transcript.words)
+
+
+def test_tens_before_de_and_a_counted_item_are_uncertain():
+    transcript = assemble_transcript(build_words("quatre mètres vingt de joints"))
+
+    assert list_uncertain_words(transcript.words) == ["vingt"]
+
+
+def test_unit_price_is_uncertain_when_de_may_be_its_quantity():
+    transcript = assemble_transcript(build_words("cinq rosiers à dix galets de bacs à trente"))
+
+    assert list_uncertain_words(transcript.words) == ["trente"]
 
 
 def test_pause_goes_to_the_first_part_of_a_hyphenated_number():
