@@ -13,3 +13,11 @@ jest.mock(
 setUpTests();
 configureReanimatedLogger({ level: ReanimatedLogLevel.error });
 configure({ asyncUtilTimeout: 15_000 });
+
+// The bottom sheet looks for its scroll view's native handle each time it opens, and Jest has no native views.
+const printWarning = console.warn;
+console.warn = (message, ...details) => {
+  if (message !== "Couldn't find the scrollable node handle id!") {
+    printWarning(message, ...details);
+  }
+};
