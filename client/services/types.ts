@@ -41,7 +41,7 @@ export type ConnectivityService = {
   subscribe(listener: (isOnline: boolean) => void): Unsubscribe;
 };
 
-export type AppStateService = {
+type AppStateService = {
   subscribe(listener: (isForeground: boolean) => void): Unsubscribe;
 };
 
