@@ -1,5 +1,7 @@
 """Speech recognition with a local Vosk model."""
 
+import ctypes
+import platform
 import threading
 from pathlib import Path
 
@@ -62,6 +64,7 @@ class VoskTranscriber:
         self._trade_phrases: dict[TradeCode, list[str]] = {}
 
     def open_recognition(self, hints: RecognitionHints) -> VoskRecognition:
+        _release_freed_memory()
         with self._model_lock:
             model = self._model = self._model or _load_model(self._model_path)
         phrase_pass = DecodingPass(model, self._list_phrases(model, hints)) if self._has_phrase_pass else None
@@ -78,6 +81,12 @@ class VoskTranscriber:
 
 def is_model_directory(path: Path) -> bool:
     return (path / "am" / "final.mdl").is_file()
+
+
+def _release_freed_memory() -> None:
+    """glibc keeps a finished recognition's 200 MB in its thread's arena, which the next thread may not reuse."""
+    if platform.libc_ver()[0] == "glibc":
+        ctypes.CDLL("libc.so.6").malloc_trim(0)
 
 
 def _accepts_phrase_list(model_path: Path) -> bool:
