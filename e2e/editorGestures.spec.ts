@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { unwrapData, type TestAccount } from '@test/server/client';
 
+import { waitForAnimations } from './support/animations';
 import { createDraft, openFirstDraft, TILING_LINES } from './support/drafts';
 import { expect, test } from './support/fixtures';
 
@@ -16,6 +17,8 @@ test.beforeEach(async ({ page, server, openApp }) => {
   await createDraft(account, { lines: TILING_LINES });
   await openApp(account);
   await openFirstDraft(page);
+  // The sortable list ignores touches until 100 ms after its first layout.
+  await waitForAnimations(page);
 });
 
 /** Drags a finger from `rightInset` points inside the first row's right edge. Playwright's touchscreen only taps. */
