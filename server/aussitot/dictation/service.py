@@ -5,14 +5,13 @@ from sqlmodel import Session, func, select
 from aussitot.clock import get_day_start
 from aussitot.companies.context import CompanyContext
 from aussitot.companies.service import lock_company
-from aussitot.dictation.analysis import load_analyzer
+from aussitot.dictation.analysis import analyze_text
 from aussitot.dictation.failure import DictationFailedError, DictationFailure
 from aussitot.dictation.models import UNFINISHED_STATES, Dictation, DictationState
 from aussitot.dictation.schemas import DictationCreate, DictationResult
 from aussitot.dictation.speech.audio import MAX_AUDIO_BYTES, decode_audio
 from aussitot.dictation.speech.types import BYTES_PER_SECOND
 from aussitot.dictation.structuring.types import Structurer
-from aussitot.dictation.transcript import Transcript
 from aussitot.errors import ErrorCode, TooManyRequestsError
 from aussitot.files.service import delete_file, store_file
 from aussitot.files.uploads import read_upload
@@ -97,8 +96,7 @@ def _insert_dictation(context: CompanyContext, dictation_id: UUID) -> Dictation:
 
 
 def _structure_text(context: CompanyContext, structurer: Structurer, dictation: Dictation, text: str) -> None:
-    analyzer = load_analyzer(context.session, context.company, structurer)
-    store_result(context.session, dictation, analyzer.analyze_transcript(Transcript(text)))
+    store_result(context.session, dictation, analyze_text(context.session, context.company, structurer, text))
 
 
 def _queue_transcription(session: Session, dictation: Dictation, content: bytes) -> None:
