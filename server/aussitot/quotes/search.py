@@ -1,7 +1,7 @@
 """Text search over quotes and invoices."""
 
 from sqlalchemy import ColumnElement
-from sqlmodel import col, or_, select
+from sqlmodel import col, func, or_, select
 
 from aussitot.clients.models import Client
 from aussitot.companies.models import Company
@@ -24,10 +24,6 @@ def build_list_conditions(
     if query.client_id is not None:
         conditions.append(col(model.client_id) == query.client_id)
     for word in build_search_text(query.search).split():
-        client_ids = select(Client.id).where(
-            Client.company_id == company.id, col(Client.search_text).contains(word, autoescape=True)
-        )
-        conditions.append(
-            or_(col(model.search_text).contains(word, autoescape=True), col(model.client_id).in_(client_ids))
-        )
+        client_ids = select(Client.id).where(Client.company_id == company.id, func.strpos(Client.search_text, word) > 0)
+        conditions.append(or_(func.strpos(model.search_text, word) > 0, col(model.client_id).in_(client_ids)))
     return conditions
